@@ -1,0 +1,1 @@
+"""Development tooling. The server and the app work with this directory deleted."""

@@ -1,0 +1,8 @@
+"""The API with CORS, which only the browser preview needs."""
+
+from flask_cors import CORS
+
+from cotalume.app import create_verified_app
+
+app = create_verified_app()
+CORS(app, max_age=600)

@@ -1,0 +1,17 @@
+"""Sample data, dated relative to today."""
+
+from cotalume.database.base import db
+from dev.seed.groups import seed_groups
+from dev.seed.logins import seed_logins
+from dev.seed.portfolio import seed_portfolios
+from dev.seed.slips import seed_slips
+from dev.seed.statement import seed_statements
+
+
+def seed_database() -> None:
+    seed_groups()
+    seed_logins()
+    seed_statements()
+    seed_portfolios()
+    seed_slips()
+    db.session.commit()

@@ -1,0 +1,1 @@
+"""Cotalume server."""

@@ -1,0 +1,28 @@
+"""The application factory."""
+
+from flask import Flask
+
+from cotalume.config import Settings, load_settings
+from cotalume.database.schema import verify_schema_revision
+from cotalume.extensions import init_celery, init_database, init_jwt, init_socketio
+from cotalume.http import init_http
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    settings = settings or load_settings()
+    app = Flask("cotalume", static_folder=None)
+    app.config["SETTINGS"] = settings
+    init_database(app, settings)
+    init_celery(app, settings)
+    init_socketio(app, settings)
+    init_jwt(app, settings)
+    init_http(app, settings)
+    return app
+
+
+def create_verified_app() -> Flask:
+    """Create the application for a long-running process, which must not start on an old schema."""
+    app = create_app()
+    with app.app_context():
+        verify_schema_revision()
+    return app

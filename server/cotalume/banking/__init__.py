@@ -1,0 +1,1 @@
+"""What is specific to the bank: slip numbering and CNAB 240 files."""

@@ -1,0 +1,35 @@
+"""The application context and error reporting that every command shares."""
+
+import click
+from sqlalchemy.exc import OperationalError
+
+from cotalume.database.schema import verify_schema_revision
+from cotalume.domain.errors import ApplicationError
+
+
+class AppCommand(click.Command):
+    """Runs in the context of the application that the factory in ctx.obj creates. `--help` needs no settings."""
+
+    def verify_prerequisites(self) -> None:
+        pass
+
+    def invoke(self, ctx: click.Context) -> object:
+        try:
+            with ctx.obj().app_context():
+                self.verify_prerequisites()
+                return super().invoke(ctx)
+        except ApplicationError as error:
+            raise click.ClickException(str(error)) from error
+        except OperationalError as error:
+            raise click.ClickException(f"the database at DATABASE_URL failed: {error.orig}") from error
+
+
+class DataCommand(AppCommand):
+    def verify_prerequisites(self) -> None:
+        verify_schema_revision()
+
+
+class CommandGroup(click.Group):
+    """The commands for one noun. They refuse to run on an old schema."""
+
+    command_class = DataCommand

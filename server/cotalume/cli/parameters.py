@@ -1,0 +1,34 @@
+"""Parameter types backed by the domain's parsers."""
+
+from collections.abc import Callable
+
+import click
+
+from cotalume.domain.contacts import parse_cpf, parse_email
+from cotalume.domain.parsing import parse_amount_cents, parse_date
+from cotalume.domain.slip_barcode import MAX_SLIP_AMOUNT_CENTS
+
+
+class ParsedType(click.ParamType[object]):
+    def __init__(self, name: str, parse: Callable[[str], object]) -> None:
+        self.name = name
+        self.parse = parse
+
+    def convert(self, value: object, param: click.Parameter | None, ctx: click.Context | None) -> object:
+        try:
+            return self.parse(value) if isinstance(value, str) else value
+        except ValueError as error:
+            self.fail(str(error), param, ctx)
+
+
+def parse_positive_amount_cents(text: str) -> int:
+    amount_cents = parse_amount_cents(text)
+    if not 1 <= amount_cents <= MAX_SLIP_AMOUNT_CENTS:
+        raise ValueError(f"amount={text!r} is outside 0,01 to 99.999.999,99")
+    return amount_cents
+
+
+AMOUNT = ParsedType("amount", parse_positive_amount_cents)
+CPF = ParsedType("cpf", parse_cpf)
+DATE = ParsedType("date", parse_date)
+EMAIL = ParsedType("email", parse_email)

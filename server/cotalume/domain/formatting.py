@@ -1,0 +1,63 @@
+"""pt-BR display formats for PDFs, e-mails and the command line."""
+
+from collections.abc import Iterable
+from datetime import date, datetime
+from decimal import Decimal
+
+from babel import lists, numbers
+from stdnum.br import cnpj, cpf
+
+from cotalume.domain.clock import BUSINESS_TIME_ZONE
+
+LOCALE = "pt_BR"
+
+
+def format_currency(cents: int) -> str:
+    return numbers.format_currency(Decimal(cents) / 100, "BRL", locale=LOCALE)
+
+
+def format_percent(percent: Decimal) -> str:
+    return numbers.format_decimal(percent, "0.00", locale=LOCALE) + "%"
+
+
+def format_date(day: date) -> str:
+    return f"{day:%d/%m/%Y}"
+
+
+def format_datetime(instant: datetime) -> str:
+    return f"{instant.astimezone(BUSINESS_TIME_ZONE):%d/%m/%Y %H:%M}"
+
+
+def format_cpf(digits: str) -> str:
+    return cpf.format(digits)
+
+
+def format_cnpj(characters: str) -> str:
+    return cnpj.format(characters)
+
+
+def format_cep(digits: str) -> str:
+    return f"{digits[:5]}-{digits[5:]}"
+
+
+def format_phone(digits: str) -> str:
+    return f"({digits[:2]}) {digits[2:-4]}-{digits[-4:]}"
+
+
+def format_quota_label(group_code: str, quota_number: int) -> str:
+    return f"Grupo {group_code} · Cota {quota_number}"
+
+
+def format_number_ranges(values: Iterable[int]) -> str:
+    """Return "1 a 3 e 7" for 1, 2, 3 and 7."""
+    runs: list[list[int]] = []
+    for value in sorted(values):
+        if runs and runs[-1][-1] == value - 1:
+            runs[-1].append(value)
+        else:
+            runs.append([value])
+
+    labels: list[str] = []
+    for run in runs:
+        labels += [f"{run[0]} a {run[-1]}"] if len(run) > 2 else [str(value) for value in run]
+    return lists.format_list(labels, locale=LOCALE)

@@ -1,0 +1,29 @@
+"""Amounts and dates as operators and spreadsheets write them. Each parser raises ValueError."""
+
+import re
+from datetime import date
+
+BRAZILIAN_AMOUNT_PATTERN = re.compile(r"([0-9]{1,3}(?:\.[0-9]{3})+(?=,)|[0-9]+)(?:,([0-9]{1,2}))?")
+DECIMAL_POINT_AMOUNT_PATTERN = re.compile(r"([0-9]+)\.([0-9]{1,2})")
+BRAZILIAN_DATE_PATTERN = re.compile(r"(?P<day>[0-9]{1,2})[/.-](?P<month>[0-9]{1,2})[/.-](?P<year>[0-9]{4})")
+ISO_DATE_PATTERN = re.compile(r"(?P<year>[0-9]{4})[/-](?P<month>[0-9]{1,2})[/-](?P<day>[0-9]{1,2})")
+
+
+def parse_amount_cents(text: str) -> int:
+    """Read "1.234,56", "1234,56", "1234.56" or "1234". "1.234" is ambiguous and refused."""
+    number = text.strip().removeprefix("R$").strip()
+    match = BRAZILIAN_AMOUNT_PATTERN.fullmatch(number) or DECIMAL_POINT_AMOUNT_PATTERN.fullmatch(number)
+    if match is None:
+        raise ValueError(f"amount={text!r} must be written as 1.234,56 or 1234.56")
+    reais, centavos = match.groups(default="")
+    return int(reais.replace(".", "")) * 100 + int(centavos.ljust(2, "0"))
+
+
+def parse_date(text: str) -> date:
+    match = BRAZILIAN_DATE_PATTERN.fullmatch(text.strip()) or ISO_DATE_PATTERN.fullmatch(text.strip())
+    if match is None:
+        raise ValueError(f"date={text!r} must be written as dd/mm/yyyy or yyyy-mm-dd")
+    try:
+        return date(int(match["year"]), int(match["month"]), int(match["day"]))
+    except ValueError as error:
+        raise ValueError(f"date={text!r} does not exist as dd/mm/yyyy or yyyy-mm-dd") from error

@@ -1,0 +1,32 @@
+"""Users and their profiles."""
+
+from enum import StrEnum, auto
+
+from cotalume.domain.errors import ForbiddenError, NotFoundError
+
+
+class Role(StrEnum):
+    MEMBER = auto()
+    SELLER = auto()
+
+
+class MaritalStatus(StrEnum):
+    SINGLE = auto()
+    MARRIED = auto()
+    CIVIL_UNION = auto()
+    DIVORCED = auto()
+    WIDOWED = auto()
+
+
+class RoleRequiredError(ForbiddenError):
+    code = "role_required"
+    message_template = "the operation requires role={role}"
+
+
+class UserNotFoundError(NotFoundError):
+    code = "user_not_found"
+    message_template = "no user has the given cpf"
+
+
+def get_first_name(name: str) -> str:
+    return name.split()[0]

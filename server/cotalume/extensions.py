@@ -1,0 +1,64 @@
+"""Sets up the Flask extensions that the services use."""
+
+import jwt
+from celery import Celery
+from flask import Flask, current_app
+from flask_jwt_extended import JWTManager
+from flask_socketio import SocketIO
+from socketio import RedisManager
+
+from cotalume.config import Settings
+from cotalume.database import import_models
+from cotalume.database.base import db
+
+REDIS_TIMEOUT_SECONDS = 1
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "isolation_level": "READ COMMITTED",
+        "pool_pre_ping": True,
+        "pool_size": 20,
+    }
+    import_models()
+    db.init_app(app)
+
+
+def init_jwt(app: Flask, settings: Settings) -> None:
+    app.config["JWT_SECRET_KEY"] = jwt.Key.from_secret(settings.secret_key.get_secret_value(), "HS256")
+    JWTManager(app)
+
+
+def init_celery(app: Flask, settings: Settings) -> None:
+    celery = Celery(app.name, broker=settings.redis_url)
+    celery.conf.update(
+        broker_transport_options={
+            "global_keyprefix": settings.redis_key_prefix,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_publish_retry=False,
+    )
+    app.extensions["celery"] = celery
+
+
+def init_socketio(app: Flask, settings: Settings) -> None:
+    queue = RedisManager(
+        settings.redis_url,
+        channel=f"{settings.redis_key_prefix}events",
+        redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+    )
+    # Sockets authenticate with a token, never a cookie, so their origin grants nothing.
+    SocketIO(app, client_manager=queue, async_mode="gevent", transports=["websocket"], cors_allowed_origins="*")
+
+
+def get_celery() -> Celery:
+    celery: Celery = current_app.extensions["celery"]
+    return celery
+
+
+def get_socketio() -> SocketIO:
+    socketio: SocketIO = current_app.extensions["socketio"]
+    return socketio

@@ -1,0 +1,49 @@
+"""The HTTP API. A route parses its request, calls one service function and serializes the result."""
+
+from flask import Flask, Response
+
+from cotalume.config import Settings
+from cotalume.http import (
+    administrator,
+    health,
+    portfolio,
+    sessions,
+    slips,
+    statement,
+    users,
+)
+from cotalume.http.authentication import authorize_request
+from cotalume.http.errors import register_error_handlers
+from cotalume.http.events import accept_connection
+from cotalume.http.json_provider import OrjsonProvider
+from cotalume.http.openapi import register_blueprints
+from cotalume.http.rate_limits import init_rate_limits
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+
+BLUEPRINTS = [
+    administrator.blueprint,
+    health.blueprint,
+    portfolio.blueprint,
+    sessions.blueprint,
+    slips.blueprint,
+    statement.blueprint,
+    users.blueprint,
+]
+
+
+def forbid_caching(response: Response) -> Response:
+    """The phone's HTTP cache is not encrypted."""
+    response.headers["Cache-Control"] = "no-store"
+    return response
+
+
+def init_http(app: Flask, settings: Settings) -> None:
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.json = OrjsonProvider(app)
+    app.before_request(authorize_request)
+    app.after_request(forbid_caching)
+    register_blueprints(app, BLUEPRINTS)
+    register_error_handlers(app)
+    init_rate_limits(app, settings)
+    app.extensions["socketio"].on_event("connect", accept_connection)

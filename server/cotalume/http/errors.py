@@ -1,0 +1,48 @@
+"""Turns every failure into the API's one error shape."""
+
+from typing import Any
+
+from flask import Flask, Response, jsonify
+from werkzeug.exceptions import HTTPException, UnprocessableEntity
+
+from cotalume.domain.errors import ApplicationError
+from cotalume.http.schemas.base import to_api_name
+
+FALLBACK_ERROR_CODE = "bad_request"
+HTTP_ERROR_CODES = {
+    400: FALLBACK_ERROR_CODE,
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "payload_too_large",
+    422: "validation_failed",
+    500: "internal_error",
+}
+
+
+def build_error_response(status_code: int, code: str, message: str, details: dict[str, object]) -> Response:
+    response = jsonify(code=code, message=message, details=details)
+    response.status_code = status_code
+    return response
+
+
+def handle_application_error(error: ApplicationError) -> Response:
+    details = {to_api_name(name): value for name, value in error.details.items()}
+    return build_error_response(error.status_code, error.code, str(error), details)
+
+
+def handle_validation_error(error: UnprocessableEntity) -> Response:
+    # webargs attaches marshmallow's messages, grouped by request location.
+    messages_by_location: dict[str, dict[str, Any]] = getattr(error, "data", {}).get("messages", {})
+    fields = {name: messages for location in messages_by_location.values() for name, messages in location.items()}
+    return build_error_response(422, HTTP_ERROR_CODES[422], f"invalid fields={sorted(fields)}", {"fields": fields})
+
+
+def handle_http_error(error: HTTPException) -> Response:
+    status_code = error.code or 500
+    return build_error_response(status_code, HTTP_ERROR_CODES.get(status_code, FALLBACK_ERROR_CODE), error.name, {})
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApplicationError, handle_application_error)
+    app.register_error_handler(UnprocessableEntity, handle_validation_error)
+    app.register_error_handler(HTTPException, handle_http_error)

@@ -1,0 +1,16 @@
+"""The Socket.IO endpoint for live updates."""
+
+from flask_socketio import ConnectionRefusedError, join_room
+
+from cotalume.domain.sessions import InvalidSessionError
+from cotalume.services.events import get_room_name
+from cotalume.services.sessions import authenticate_token
+
+
+def accept_connection(auth: object) -> None:
+    access_token = str(auth.get("accessToken")) if isinstance(auth, dict) else ""
+    try:
+        session = authenticate_token(access_token)
+    except InvalidSessionError as error:
+        raise ConnectionRefusedError(error.code) from error
+    join_room(get_room_name(session.id))

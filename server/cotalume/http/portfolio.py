@@ -1,0 +1,29 @@
+"""Routes for a seller's portfolio."""
+
+from uuid import UUID
+
+from cotalume.domain.pagination import PageRequest
+from cotalume.domain.portfolio import ClientFilter, ClientNotFoundError, ClientSort
+from cotalume.http.authentication import get_current_user
+from cotalume.http.routing import Access, Blueprint
+from cotalume.http.schemas.portfolio import ClientPageSchema, ClientQuerySchema, ClientStatementSchema
+from cotalume.services import portfolio
+
+blueprint = Blueprint("portfolio")
+
+
+@blueprint.get("/portfolio", access=Access.SELLER)
+@blueprint.arguments(ClientQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, ClientPageSchema)
+def list_clients(
+    search: str, client_filter: ClientFilter, sort: ClientSort, page_request: PageRequest
+) -> portfolio.ClientPage:
+    """List the seller's clients. search matches a name, CPF, group code or quota number."""
+    return portfolio.list_clients(get_current_user().id, search, client_filter, sort, page_request)
+
+
+@blueprint.get("/portfolio/<uuid:client_id>", access=Access.SELLER, errors=[ClientNotFoundError])
+@blueprint.response(200, ClientStatementSchema)
+def get_client_statement(client_id: UUID) -> portfolio.ClientStatement:
+    """Get a client's statement, limited to the quotas that the seller sold."""
+    return portfolio.get_client_statement(get_current_user().id, client_id)

@@ -1,0 +1,52 @@
+"""Rate limits, counted in Redis, or in each process while Redis is down."""
+
+import hmac
+import time
+
+from flask import Flask, Response, request
+from flask_limiter import Limiter, RateLimitExceeded
+from flask_limiter.util import get_remote_address
+
+from cotalume.config import Settings, get_settings
+from cotalume.domain.errors import ApplicationError
+from cotalume.domain.sessions import normalize_identifier
+from cotalume.extensions import REDIS_TIMEOUT_SECONDS
+from cotalume.http.errors import handle_application_error
+
+
+class RateLimitedError(ApplicationError):
+    code = "rate_limited"
+    status_code = 429
+    message_template = "too many requests; retry_after_seconds={retry_after_seconds}"
+
+
+limiter = Limiter(get_remote_address, strategy="moving-window", in_memory_fallback_enabled=True)
+
+
+def handle_rate_limit_exceeded(error: RateLimitExceeded) -> Response:
+    assert limiter.current_limit is not None, "a limit was breached"
+    retry_after_seconds = max(1, int(limiter.current_limit.window.reset_time - time.time()))
+    response = handle_application_error(RateLimitedError(retry_after_seconds=retry_after_seconds))
+    response.headers["Retry-After"] = str(retry_after_seconds)
+    return response
+
+
+def get_identifier_key() -> str:
+    """Return a keyed digest of the request's identifier, so that no CPF reaches Redis or the limiter's log."""
+    body = request.get_json(silent=True)
+    identifier = str(body.get("identifier")) if isinstance(body, dict) else ""
+    secret_key = get_settings().secret_key.get_secret_value()
+    return hmac.new(secret_key.encode(), (normalize_identifier(identifier) or "").encode(), "sha256").hexdigest()
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_key_prefix}limits",
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )
+    limiter.init_app(app)
+    app.register_error_handler(RateLimitExceeded, handle_rate_limit_exceeded)

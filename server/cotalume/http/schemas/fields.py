@@ -1,0 +1,39 @@
+"""Fields shared by the schemas."""
+
+from collections.abc import Callable, Mapping
+from enum import StrEnum
+from typing import Any, TypeVar
+
+from marshmallow import ValidationError, fields
+
+Choice = TypeVar("Choice", bound=StrEnum)
+
+
+class EnumValue(fields.Enum[Choice]):
+    """An enum that travels as its lower-case value."""
+
+    def __init__(self, enum: type[Choice], **kwargs: Any) -> None:
+        super().__init__(enum, by_value=fields.String, **kwargs)
+
+
+class Percent(fields.Decimal):
+    """A percentage with two decimals. It travels as a string, such as "12.50", so that no float carries it."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        schema_type = ["string", "null"] if kwargs.get("allow_none") else "string"
+        super().__init__(places=2, as_string=True, metadata={"type": schema_type}, **kwargs)
+
+
+class ParsedString(fields.String):
+    """A string that a domain parser validates and normalizes."""
+
+    def __init__(self, parse: Callable[[str], str], **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.parse = parse
+
+    def _deserialize(self, value: object, attr: str | None, data: Mapping[str, Any] | None, **kwargs: object) -> str:
+        text = super()._deserialize(value, attr, data, **kwargs)
+        try:
+            return self.parse(text)
+        except ValueError as error:
+            raise ValidationError(str(error)) from error

@@ -1,0 +1,1 @@
+"""E-mail content, templates and SMTP delivery."""

@@ -1,0 +1,1 @@
+"""Use cases: authorization, locking and one transaction each."""

@@ -1,0 +1,38 @@
+"""Live updates. An event names what to fetch again and carries no data."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import select
+
+from cotalume.database.base import db
+from cotalume.database.contracts import Contract
+from cotalume.database.hooks import run_after_commit
+from cotalume.database.sessions import AuthSession, match_active_sessions
+from cotalume.domain.events import Topic
+from cotalume.extensions import get_socketio
+
+CONTRACT_TOPICS = (Topic.STATEMENT, Topic.SLIPS, Topic.BIDS, Topic.REMINDERS, Topic.PORTFOLIO)
+
+
+def get_room_name(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def publish_invalidation(user_ids: Iterable[UUID], topics: Iterable[Topic]) -> None:
+    """Notify the devices of user_ids after the commit.
+
+    A user has one room per active session, so a revoked session receives nothing even if its socket stays open.
+    """
+    session_ids = db.session.scalars(
+        select(AuthSession.id).where(AuthSession.user_id.in_(set(user_ids)), match_active_sessions())
+    )
+    rooms = [get_room_name(session_id) for session_id in session_ids]
+    if rooms:
+        payload = {"topics": list(topics)}
+        run_after_commit(lambda: get_socketio().emit("invalidate", payload, to=rooms))
+
+
+def publish_contract_change(contract: Contract) -> None:
+    user_ids = [user_id for user_id in (contract.member_id, contract.seller_id) if user_id is not None]
+    publish_invalidation(user_ids, CONTRACT_TOPICS)

@@ -1,0 +1,95 @@
+"""Recording the money that the bank received."""
+
+from sqlalchemy import select
+
+from cotalume.database.base import db
+from cotalume.database.payments import Payment, PaymentException
+from cotalume.database.slips import Slip
+from cotalume.domain.clock import get_today
+from cotalume.domain.payments import (
+    DuplicatePaymentError,
+    ExceptionReason,
+    FuturePaymentDateError,
+    PaymentReport,
+    assess_payment,
+)
+from cotalume.domain.slips import SlipType
+from cotalume.services.contracts import list_unpaid_installments, lock_contract
+from cotalume.services.events import publish_contract_change
+from cotalume.services.settlement import settle_installments
+
+
+def lock_slip_by_provider_ref(provider_ref: str) -> Slip | None:
+    slip = db.session.scalar(select(Slip).where(Slip.provider_ref == provider_ref))
+    if slip is not None:
+        lock_contract(slip.contract)
+        db.session.refresh(slip)
+    return slip
+
+
+def is_payment_recorded(report: PaymentReport) -> bool:
+    query = select(Payment.id).where(
+        Payment.provider_ref == report.provider_ref,
+        Payment.paid_at == report.paid_at,
+        Payment.amount_cents == report.amount_cents,
+        Payment.ordinal == report.ordinal,
+    )
+    return db.session.scalar(query) is not None
+
+
+def apply_to_slip(report: PaymentReport, slip: Slip | None) -> dict[ExceptionReason, int]:
+    """Settle what report pays. Return the unapplied cents for each reason that needs a review."""
+    if slip is None:
+        return {ExceptionReason.UNKNOWN_REFERENCE: report.amount_cents}
+    if slip.contract.has_ended:
+        return {ExceptionReason.CONTRACT_ENDED: report.amount_cents}
+
+    late_charges_by_seq = {item.seq: item.fee_cents + item.interest_cents for item in slip.items}
+    installments = [
+        installment for installment in list_unpaid_installments(slip.contract) if installment.seq in late_charges_by_seq
+    ]
+    unpaid_cents = sum(installment.amount_cents + late_charges_by_seq[installment.seq] for installment in installments)
+
+    assessment = assess_payment(report, slip.amount_cents, slip.due_date, unpaid_cents)
+    if assessment.settles_installments:
+        slip.paid_at = slip.paid_at or report.paid_at
+        is_anticipated = slip.type == SlipType.ANTICIPATION
+        settle_installments(slip.contract, installments, report.paid_at, is_anticipated=is_anticipated)
+    return assessment.unapplied_cents_by_reason
+
+
+def add_payment(report: PaymentReport) -> Payment | None:
+    """Insert and apply a payment in the caller's transaction. Return None if it was recorded before."""
+    slip = lock_slip_by_provider_ref(report.provider_ref)
+    if is_payment_recorded(report):
+        return None
+
+    unapplied_cents_by_reason = apply_to_slip(report, slip)
+    payment = Payment(
+        provider_ref=report.provider_ref,
+        paid_at=report.paid_at,
+        amount_cents=report.amount_cents,
+        ordinal=report.ordinal,
+        slip=slip,
+        contract_id=slip.contract_id if slip else None,
+        exceptions=[
+            PaymentException(reason=reason, unapplied_cents=unapplied_cents)
+            for reason, unapplied_cents in unapplied_cents_by_reason.items()
+        ],
+    )
+    db.session.add(payment)
+    if slip is not None:
+        publish_contract_change(slip.contract)
+    return payment
+
+
+def record_payment(report: PaymentReport) -> Payment:
+    if report.paid_at > get_today():
+        raise FuturePaymentDateError(paid_at=report.paid_at, today=get_today())
+    payment = add_payment(report)
+    if payment is None:
+        raise DuplicatePaymentError(
+            provider_ref=report.provider_ref, paid_at=report.paid_at, amount_cents=report.amount_cents
+        )
+    db.session.commit()
+    return payment

@@ -1,0 +1,113 @@
+"""A seller's clients. A seller sees only the quotas that they sold."""
+
+import re
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, String, and_, case, cast, distinct, func, or_, true
+
+from cotalume.database.base import db
+from cotalume.database.contracts import Contract
+from cotalume.database.quotas import Group, Quota
+from cotalume.database.users import User
+from cotalume.domain.clock import get_today
+from cotalume.domain.pagination import Page, PageRequest
+from cotalume.domain.portfolio import ClientFilter, ClientNotFoundError, ClientQuota, ClientSort, ClientSummary
+from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES
+from cotalume.services.contracts import list_contracts, select_approved_contracts
+from cotalume.services.statement import Statement, build_statement, fetch_unpaid_items
+
+# Shorter numbers are quota numbers and group codes, and would match many CPFs by chance.
+MIN_CPF_SEARCH_LENGTH = 5
+QUOTA_LABEL_WORDS = {"grupo", "cota", "group", "quota"}
+
+
+@dataclass(frozen=True)
+class ClientPage(Page[ClientSummary]):
+    counts: dict[ClientFilter, int]
+
+
+@dataclass(frozen=True)
+class ClientStatement:
+    client: User
+    statement: Statement
+
+
+def match_search_term(term: str) -> ColumnElement[bool]:
+    """The collation makes the name match ignore case and accents."""
+    conditions = [User.name.contains(term, autoescape=True), Group.code == term, cast(Quota.number, String) == term]
+    digits = re.sub(r"[.-]", "", term)
+    if digits.isdecimal() and len(term) >= MIN_CPF_SEARCH_LENGTH:
+        conditions.append(User.cpf.contains(digits))
+    return or_(*conditions)
+
+
+def match_search(search: str) -> ColumnElement[bool]:
+    terms = [term for term in re.findall(r"[^\s/,·]+", search) if term.lower() not in QUOTA_LABEL_WORDS]
+    # "Cota" alone is a surname, not a label.
+    return and_(true(), *(match_search_term(term) for term in terms or search.split()))
+
+
+def match_filter(client_filter: ClientFilter, today: date) -> ColumnElement[bool]:
+    match client_filter:
+        case ClientFilter.ALL:
+            return true()
+        case ClientFilter.OVERDUE:
+            return and_(Quota.status.in_(PAYABLE_QUOTA_STATUSES), Contract.oldest_unpaid_due_date < today)
+        case ClientFilter.CONTEMPLATED:
+            return Quota.contemplated_at.is_not(None)
+
+
+def fetch_client_quotas(seller_id: UUID, client_ids: list[UUID], today: date) -> dict[UUID | None, list[ClientQuota]]:
+    contracts = list_contracts(and_(Contract.seller_id == seller_id, Contract.member_id.in_(client_ids)))
+    items_by_contract = fetch_unpaid_items(
+        [contract.id for contract in contracts if not contract.has_ended], max_due_date=today, today=today
+    )
+    quotas_by_client: dict[UUID | None, list[ClientQuota]] = defaultdict(list)
+    for contract in contracts:
+        quota = contract.quota
+        overdue_total_cents = sum(item.total_cents for item in items_by_contract[contract.id] if item.days_overdue)
+        quotas_by_client[contract.member_id].append(
+            ClientQuota(quota.id, quota.group.code, quota.number, quota.status, overdue_total_cents)
+        )
+    return quotas_by_client
+
+
+def list_clients(
+    seller_id: UUID, search: str, client_filter: ClientFilter, sort: ClientSort, page_request: PageRequest
+) -> ClientPage:
+    today = get_today()
+    matching_contracts = (
+        select_approved_contracts().join(Contract.member).where(Contract.seller_id == seller_id, match_search(search))
+    )
+
+    count_columns = [func.count(distinct(case((match_filter(option, today), User.id)))) for option in ClientFilter]
+    count_row = db.session.execute(matching_contracts.with_only_columns(*count_columns)).one()
+    counts = dict(zip(ClientFilter, count_row, strict=True))
+
+    sort_columns = {
+        ClientSort.OVERDUE: func.max(case((match_filter(ClientFilter.OVERDUE, today), 1), else_=0)).desc(),
+        ClientSort.NAME: User.name.asc(),
+        ClientSort.NEWEST: func.max(Contract.created_at).desc(),
+    }
+    clients = db.session.execute(
+        matching_contracts.with_only_columns(User.id, User.name)
+        .where(match_filter(client_filter, today))
+        .group_by(User.id, User.name)
+        .order_by(sort_columns[sort], User.name, User.id)
+        .limit(page_request.page_size)
+        .offset(page_request.offset)
+    ).all()
+
+    quotas_by_client = fetch_client_quotas(seller_id, [client.id for client in clients], today)
+    summaries = [ClientSummary(client.id, client.name, quotas_by_client[client.id]) for client in clients]
+    return ClientPage(summaries, counts[client_filter], page_request, counts)
+
+
+def get_client_statement(seller_id: UUID, client_id: UUID) -> ClientStatement:
+    contracts = list_contracts(and_(Contract.seller_id == seller_id, Contract.member_id == client_id))
+    if not contracts:
+        raise ClientNotFoundError(client_id=client_id)
+    return ClientStatement(contracts[0].approved_member, build_statement(contracts))

@@ -1,0 +1,37 @@
+"""Marking installments as paid, inside a transaction that holds the quota's lock."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import func, select, update
+
+from cotalume.database.base import db
+from cotalume.database.contracts import Contract, Installment
+from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaStatus
+from cotalume.domain.slips import SlipCancelReason
+from cotalume.services.slip_issuance import cancel_overlapping_slips
+
+
+def update_payoff_status(contract: Contract) -> None:
+    if contract.oldest_unpaid_due_date is None and contract.quota.status in PAYABLE_QUOTA_STATUSES:
+        contract.quota.status = QuotaStatus.PAID_OFF
+
+
+def settle_installments(
+    contract: Contract, installments: Sequence[Installment], paid_at: date, *, is_anticipated: bool
+) -> None:
+    db.session.execute(
+        update(Installment)
+        .where(Installment.contract_id == contract.id)
+        .where(Installment.seq.in_([installment.seq for installment in installments]))
+        .values(paid_at=paid_at, is_anticipated=is_anticipated)
+    )
+    installment_ids = [installment.id for installment in installments]
+    cancel_overlapping_slips(contract, installment_ids, SlipCancelReason.INSTALLMENTS_CHANGED)
+
+    contract.oldest_unpaid_due_date = db.session.scalar(
+        select(func.min(Installment.due_date)).where(
+            Installment.contract_id == contract.id, Installment.paid_at.is_(None)
+        )
+    )
+    update_payoff_status(contract)

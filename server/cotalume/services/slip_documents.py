@@ -1,0 +1,44 @@
+"""A slip as a PDF and as part of an e-mail."""
+
+from cotalume.database.slips import Slip
+from cotalume.domain.clock import get_business_date
+from cotalume.domain.formatting import format_currency, format_date, format_number_ranges
+from cotalume.domain.slip_barcode import format_typeable_line
+from cotalume.mail.message import EmailCard, PdfAttachment
+from cotalume.pdf.slip_document import SlipDocument
+from cotalume.pdf.slips import render_slip_pdf
+from cotalume.services.threads import run_in_thread
+
+
+def build_slip_pdf(slip: Slip) -> bytes:
+    document = SlipDocument(
+        type=slip.type,
+        quota_label=slip.contract.quota.label,
+        amount_cents=slip.amount_cents,
+        issue_date=get_business_date(slip.issued_at),
+        due_date=slip.due_date,
+        provider_ref=slip.provider_ref,
+        barcode=slip.barcode,
+        items=slip.items,
+        payer=slip.payer,
+        beneficiary=slip.beneficiary,
+    )
+    return run_in_thread(render_slip_pdf, document)
+
+
+def build_slip_attachment(slip: Slip) -> PdfAttachment:
+    return PdfAttachment(f"boleto-{slip.provider_ref}.pdf", build_slip_pdf(slip))
+
+
+def build_slip_card(slip: Slip) -> EmailCard:
+    installments_label = "Parcelas" if len(slip.items) > 1 else "Parcela"
+    return EmailCard(
+        caption=slip.contract.quota.label,
+        figure=format_currency(slip.amount_cents),
+        rows=[
+            ("Vencimento", format_date(slip.due_date)),
+            (installments_label, format_number_ranges(item.seq for item in slip.items)),
+            ("Beneficiário", slip.beneficiary.name),
+        ],
+        copyable_line=format_typeable_line(slip.typeable_line),
+    )

@@ -1,0 +1,30 @@
+"""Celery tasks. Each one finds its work in the database, so a lost or repeated message is harmless."""
+
+from collections.abc import Callable
+from datetime import timedelta
+
+from celery import Celery
+from flask import Flask
+
+from cotalume.services.emails import send_due_emails
+
+INTERVALS_BY_TASK: dict[Callable[[], object], timedelta] = {
+    send_due_emails: timedelta(seconds=30),
+}
+
+
+def register_periodic_task(app: Flask, celery: Celery, function: Callable[[], object], interval: timedelta) -> None:
+    @celery.task(name=function.__name__, shared=False)
+    def run_task() -> None:
+        with app.app_context():
+            function()
+
+    # Expiry keeps a stopped worker from coming back to a backlog of identical messages.
+    celery.add_periodic_task(interval.total_seconds(), run_task.s(), expires=interval.total_seconds())
+
+
+def register_tasks(app: Flask) -> Celery:
+    celery: Celery = app.extensions["celery"]
+    for function, interval in INTERVALS_BY_TASK.items():
+        register_periodic_task(app, celery, function, interval)
+    return celery

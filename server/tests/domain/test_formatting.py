@@ -1,0 +1,14 @@
+import pytest
+
+from cotalume.domain.formatting import format_currency, format_number_ranges
+
+
+def test_currency_uses_brazilian_separators():
+    assert format_currency(293_443_31) == "R$\N{NO-BREAK SPACE}293.443,31"
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_text"), [([5], "5"), ([5, 6], "5 e 6"), ([5, 6, 7], "5 a 7"), ([1, 2, 3, 7], "1 a 3 e 7")]
+)
+def test_consecutive_numbers_become_ranges(values, expected_text):
+    assert format_number_ranges(values) == expected_text

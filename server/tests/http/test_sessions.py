@@ -1,0 +1,117 @@
+from datetime import timedelta
+
+import pytest
+
+from cotalume.services.password_hashes import hash_password
+from tests.factories.users import MemberFactory
+from tests.support.client import create_session_tokens
+
+PASSWORD = "correct password"
+
+
+@pytest.fixture
+def user(app):
+    return MemberFactory(cpf="01234567890", email="marina@example.com", password_hash=hash_password(PASSWORD))
+
+
+@pytest.fixture
+def tokens(member):
+    return create_session_tokens(member)
+
+
+def post_login(client, identifier, password=PASSWORD):
+    return client.post("/auth/login", json={"identifier": identifier, "password": password, "deviceName": "Moto G"})
+
+
+def post_refresh(client, refresh_token):
+    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
+
+
+def get_user(client, access_token):
+    return client.get("/me", headers={"Authorization": f"Bearer {access_token}"})
+
+
+@pytest.mark.parametrize("identifier", ["01234567890", " 012.345.678-90 ", "Marina@Example.com "])
+def test_sign_in_returns_a_working_token(anonymous_client, user, identifier):
+    access_token = post_login(anonymous_client, identifier).json["accessToken"]
+
+    assert get_user(anonymous_client, access_token).json["id"] == str(user.id)
+
+
+def test_user_with_both_profiles_gets_both_roles(anonymous_client, user):
+    user.seller_code = "V-0311"
+
+    assert post_login(anonymous_client, user.cpf).json["user"]["roles"] == ["member", "seller"]
+
+
+def test_wrong_password_returns_401(anonymous_client, user):
+    response = post_login(anonymous_client, user.cpf, "wrong password")
+
+    assert (response.status_code, response.json["code"]) == (401, "invalid_credentials")
+
+
+def test_unknown_identifier_gets_the_wrong_password_response(anonymous_client, user):
+    expected_body = post_login(anonymous_client, user.cpf, "wrong password").json
+
+    assert post_login(anonymous_client, "unknown@example.com").json == expected_body
+
+
+def test_user_without_a_password_cannot_sign_in(anonymous_client, member):
+    assert post_login(anonymous_client, member.cpf).status_code == 401
+
+
+def test_shared_email_identifies_nobody(anonymous_client, user):
+    MemberFactory(email=user.email)
+
+    assert post_login(anonymous_client, user.email).status_code == 401
+
+
+def test_identifier_limit_counts_every_spelling_of_a_cpf(anonymous_client, user):
+    for _ in range(10):
+        post_login(anonymous_client, "012.345.678-90", "wrong password")
+
+    response = post_login(anonymous_client, "01234567890")
+
+    assert (response.status_code, response.json["details"]) == (429, {"retryAfterSeconds": 900})
+
+
+def test_address_limit_counts_failures_across_identifiers(anonymous_client, user):
+    for index in range(100):
+        post_login(anonymous_client, f"unknown{index}@example.com")
+
+    assert post_login(anonymous_client, user.cpf).status_code == 429
+
+
+def test_access_token_expires_after_15_minutes(anonymous_client, tokens, clock):
+    clock.shift(timedelta(minutes=15, seconds=1))
+
+    assert get_user(anonymous_client, tokens.access_token).status_code == 401
+
+
+def test_refresh_token_is_not_an_access_token(anonymous_client, tokens):
+    assert get_user(anonymous_client, tokens.refresh_token).status_code == 401
+
+
+def test_access_token_is_not_a_refresh_token(anonymous_client, tokens):
+    assert post_refresh(anonymous_client, tokens.access_token).status_code == 401
+
+
+def test_refresh_can_be_retried_after_a_lost_response(anonymous_client, tokens):
+    post_refresh(anonymous_client, tokens.refresh_token)
+
+    assert post_refresh(anonymous_client, tokens.refresh_token).status_code == 200
+
+
+def test_superseded_refresh_token_revokes_the_session(anonymous_client, tokens):
+    second_tokens = post_refresh(anonymous_client, tokens.refresh_token).json
+    third_tokens = post_refresh(anonymous_client, second_tokens["refreshToken"]).json
+
+    post_refresh(anonymous_client, tokens.refresh_token)
+
+    assert post_refresh(anonymous_client, third_tokens["refreshToken"]).status_code == 401
+
+
+def test_sign_out_revokes_the_access_token(anonymous_client, tokens):
+    anonymous_client.post("/auth/logout", json={"refreshToken": tokens.refresh_token})
+
+    assert get_user(anonymous_client, tokens.access_token).status_code == 401

@@ -1,0 +1,33 @@
+import pytest
+
+from cotalume.services.slip_documents import build_slip_pdf
+from tests.factories.contracts import create_contract, create_overdue_contract
+from tests.factories.slips import create_balance_slip
+from tests.factories.users import MemberFactory
+from tests.support.pdf import extract_text, scan_barcode
+
+
+@pytest.fixture
+def slip(app):
+    return create_balance_slip(create_overdue_contract(MemberFactory(name="D'Ávila & <Filhos>")))
+
+
+@pytest.mark.parametrize("dpi", [150, 300])
+def test_rasterized_barcode_decodes_to_the_44_digits(slip, dpi):
+    assert scan_barcode(build_slip_pdf(slip), dpi) == slip.barcode
+
+
+def test_pdf_prints_the_payer_name_literally(slip):
+    assert "D'Ávila & <Filhos>" in extract_text(build_slip_pdf(slip))
+
+
+def test_pdf_itemizes_an_overdue_installment(slip):
+    expected_row = "Parcela 5, vencida em 15/11/2026 (54 dias) R$ 1.666,67 R$ 33,33 R$ 30,00 R$ 1.730,00"
+
+    assert expected_row in extract_text(build_slip_pdf(slip))
+
+
+def test_pdf_groups_the_overdue_installments_that_do_not_fit(app):
+    slip = create_balance_slip(create_contract(paid_count=0))
+
+    assert "Parcelas 10 a 18, em atraso R$ 17.700,03" in extract_text(build_slip_pdf(slip))
