@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 from uuid import UUID
 
-from cotalume.domain.errors import NotFoundError
+from cotalume.domain.errors import ConflictError, NotFoundError
 from cotalume.domain.quotas import QuotaStatus
 
 
@@ -23,6 +23,11 @@ class ClientSort(StrEnum):
 class ClientNotFoundError(NotFoundError):
     code = "client_not_found"
     message_template = "client_id={client_id} was not found"
+
+
+class ClientEmailMissingError(ConflictError):
+    code = "client_email_missing"
+    message_template = "client_id={client_id} has no registered e-mail address"
 
 
 @dataclass(frozen=True)

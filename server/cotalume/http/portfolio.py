@@ -3,10 +3,18 @@
 from uuid import UUID
 
 from cotalume.domain.pagination import PageRequest
-from cotalume.domain.portfolio import ClientFilter, ClientNotFoundError, ClientSort
+from cotalume.domain.portfolio import ClientEmailMissingError, ClientFilter, ClientNotFoundError, ClientSort
+from cotalume.domain.quotas import QuotaNotFoundError
+from cotalume.domain.slips import NothingToPayError, SlipAmountTooLargeError
 from cotalume.http.authentication import get_current_user
+from cotalume.http.rate_limits import RateLimitedError, limit_client_emails
 from cotalume.http.routing import Access, Blueprint
-from cotalume.http.schemas.portfolio import ClientPageSchema, ClientQuerySchema, ClientStatementSchema
+from cotalume.http.schemas.portfolio import (
+    ClientPageSchema,
+    ClientQuerySchema,
+    ClientStatementSchema,
+    SlipDeliverySchema,
+)
 from cotalume.services import portfolio
 
 blueprint = Blueprint("portfolio")
@@ -27,3 +35,15 @@ def list_clients(
 def get_client_statement(client_id: UUID) -> portfolio.ClientStatement:
     """Get a client's statement, limited to the quotas that the seller sold."""
     return portfolio.get_client_statement(get_current_user().id, client_id)
+
+
+@blueprint.post(
+    "/portfolio/quotas/<uuid:quota_id>/send-slip",
+    access=Access.SELLER,
+    errors=[QuotaNotFoundError, ClientEmailMissingError, NothingToPayError, SlipAmountTooLargeError, RateLimitedError],
+)
+@limit_client_emails
+@blueprint.response(202, SlipDeliverySchema)
+def send_client_slip(quota_id: UUID) -> portfolio.SlipDelivery:
+    """E-mail the client a slip for the overdue installments and the next one, or the payable slips that overlap."""
+    return portfolio.send_client_slip(get_current_user().id, quota_id)

@@ -11,6 +11,7 @@ from cotalume.config import Settings, get_settings
 from cotalume.domain.errors import ApplicationError
 from cotalume.domain.sessions import normalize_identifier
 from cotalume.extensions import REDIS_TIMEOUT_SECONDS
+from cotalume.http.authentication import get_current_user
 from cotalume.http.errors import handle_application_error
 
 
@@ -37,6 +38,18 @@ def get_identifier_key() -> str:
     identifier = str(body.get("identifier")) if isinstance(body, dict) else ""
     secret_key = get_settings().secret_key.get_secret_value()
     return hmac.new(secret_key.encode(), (normalize_identifier(identifier) or "").encode(), "sha256").hexdigest()
+
+
+def get_user_resource_key() -> str:
+    """Return a key for the signed-in user and the ids in the request's path."""
+    return ":".join(str(value) for value in (get_current_user().id, *(request.view_args or {}).values()))
+
+
+def is_accepted(response: Response) -> bool:
+    return response.status_code == 202
+
+
+limit_client_emails = limiter.limit("3 per hour", key_func=get_user_resource_key, deduct_when=is_accepted)
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

@@ -11,12 +11,24 @@ from sqlalchemy import ColumnElement, String, and_, case, cast, distinct, func, 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
 from cotalume.database.quotas import Group, Quota
+from cotalume.database.slips import Slip
 from cotalume.database.users import User
 from cotalume.domain.clock import get_today
 from cotalume.domain.pagination import Page, PageRequest
-from cotalume.domain.portfolio import ClientFilter, ClientNotFoundError, ClientQuota, ClientSort, ClientSummary
+from cotalume.domain.portfolio import (
+    ClientEmailMissingError,
+    ClientFilter,
+    ClientNotFoundError,
+    ClientQuota,
+    ClientSort,
+    ClientSummary,
+)
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES
-from cotalume.services.contracts import list_contracts, select_approved_contracts
+from cotalume.domain.slips import SlipSelection, SlipType
+from cotalume.services.contracts import get_contract, list_contracts, lock_contract, select_approved_contracts
+from cotalume.services.emails import queue_email
+from cotalume.services.slip_documents import build_slip_email
+from cotalume.services.slip_issuance import get_member_payer, get_or_add_slips
 from cotalume.services.statement import Statement, build_statement, fetch_unpaid_items
 
 # Shorter numbers are quota numbers and group codes, and would match many CPFs by chance.
@@ -33,6 +45,12 @@ class ClientPage(Page[ClientSummary]):
 class ClientStatement:
     client: User
     statement: Statement
+
+
+@dataclass(frozen=True)
+class SlipDelivery:
+    recipient: str
+    slips: list[Slip]
 
 
 def match_search_term(term: str) -> ColumnElement[bool]:
@@ -111,3 +129,18 @@ def get_client_statement(seller_id: UUID, client_id: UUID) -> ClientStatement:
     if not contracts:
         raise ClientNotFoundError(client_id=client_id)
     return ClientStatement(contracts[0].approved_member, build_statement(contracts))
+
+
+def get_registered_email(client: User) -> str:
+    if client.email is None:
+        raise ClientEmailMissingError(client_id=client.id)
+    return client.email
+
+
+def send_client_slip(seller_id: UUID, quota_id: UUID) -> SlipDelivery:
+    contract = lock_contract(get_contract(quota_id, Contract.seller_id == seller_id))
+    recipient = get_registered_email(contract.approved_member)
+    slips = get_or_add_slips(contract, SlipSelection(SlipType.OPEN), get_member_payer(contract))
+    queue_email(recipient, build_slip_email(contract, slips))
+    db.session.commit()
+    return SlipDelivery(recipient, slips)

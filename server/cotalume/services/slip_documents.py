@@ -1,10 +1,14 @@
 """A slip as a PDF and as part of an e-mail."""
 
+from collections.abc import Sequence
+
+from cotalume.database.contracts import Contract
 from cotalume.database.slips import Slip
 from cotalume.domain.clock import get_business_date
 from cotalume.domain.formatting import format_currency, format_date, format_number_ranges
 from cotalume.domain.slip_barcode import format_typeable_line
-from cotalume.mail.message import EmailCard, PdfAttachment
+from cotalume.mail.message import EmailCard, EmailContent, PdfAttachment
+from cotalume.mail.slips import build_slip_content
 from cotalume.pdf.slip_document import SlipDocument
 from cotalume.pdf.slips import render_slip_pdf
 from cotalume.services.threads import run_in_thread
@@ -41,4 +45,13 @@ def build_slip_card(slip: Slip) -> EmailCard:
             ("Beneficiário", slip.beneficiary.name),
         ],
         copyable_line=format_typeable_line(slip.typeable_line),
+    )
+
+
+def build_slip_email(contract: Contract, slips: Sequence[Slip]) -> EmailContent:
+    return build_slip_content(
+        member_name=contract.approved_member.name,
+        quota_label=contract.quota.label,
+        cards=[build_slip_card(slip) for slip in slips],
+        attachments=[build_slip_attachment(slip) for slip in slips],
     )

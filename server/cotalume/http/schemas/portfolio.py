@@ -7,6 +7,7 @@ from cotalume.domain.portfolio import ClientFilter, ClientSort
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.http.schemas.base import PageQuerySchema, PageSchema, ResponseSchema
 from cotalume.http.schemas.fields import EnumValue
+from cotalume.http.schemas.slips import SlipSummarySchema
 from cotalume.http.schemas.statement import StatementSchema
 
 
@@ -53,3 +54,8 @@ class ClientSchema(ResponseSchema):
 class ClientStatementSchema(ResponseSchema):
     client = fields.Nested(ClientSchema)
     statement = fields.Nested(StatementSchema)
+
+
+class SlipDeliverySchema(ResponseSchema):
+    recipient = fields.String()
+    slips = fields.Nested(SlipSummarySchema, many=True)
