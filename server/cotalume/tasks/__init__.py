@@ -7,8 +7,10 @@ from celery import Celery
 from flask import Flask
 
 from cotalume.services.emails import send_due_emails
+from cotalume.services.reservations import expire_reservations
 
 INTERVALS_BY_TASK: dict[Callable[[], object], timedelta] = {
+    expire_reservations: timedelta(minutes=1),
     send_due_emails: timedelta(seconds=30),
 }
 

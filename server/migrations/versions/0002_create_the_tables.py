@@ -141,9 +141,11 @@ def upgrade() -> None:
         "reservations",
         sa.Column("id", mysql.BINARY(length=16), nullable=False),
         sa.Column("seller_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("group_id", mysql.BINARY(length=16), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["group_id"], ["quota_groups.id"], name=op.f("fk_reservations_group_id")),
         sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_reservations_seller_id")),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -195,6 +197,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("quota_id", "current_marker", name=op.f("uq_contracts_quota_id_current_marker")),
     )
     op.create_index(op.f("ix_contracts_seller_id_member_id"), "contracts", ["seller_id", "member_id"], unique=False)
+    op.create_table(
+        "reservation_items",
+        sa.Column("reservation_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("quota_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("is_sold", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["quota_id"], ["quotas.id"], name=op.f("fk_reservation_items_quota_id")),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"], ["reservations.id"], name=op.f("fk_reservation_items_reservation_id")
+        ),
+        sa.PrimaryKeyConstraint("reservation_id", "quota_id"),
+    )
     op.create_table(
         "installments",
         sa.Column("contract_id", mysql.BINARY(length=16), nullable=False),

@@ -3,8 +3,9 @@
 from collections.abc import Callable, Mapping
 from enum import StrEnum
 from typing import Any, TypeVar
+from uuid import UUID
 
-from marshmallow import ValidationError, fields
+from marshmallow import ValidationError, fields, validate
 
 Choice = TypeVar("Choice", bound=StrEnum)
 
@@ -37,3 +38,15 @@ class ParsedString(fields.String):
             return self.parse(text)
         except ValueError as error:
             raise ValidationError(str(error)) from error
+
+
+def validate_unique_ids(ids: list[UUID]) -> None:
+    if len(set(ids)) != len(ids):
+        raise ValidationError("ids must not repeat")
+
+
+class UniqueIds(fields.List[UUID]):
+    """A list of 1 to max_count different ids."""
+
+    def __init__(self, max_count: int, **kwargs: Any) -> None:
+        super().__init__(fields.UUID(), validate=[validate.Length(1, max_count), validate_unique_ids], **kwargs)
