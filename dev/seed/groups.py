@@ -4,12 +4,11 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import insert
 
-from cotalume.database.base import db
-from cotalume.database.quotas import Group, Quota
+from cotalume.database.quotas import Group
 from cotalume.domain.clock import get_today
 from cotalume.domain.quotas import GroupStatus
+from cotalume.services.group_management import create_group
 
 
 class GroupSample(NamedTuple):
@@ -43,7 +42,4 @@ def seed_groups() -> None:
             start_date=next_due_date - relativedelta(months=sample.elapsed_months),
             status=GroupStatus.ACTIVE,
         )
-        db.session.add(group)
-        db.session.flush()
-        quota_values = [{"group_id": group.id, "number": number} for number in range(1, sample.quota_count + 1)]
-        db.session.execute(insert(Quota), quota_values)
+        create_group(group, sample.quota_count)

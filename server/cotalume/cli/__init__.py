@@ -4,13 +4,25 @@ import click
 
 from cotalume.cli import (
     database,
+    emails,
+    groups,
+    payment_exceptions,
     payments,
+    pending,
+    quotas,
+    sellers,
 )
 
 cli = click.Group(
     help="Cotalume back office.",
     commands=[
         database.commands,
+        emails.commands,
+        groups.commands,
+        payment_exceptions.commands,
         payments.commands,
+        pending.commands,
+        quotas.commands,
+        sellers.commands,
     ],
 )

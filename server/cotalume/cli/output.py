@@ -1,6 +1,6 @@
 """Tables for the terminal."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 import click
 from rich import box
@@ -24,3 +24,11 @@ def print_table(headers: Sequence[str], rows: Sequence[Sequence[object]], empty_
     if not console.is_terminal:
         console.width = REDIRECTED_OUTPUT_WIDTH
     console.print(table)
+
+
+def print_fields(values_by_label: Mapping[str, object]) -> None:
+    """Print one aligned line per value, omitting those that are None."""
+    label_width = max(len(label) for label in values_by_label)
+    for label, value in values_by_label.items():
+        if value is not None:
+            click.echo(f"{label:<{label_width}}  {value}")

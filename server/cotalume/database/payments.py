@@ -3,10 +3,11 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Integer, String, UniqueConstraint
+from sqlalchemy import ForeignKey, Integer, String, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cotalume.database.base import Entity
+from cotalume.database.contracts import Contract
 from cotalume.database.slips import Slip
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.payments import ExceptionReason, ExceptionResolution
@@ -26,6 +27,7 @@ class Payment(Entity):
     slip_id: Mapped[UUID | None] = mapped_column(ForeignKey("slips.id"))
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    contract: Mapped[Contract | None] = relationship()
     slip: Mapped[Slip | None] = relationship()
     exceptions: Mapped[list["PaymentException"]] = relationship(back_populates="payment")
 
@@ -40,5 +42,7 @@ class PaymentException(Entity):
     unapplied_cents: Mapped[int]
     resolution: Mapped[ExceptionResolution | None] = mapped_column(index=True)
     resolved_at: Mapped[datetime | None]
+    # The quota and installment numbers, kept for audits when resolution is applied.
+    applied_to: Mapped[str | None] = mapped_column(Text)
 
     payment: Mapped[Payment] = relationship(back_populates="exceptions")

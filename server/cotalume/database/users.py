@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 from cotalume.database.base import Base, Entity
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.contacts import MAX_ADDRESS_LENGTHS, MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, PostalAddress
+from cotalume.domain.sellers import MAX_SELLER_CODE_LENGTH
 from cotalume.domain.users import MaritalStatus, Role
 
 
@@ -38,7 +39,7 @@ class User(Entity):
     phone: Mapped[str | None] = mapped_column(String(11))
     marital_status: Mapped[MaritalStatus | None]
     is_member: Mapped[bool] = mapped_column(default=False)
-    seller_code: Mapped[str | None] = mapped_column(String(20), unique=True)
+    seller_code: Mapped[str | None] = mapped_column(String(MAX_SELLER_CODE_LENGTH), unique=True)
     password_hash: Mapped[str | None] = mapped_column(String(255))
     biometric_enabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -3,6 +3,8 @@
 from datetime import timedelta
 from enum import StrEnum, auto
 
+from cotalume.domain.errors import NotFoundError
+
 RETRY_DELAYS = (
     timedelta(minutes=1),
     timedelta(minutes=5),
@@ -16,6 +18,11 @@ class EmailStatus(StrEnum):
     QUEUED = auto()
     SENT = auto()
     FAILED = auto()
+
+
+class FailedEmailNotFoundError(NotFoundError):
+    code = "failed_email_not_found"
+    message_template = "email_id={email_id} is not a failed e-mail"
 
 
 def get_retry_delay(attempt_count: int) -> timedelta | None:

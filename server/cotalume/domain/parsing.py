@@ -2,6 +2,7 @@
 
 import re
 from datetime import date
+from decimal import Decimal
 
 BRAZILIAN_AMOUNT_PATTERN = re.compile(r"([0-9]{1,3}(?:\.[0-9]{3})+(?=,)|[0-9]+)(?:,([0-9]{1,2}))?")
 DECIMAL_POINT_AMOUNT_PATTERN = re.compile(r"([0-9]+)\.([0-9]{1,2})")
@@ -17,6 +18,14 @@ def parse_amount_cents(text: str) -> int:
         raise ValueError(f"amount={text!r} must be written as 1.234,56 or 1234.56")
     reais, centavos = match.groups(default="")
     return int(reais.replace(".", "")) * 100 + int(centavos.ljust(2, "0"))
+
+
+def parse_percent_as_rate(text: str) -> Decimal:
+    """Return 0.165 for "16,5", "16.5" or "16,5%"."""
+    number = text.strip().removesuffix("%").strip().replace(",", ".")
+    if not re.fullmatch(r"[0-9]{1,2}(\.[0-9]{1,2})?", number):
+        raise ValueError(f"percent={text!r} must be from 0 to 99,99 with at most two decimals")
+    return Decimal(number) / 100
 
 
 def parse_date(text: str) -> date:

@@ -287,6 +287,7 @@ def upgrade() -> None:
         sa.Column("unapplied_cents", sa.BigInteger(), nullable=False),
         sa.Column("resolution", sa.String(length=32), nullable=True),
         sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("applied_to", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_payment_exceptions_payment_id")),
         sa.PrimaryKeyConstraint("id"),
     )

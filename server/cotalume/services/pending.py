@@ -1,0 +1,43 @@
+"""Counts of what is waiting for the back office."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement, func, select
+
+from cotalume.database.base import db
+from cotalume.database.deletion import DeletionRequest
+from cotalume.database.details import ProfileChange
+from cotalume.database.emails import OutgoingEmail
+from cotalume.database.payments import PaymentException
+from cotalume.database.preferences import PaymentPreferences
+from cotalume.database.sales import Sale
+from cotalume.domain.deletion import DeletionStatus
+from cotalume.domain.details import ProfileChangeStatus
+from cotalume.domain.emails import EmailStatus
+from cotalume.domain.preferences import DebitStatus
+from cotalume.domain.sales import SaleStatus
+
+
+@dataclass(frozen=True)
+class PendingWork:
+    sale_count: int
+    profile_change_count: int
+    debit_request_count: int
+    deletion_request_count: int
+    payment_exception_count: int
+    failed_email_count: int
+
+
+def count_rows(condition: ColumnElement[bool]) -> int:
+    return db.session.execute(select(func.count()).where(condition)).scalar_one()
+
+
+def count_pending_work() -> PendingWork:
+    return PendingWork(
+        sale_count=count_rows(Sale.status == SaleStatus.SUBMITTED),
+        profile_change_count=count_rows(ProfileChange.status == ProfileChangeStatus.PENDING),
+        debit_request_count=count_rows(PaymentPreferences.debit_status == DebitStatus.REQUESTED),
+        deletion_request_count=count_rows(DeletionRequest.status == DeletionStatus.RECEIVED),
+        payment_exception_count=count_rows(PaymentException.resolution.is_(None)),
+        failed_email_count=count_rows(OutgoingEmail.status == EmailStatus.FAILED),
+    )

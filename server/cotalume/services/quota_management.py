@@ -1,0 +1,57 @@
+"""The back office looks up and cancels quotas."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import select
+
+from cotalume.database.base import db
+from cotalume.database.contracts import Contract
+from cotalume.database.quotas import Quota
+from cotalume.domain.clock import get_today
+from cotalume.domain.events import Topic
+from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaNotCancellableError, QuotaNotSoldError, QuotaStatus
+from cotalume.domain.statement import QuotaStatement, StatementInstallment
+from cotalume.services.events import publish_contract_change, publish_invalidation
+from cotalume.services.quotas import get_quota_by_number, lock_quotas
+from cotalume.services.slip_issuance import cancel_contract_slips
+from cotalume.services.statement import build_quota_statements, fetch_installments, get_member_statement
+from cotalume.services.users import get_user_by_cpf
+
+
+@dataclass(frozen=True)
+class ContractDetails:
+    contract: Contract
+    statement: QuotaStatement
+    installments: list[StatementInstallment]
+
+
+def get_current_contract(quota: Quota) -> Contract:
+    contract = db.session.scalar(select(Contract).where(Contract.quota_id == quota.id, Contract.voided_at.is_(None)))
+    if contract is None:
+        raise QuotaNotSoldError(quota=f"{quota.group.code}/{quota.number}", status=quota.status)
+    return contract
+
+
+def get_contract_details(group_code: str, quota_number: int) -> ContractDetails:
+    contract = get_current_contract(get_quota_by_number(group_code, quota_number))
+    today = get_today()
+    [statement] = build_quota_statements([contract], today)
+    return ContractDetails(contract, statement, fetch_installments(contract, today))
+
+
+def list_member_quotas(cpf: str) -> list[QuotaStatement]:
+    return get_member_statement(get_user_by_cpf(cpf).id).quotas
+
+
+def cancel_quota(group_code: str, quota_number: int) -> Quota:
+    [quota] = lock_quotas([get_quota_by_number(group_code, quota_number).id])
+    if quota.status not in PAYABLE_QUOTA_STATUSES:
+        raise QuotaNotCancellableError(status=quota.status)
+
+    contract = get_current_contract(quota)
+    quota.status = QuotaStatus.CANCELLED
+    cancel_contract_slips(contract)
+    publish_contract_change(contract)
+    publish_invalidation([contract.approved_member.id], [Topic.ASSEMBLIES, Topic.PREFERENCES])
+    db.session.commit()
+    return quota
