@@ -18,6 +18,7 @@ class EmailStatus(StrEnum):
     QUEUED = auto()
     SENT = auto()
     FAILED = auto()
+    CANCELLED = auto()
 
 
 class FailedEmailNotFoundError(NotFoundError):

@@ -1,6 +1,6 @@
 """pt-BR display formats for PDFs, e-mails and the command line."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from datetime import date, datetime
 from decimal import Decimal
 
@@ -46,6 +46,11 @@ def format_phone(digits: str) -> str:
 
 def format_quota_label(group_code: str, quota_number: int) -> str:
     return f"Grupo {group_code} · Cota {quota_number}"
+
+
+def format_quotas_label(group_code: str, quota_numbers: Collection[int]) -> str:
+    noun = "Cotas" if len(quota_numbers) > 1 else "Cota"
+    return f"Grupo {group_code} · {noun} {format_number_ranges(quota_numbers)}"
 
 
 def format_number_ranges(values: Iterable[int]) -> str:

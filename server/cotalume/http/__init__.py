@@ -5,9 +5,11 @@ from flask import Flask, Response
 from cotalume.config import Settings
 from cotalume.http import (
     administrator,
+    documents,
     health,
     portfolio,
     reservations,
+    sales,
     sessions,
     slips,
     statement,
@@ -24,9 +26,11 @@ MAX_JSON_BODY_BYTES = 64 * 1024
 
 BLUEPRINTS = [
     administrator.blueprint,
+    documents.blueprint,
     health.blueprint,
     portfolio.blueprint,
     reservations.blueprint,
+    sales.blueprint,
     sessions.blueprint,
     slips.blueprint,
     statement.blueprint,

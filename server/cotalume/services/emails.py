@@ -2,7 +2,7 @@
 
 import logging
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from cotalume.config import get_settings
 from cotalume.database.base import db
@@ -13,6 +13,7 @@ from cotalume.domain.emails import EmailStatus, get_retry_delay
 from cotalume.extensions import get_celery
 from cotalume.mail.message import EmailContent, build_message
 from cotalume.mail.smtp import send_message
+from cotalume.services.events import publish_email_change
 
 SEND_TASK_NAME = "send_due_emails"
 
@@ -27,6 +28,20 @@ def queue_email(recipient: str, content: EmailContent) -> OutgoingEmail:
     db.session.flush()
     run_after_commit(lambda: get_celery().send_task(SEND_TASK_NAME))
     return email
+
+
+def try_lock_email(email: OutgoingEmail) -> bool:
+    """Return False, without waiting for the SMTP server, if a worker is sending email right now."""
+    query = select(OutgoingEmail.id).where(OutgoingEmail.id == email.id).with_for_update(skip_locked=True)
+    return db.session.scalar(query) is not None
+
+
+def cancel_unsent_email(email: OutgoingEmail) -> None:
+    db.session.execute(
+        update(OutgoingEmail)
+        .where(OutgoingEmail.id == email.id, OutgoingEmail.status != EmailStatus.SENT)
+        .values(status=EmailStatus.CANCELLED, message=None)
+    )
 
 
 def lock_next_due_email() -> OutgoingEmail | None:
@@ -67,4 +82,5 @@ def attempt_delivery(email: OutgoingEmail) -> None:
 def send_due_emails() -> None:
     while email := lock_next_due_email():
         attempt_delivery(email)
+        publish_email_change(email)
         db.session.commit()

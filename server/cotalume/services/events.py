@@ -7,7 +7,9 @@ from sqlalchemy import select
 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
+from cotalume.database.emails import OutgoingEmail
 from cotalume.database.hooks import run_after_commit
+from cotalume.database.sales import Sale
 from cotalume.database.sessions import AuthSession, match_active_sessions
 from cotalume.domain.events import Topic
 from cotalume.extensions import get_socketio
@@ -36,3 +38,9 @@ def publish_invalidation(user_ids: Iterable[UUID], topics: Iterable[Topic]) -> N
 def publish_contract_change(contract: Contract) -> None:
     user_ids = [user_id for user_id in (contract.member_id, contract.seller_id) if user_id is not None]
     publish_invalidation(user_ids, CONTRACT_TOPICS)
+
+
+def publish_email_change(email: OutgoingEmail) -> None:
+    """A sale shows its seller the delivery status of its e-mail."""
+    if seller_ids := db.session.scalars(select(Sale.seller_id).where(Sale.email_id == email.id)).all():
+        publish_invalidation(seller_ids, [Topic.SALES])

@@ -169,12 +169,19 @@ def upgrade() -> None:
         sa.Column("id", mysql.BINARY(length=16), nullable=False),
         sa.Column("seller_id", mysql.BINARY(length=16), nullable=False),
         sa.Column("reservation_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("client", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("reject_reason", sa.String(length=255), nullable=True),
+        sa.Column("email_id", mysql.BINARY(length=16), nullable=True),
+        sa.Column("accepted_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["email_id"], ["outgoing_emails.id"], name=op.f("fk_sales_email_id")),
         sa.ForeignKeyConstraint(["reservation_id"], ["reservations.id"], name=op.f("fk_sales_reservation_id")),
         sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_sales_seller_id")),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(op.f("ix_sales_seller_id_created_at"), "sales", ["seller_id", "created_at"], unique=False)
     op.create_index(op.f("ix_sales_status"), "sales", ["status"], unique=False)
     op.create_table(
         "contracts",
@@ -197,6 +204,23 @@ def upgrade() -> None:
         sa.UniqueConstraint("quota_id", "current_marker", name=op.f("uq_contracts_quota_id_current_marker")),
     )
     op.create_index(op.f("ix_contracts_seller_id_member_id"), "contracts", ["seller_id", "member_id"], unique=False)
+    op.create_table(
+        "documents",
+        sa.Column("id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("seller_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("sale_id", mysql.BINARY(length=16), nullable=True),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("filename", sa.String(length=100), nullable=False),
+        sa.Column("mime", sa.String(length=32), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("sha256", sa.String(length=64), nullable=False),
+        sa.Column("storage_key", sa.String(length=64), nullable=False),
+        sa.Column("uploaded_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_documents_sale_id")),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_documents_seller_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_documents_sale_id_uploaded_at"), "documents", ["sale_id", "uploaded_at"], unique=False)
     op.create_table(
         "reservation_items",
         sa.Column("reservation_id", mysql.BINARY(length=16), nullable=False),
