@@ -4,6 +4,8 @@ from cotalume.database.base import db
 from dev.seed.groups import seed_groups
 from dev.seed.logins import seed_logins
 from dev.seed.portfolio import seed_portfolios
+from dev.seed.reservations import seed_reservations
+from dev.seed.sales import seed_sales
 from dev.seed.slips import seed_slips
 from dev.seed.statement import seed_statements
 
@@ -14,4 +16,6 @@ def seed_database() -> None:
     seed_statements()
     seed_portfolios()
     seed_slips()
+    seed_reservations()
+    seed_sales()
     db.session.commit()

@@ -16,7 +16,7 @@ SURNAMES = [
     *("Gonçalves", "Magalhães", "Peçanha", "Assunção", "Falcão", "Teixeira", "Queiroz", "Simões"),
 ]
 GROUP_CODES = ["1042", "2087", "1107"]
-SELLER_CLIENT_COUNT = 46
+SELLER_CLIENT_COUNT = 45
 OTHER_SELLER_CLIENT_COUNT = 8
 
 

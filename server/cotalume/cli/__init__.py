@@ -10,6 +10,7 @@ from cotalume.cli import (
     payments,
     pending,
     quotas,
+    sales,
     sellers,
 )
 
@@ -23,6 +24,7 @@ cli = click.Group(
         payments.commands,
         pending.commands,
         quotas.commands,
+        sales.commands,
         sellers.commands,
     ],
 )

@@ -53,3 +53,9 @@ class User(Entity):
         if self.seller_code is not None:
             roles.append(Role.SELLER)
         return roles
+
+    def set_contact(self, email: str, phone: str) -> None:
+        """An erased account can sign in again once it has contact data."""
+        self.email = email
+        self.phone = phone
+        self.erased_at = None

@@ -3,12 +3,14 @@
 from sqlalchemy import select
 
 from cotalume.database.base import db
+from cotalume.database.contracts import Contract
 from cotalume.database.payments import Payment, PaymentException
 from cotalume.database.slips import Slip
 from cotalume.domain.clock import get_today
 from cotalume.domain.payments import (
     DuplicatePaymentError,
     ExceptionReason,
+    ExceptionResolution,
     FuturePaymentDateError,
     PaymentReport,
     assess_payment,
@@ -93,3 +95,20 @@ def record_payment(report: PaymentReport) -> Payment:
         )
     db.session.commit()
     return payment
+
+
+def add_contract_ended_exceptions(contract: Contract) -> int:
+    """Put what was paid on a voided contract under review, unless it already is or was refunded. Return the cents."""
+    total_cents = 0
+    for payment in db.session.scalars(select(Payment).where(Payment.contract_id == contract.id)).all():
+        retained_cents = payment.amount_cents - sum(
+            exception.unapplied_cents
+            for exception in payment.exceptions
+            if exception.resolution in (None, ExceptionResolution.REFUNDED)
+        )
+        if retained_cents:
+            payment.exceptions.append(
+                PaymentException(reason=ExceptionReason.CONTRACT_ENDED, unapplied_cents=retained_cents)
+            )
+            total_cents += retained_cents
+    return total_cents
