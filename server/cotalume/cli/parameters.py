@@ -1,6 +1,7 @@
 """Parameter types backed by the domain's parsers."""
 
 from collections.abc import Callable
+from pathlib import Path
 
 import click
 
@@ -32,3 +33,4 @@ AMOUNT = ParsedType("amount", parse_positive_amount_cents)
 CPF = ParsedType("cpf", parse_cpf)
 DATE = ParsedType("date", parse_date)
 EMAIL = ParsedType("email", parse_email)
+INPUT_FILE = click.Path(exists=True, dir_okay=False, path_type=Path)

@@ -1,5 +1,6 @@
 """pt-BR display formats for PDFs, e-mails and the command line."""
 
+import unicodedata
 from collections.abc import Collection, Iterable
 from datetime import date, datetime
 from decimal import Decimal
@@ -10,6 +11,11 @@ from stdnum.br import cnpj, cpf
 from cotalume.domain.clock import BUSINESS_TIME_ZONE
 
 LOCALE = "pt_BR"
+
+
+def convert_to_ascii(text: str) -> str:
+    """Remove accents, and any character that has no ASCII base."""
+    return unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
 
 
 def format_currency(cents: int) -> str:

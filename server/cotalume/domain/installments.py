@@ -3,6 +3,7 @@
 from datetime import date, timedelta
 from decimal import Decimal
 from enum import StrEnum, auto
+from functools import lru_cache
 from typing import Protocol
 from uuid import UUID
 
@@ -58,6 +59,12 @@ def calculate_installment_amounts(
     return [regular_cents] * (term_months - 1) + [last_cents]
 
 
+@lru_cache(maxsize=1024)
+def list_monthly_dates(start_date: date, day: int, month_count: int) -> tuple[date, ...]:
+    """Cached because a portfolio import repeats a few schedules for many contracts."""
+    return tuple(start_date + relativedelta(months=index, day=day) for index in range(month_count))
+
+
 def calculate_due_dates(first_due_date: date, group_start_date: date, term_months: int) -> list[date]:
     """Return first_due_date, then monthly dates on the day of group_start_date, clamped to each month's end."""
     due_day = group_start_date.day
@@ -65,8 +72,7 @@ def calculate_due_dates(first_due_date: date, group_start_date: date, term_month
     second_due_date = earliest_date + relativedelta(day=due_day)
     if second_due_date < earliest_date:
         second_due_date += relativedelta(months=1, day=due_day)
-    later_due_dates = [second_due_date + relativedelta(months=index, day=due_day) for index in range(term_months - 1)]
-    return [first_due_date, *later_due_dates]
+    return [first_due_date, *list_monthly_dates(second_due_date, due_day, term_months - 1)]
 
 
 def is_overdue(due_date: date, today: date) -> bool:

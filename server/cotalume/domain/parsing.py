@@ -4,6 +4,8 @@ import re
 from datetime import date
 from decimal import Decimal
 
+MIN_YEAR = 1900
+MAX_YEAR = 2099
 BRAZILIAN_AMOUNT_PATTERN = re.compile(r"([0-9]{1,3}(?:\.[0-9]{3})+(?=,)|[0-9]+)(?:,([0-9]{1,2}))?")
 DECIMAL_POINT_AMOUNT_PATTERN = re.compile(r"([0-9]+)\.([0-9]{1,2})")
 BRAZILIAN_DATE_PATTERN = re.compile(r"(?P<day>[0-9]{1,2})[/.-](?P<month>[0-9]{1,2})[/.-](?P<year>[0-9]{4})")
@@ -32,6 +34,8 @@ def parse_date(text: str) -> date:
     match = BRAZILIAN_DATE_PATTERN.fullmatch(text.strip()) or ISO_DATE_PATTERN.fullmatch(text.strip())
     if match is None:
         raise ValueError(f"date={text!r} must be written as dd/mm/yyyy or yyyy-mm-dd")
+    if not MIN_YEAR <= int(match["year"]) <= MAX_YEAR:
+        raise ValueError(f"date={text!r} is outside the years {MIN_YEAR} to {MAX_YEAR}")
     try:
         return date(int(match["year"]), int(match["month"]), int(match["day"]))
     except ValueError as error:

@@ -40,7 +40,7 @@ def create_seller(seller_code: str, cpf: str, name: str, email: str, phone: str)
 
     seller.seller_code = seller_code
     if seller.email is None:
-        seller.email, seller.phone, seller.erased_at = email, phone, None
+        seller.set_contact(email, phone)
     db.session.add(seller)
     db.session.flush()
     publish_invalidation([seller.id], [Topic.USERS])
