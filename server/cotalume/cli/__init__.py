@@ -11,8 +11,11 @@ from cotalume.cli import (
     pending,
     portfolio,
     quotas,
+    remittances,
+    returns,
     sales,
     sellers,
+    slips,
 )
 
 cli = click.Group(
@@ -27,6 +30,9 @@ cli = click.Group(
         portfolio.commands,
         quotas.commands,
         sales.commands,
+        remittances.commands,
+        returns.commands,
         sellers.commands,
+        slips.commands,
     ],
 )

@@ -18,6 +18,8 @@ def list_pending_work() -> None:
         ("Deletion requests", work.deletion_request_count, "deletions list"),
         ("Payment exceptions", work.payment_exception_count, "exceptions list"),
         ("Failed e-mails", work.failed_email_count, "emails list"),
+        ("Slips to register", work.slip_registration_count, "remittances export"),
+        ("Slips to write off", work.slip_write_off_count, "remittances export"),
     ]
     print_table(
         ["Waiting", "Count", "Command"],

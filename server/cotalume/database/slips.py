@@ -38,7 +38,7 @@ class Slip(Entity):
     contract_id: Mapped[UUID] = mapped_column(ForeignKey("contracts.id"))
     type: Mapped[SlipType]
     amount_cents: Mapped[int]
-    due_date: Mapped[date]
+    due_date: Mapped[date] = mapped_column(index=True)
     provider_ref: Mapped[str] = mapped_column(String(20), unique=True)
     barcode: Mapped[str] = mapped_column(String(44))
     items: Mapped[list[LineItem]] = mapped_column(JsonSnapshot(list[LineItem]))

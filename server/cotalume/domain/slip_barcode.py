@@ -37,5 +37,14 @@ def build_typeable_line(barcode: str) -> str:
     return "".join(f"{field}{calculate_mod10(field)}" for field in checked_fields) + barcode[4:19]
 
 
+def parse_barcode(digits: str) -> str:
+    """Return the barcode of a barcode or a typeable line, after verifying its check digit."""
+    is_line = len(digits) == 47
+    barcode = digits[:4] + digits[32:] + digits[4:9] + digits[10:20] + digits[21:31] if is_line else digits
+    if int(barcode[4]) != calculate_barcode_check_digit(barcode[:4] + barcode[5:]):
+        raise ValueError(f"digits={digits} fail the barcode's check digit")
+    return barcode
+
+
 def format_typeable_line(line: str) -> str:
     return f"{line[:5]}.{line[5:10]} {line[10:15]}.{line[15:21]} {line[21:26]}.{line[26:32]} {line[32]} {line[33:]}"

@@ -43,6 +43,11 @@ class SlipNotFoundError(NotFoundError):
     message_template = "slip_id={slip_id} was not found"
 
 
+class UnknownProviderRefError(NotFoundError):
+    code = "unknown_provider_ref"
+    message_template = "no slip has provider_ref={provider_ref}"
+
+
 class SlipNotPayableError(ConflictError):
     code = "slip_not_payable"
     message_template = "slip_id={slip_id} has status={status}"

@@ -16,6 +16,7 @@ from cotalume.domain.details import ProfileChangeStatus
 from cotalume.domain.emails import EmailStatus
 from cotalume.domain.preferences import DebitStatus
 from cotalume.domain.sales import SaleStatus
+from cotalume.services.remittances import select_slip_ids_to_register, select_slip_ids_to_write_off
 
 
 @dataclass(frozen=True)
@@ -26,6 +27,8 @@ class PendingWork:
     deletion_request_count: int
     payment_exception_count: int
     failed_email_count: int
+    slip_registration_count: int
+    slip_write_off_count: int
 
 
 def count_rows(condition: ColumnElement[bool]) -> int:
@@ -40,4 +43,6 @@ def count_pending_work() -> PendingWork:
         deletion_request_count=count_rows(DeletionRequest.status == DeletionStatus.RECEIVED),
         payment_exception_count=count_rows(PaymentException.resolution.is_(None)),
         failed_email_count=count_rows(OutgoingEmail.status == EmailStatus.FAILED),
+        slip_registration_count=len(db.session.scalars(select_slip_ids_to_register()).all()),
+        slip_write_off_count=len(db.session.scalars(select_slip_ids_to_write_off()).all()),
     )

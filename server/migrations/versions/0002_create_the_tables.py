@@ -43,6 +43,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_quota_groups_code")),
     )
     op.create_table(
+        "remittances",
+        sa.Column("number", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("beneficiary", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("registration_count", sa.BigInteger(), nullable=False),
+        sa.Column("write_off_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("number"),
+    )
+    op.create_table(
         "slip_numbers",
         sa.Column("value", sa.BigInteger(), autoincrement=True, nullable=False),
         sa.PrimaryKeyConstraint("value"),
@@ -282,6 +291,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("contract_id", "idempotency_key", name=op.f("uq_slips_contract_id_idempotency_key")),
         sa.UniqueConstraint("provider_ref", name=op.f("uq_slips_provider_ref")),
     )
+    op.create_index(op.f("ix_slips_due_date"), "slips", ["due_date"], unique=False)
     op.create_table(
         "payments",
         sa.Column("id", mysql.BINARY(length=16), nullable=False),
@@ -302,6 +312,29 @@ def upgrade() -> None:
             "ordinal",
             name=op.f("uq_payments_provider_ref_paid_at_amount_cents_ordinal"),
         ),
+    )
+    op.create_table(
+        "slip_registrations",
+        sa.Column("slip_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("remittance_number", sa.BigInteger(), nullable=True),
+        sa.Column("write_off_remittance_number", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["remittance_number"], ["remittances.number"], name=op.f("fk_slip_registrations_remittance_number")
+        ),
+        sa.ForeignKeyConstraint(["slip_id"], ["slips.id"], name=op.f("fk_slip_registrations_slip_id")),
+        sa.ForeignKeyConstraint(
+            ["write_off_remittance_number"],
+            ["remittances.number"],
+            name=op.f("fk_slip_registrations_write_off_remittance_number"),
+        ),
+        sa.PrimaryKeyConstraint("slip_id"),
+    )
+    op.create_index(
+        op.f("ix_slip_registrations_status_write_off_remittance_number"),
+        "slip_registrations",
+        ["status", "write_off_remittance_number"],
+        unique=False,
     )
     op.create_table(
         "payment_exceptions",
