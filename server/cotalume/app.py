@@ -1,11 +1,14 @@
 """The application factory."""
 
+import logging
+
 from flask import Flask
 
 from cotalume.config import Settings, load_settings
 from cotalume.database.schema import verify_schema_revision
 from cotalume.extensions import init_celery, init_database, init_jwt, init_socketio
 from cotalume.http import init_http
+from cotalume.http.request_ids import build_log_handler
 
 
 def create_app(settings: Settings | None = None) -> Flask:
@@ -22,6 +25,7 @@ def create_app(settings: Settings | None = None) -> Flask:
 
 def create_verified_app() -> Flask:
     """Create the application for a long-running process, which must not start on an old schema."""
+    logging.basicConfig(handlers=[build_log_handler()])
     app = create_app()
     with app.app_context():
         verify_schema_revision()

@@ -31,6 +31,7 @@ class Settings(BaseSettings):
     redis_url: str = Field(pattern=r"^rediss?://")
     secret_key: SecretStr = Field(min_length=32)
     documents_directory: Path
+    trusted_proxy_count: int = Field(default=0, ge=0)
 
     smtp_host: str
     smtp_port: int = 587

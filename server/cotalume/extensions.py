@@ -6,10 +6,12 @@ from flask import Flask, current_app
 from flask_jwt_extended import JWTManager
 from flask_socketio import SocketIO
 from socketio import RedisManager
+from sqlalchemy import event
 
 from cotalume.config import Settings
 from cotalume.database import import_models
 from cotalume.database.base import db
+from cotalume.database.redaction import redact_driver_error
 
 REDIS_TIMEOUT_SECONDS = 1
 
@@ -17,12 +19,15 @@ REDIS_TIMEOUT_SECONDS = 1
 def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "hide_parameters": True,
         "isolation_level": "READ COMMITTED",
         "pool_pre_ping": True,
         "pool_size": 20,
     }
     import_models()
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "handle_error", redact_driver_error)
 
 
 def init_jwt(app: Flask, settings: Settings) -> None:

@@ -1,6 +1,7 @@
 """The HTTP API. A route parses its request, calls one service function and serializes the result."""
 
 from flask import Flask, Response
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from cotalume.config import Settings
 from cotalume.http import (
@@ -21,6 +22,7 @@ from cotalume.http.events import accept_connection
 from cotalume.http.json_provider import OrjsonProvider
 from cotalume.http.openapi import register_blueprints
 from cotalume.http.rate_limits import init_rate_limits
+from cotalume.http.request_ids import add_request_id_header
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 
@@ -44,11 +46,19 @@ def forbid_caching(response: Response) -> Response:
     return response
 
 
+def trust_proxies(app: Flask, proxy_count: int) -> None:
+    """Rate limits count per client address, so earlier X-Forwarded-For entries, which a client can set, are ignored."""
+    middleware = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))
+    app.wsgi_app = middleware  # type: ignore[method-assign]  # Flask's documented way to add middleware
+
+
 def init_http(app: Flask, settings: Settings) -> None:
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.json = OrjsonProvider(app)
     app.before_request(authorize_request)
     app.after_request(forbid_caching)
+    app.after_request(add_request_id_header)
+    trust_proxies(app, settings.trusted_proxy_count)
     register_blueprints(app, BLUEPRINTS)
     register_error_handlers(app)
     init_rate_limits(app, settings)

@@ -27,6 +27,7 @@ def test_only_the_expected_routes_are_public():
     assert list_endpoints(Access.PUBLIC) == [
         "administrator.get_administrator",
         "health.check_health",
+        "health.check_readiness",
         "sessions.refresh_session",
         "sessions.sign_in",
         "sessions.sign_out",

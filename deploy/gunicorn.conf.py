@@ -1,0 +1,13 @@
+"""gunicorn's settings. It reads the worker count from WEB_CONCURRENCY, and nginx writes the access log."""
+
+wsgi_app = "cotalume.app:create_verified_app()"
+bind = "0.0.0.0:8000"
+# A threaded worker would hold one thread per WebSocket.
+worker_class = "gevent"
+worker_connections = 4000
+# Longer than nginx's upstream keepalive_timeout, so that nginx never reuses a connection that is closing.
+keepalive = 75
+# Open WebSockets delay every shutdown by this long.
+graceful_timeout = 8
+# The image's user has no home directory for it.
+control_socket_disable = True
