@@ -1,0 +1,96 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import type { Error as ErrorResponse } from "@cotalume/mobile/src/api/generated";
+import { expect, type Locator, type Page } from "@playwright/test";
+import type { TFunction } from "i18next";
+import path from "node:path";
+
+import credentials from "../../../dev/seed/logins.json";
+import { API_URL, PREVIEW_URL } from "./environment";
+
+type ControlRole = "button" | "tab" | "radio" | "checkbox" | "switch";
+
+// These rules concern a browser's keyboard focus and page, which the phone app does not have.
+const BROWSER_ONLY_RULES = ["scrollable-region-focusable", "aria-hidden-focus", "document-title"];
+
+/** Uses the app as a person does. Earlier screens stay in the page, so every query is limited to what is visible. */
+export class AppDriver {
+  constructor(
+    private readonly page: Page,
+    private readonly t: TFunction,
+    private readonly screenshotDirectory: string,
+  ) {}
+
+  /** A string matches the whole name, and a regular expression any part. */
+  getControl(name: string | RegExp, role: ControlRole = "button"): Locator {
+    return this.page.getByRole(role, { name, exact: true }).first();
+  }
+
+  getText(text: string | RegExp): Locator {
+    const isExposed = this.page.locator(":not([aria-hidden=true] *)");
+    return this.page.getByText(text).and(isExposed).filter({ visible: true }).first();
+  }
+
+  getField(label: string): Locator {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  async pressControl(name: string | RegExp, role: ControlRole = "button"): Promise<void> {
+    await this.getControl(name, role).click();
+  }
+
+  async openApp(): Promise<void> {
+    await this.page.goto(PREVIEW_URL);
+  }
+
+  async signIn(login: keyof typeof credentials.logins, password = credentials.password): Promise<void> {
+    await this.openApp();
+    await this.getField(this.t("auth.identifier")).fill(credentials.logins[login].cpf);
+    await this.getField(this.t("auth.password")).fill(password);
+    await this.pressControl(this.t("auth.signIn"));
+  }
+
+  async openQuota(groupCode: string): Promise<void> {
+    await this.pressControl(new RegExp(`${groupCode} · .*%`));
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    await this.page.context().setOffline(isOffline);
+  }
+
+  /** Leaves requests to the API path `glob` unanswered, to show a loading state. */
+  async stallRequests(glob: string): Promise<void> {
+    await this.page.route(API_URL + glob, () => undefined);
+  }
+
+  async failRequests(glob: string, status = 500, error: Partial<ErrorResponse> = {}): Promise<void> {
+    const json = { code: "internal_error", message: "", details: {}, ...error };
+    await this.page.route(API_URL + glob, (route) => route.fulfill({ status, json }));
+  }
+
+  /** Waits for `expectedContent`, checks the screen's accessibility and saves it as `name`.png. */
+  async captureScreen(name: string, expectedContent: Locator): Promise<void> {
+    await expectedContent.scrollIntoViewIfNeeded();
+    await this.page.mouse.move(0, 0);
+    await this.saveStableScreenshot(path.join(this.screenshotDirectory, `${name}.png`));
+
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .withTags(["wcag2a", "wcag2aa"])
+      .disableRules(BROWSER_ONLY_RULES)
+      .setLegacyMode()
+      .analyze();
+    const findings = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+    expect.soft(findings, `accessibility of screen=${name}`).toEqual([]);
+  }
+
+  /** Two identical pictures in a row mean that transitions have ended. A spinner never ends, so attempts are bounded. */
+  private async saveStableScreenshot(filePath: string): Promise<void> {
+    let previousImage: Buffer = Buffer.alloc(0);
+    for (let attempt = 0; attempt < 6; attempt += 1) {
+      const image = await this.page.screenshot({ path: filePath, animations: "disabled" });
+      if (image.equals(previousImage)) {
+        return;
+      }
+      previousImage = image;
+    }
+  }
+}

@@ -1,0 +1,1 @@
+export { createSnapshot as default } from "./database";

@@ -1,0 +1,29 @@
+import type { APIRequestContext } from "@playwright/test";
+
+import { API_URL } from "../support/environment";
+import { credentials, expect, test } from "../support/fixtures";
+
+async function getAuthorizationHeader(request: APIRequestContext, cpf: string): Promise<Record<string, string>> {
+  const data = { identifier: cpf, password: credentials.password, deviceName: "Test" };
+  const { accessToken } = await (await request.post(`${API_URL}/auth/login`, { data })).json();
+  return { Authorization: `Bearer ${accessToken}` };
+}
+
+test("acceptance 12: a client of another seller is not found", async ({ request }) => {
+  const ownerHeaders = await getAuthorizationHeader(request, credentials.logins.seller.cpf);
+  const clientPage = await (await request.get(`${API_URL}/portfolio?search=Carla`, { headers: ownerHeaders })).json();
+  const headers = await getAuthorizationHeader(request, credentials.logins.otherSeller.cpf);
+
+  const response = await request.get(`${API_URL}/portfolio/${clientPage.items[0].id}`, { headers });
+
+  expect(response.status()).toBe(404);
+});
+
+test("a search without accents finds a client", async ({ app }) => {
+  await app.signIn("seller");
+  await app.pressControl("Carteira", "tab");
+
+  await app.getField("Nome, CPF ou cota").fill("tomas sa");
+
+  await expect(app.getText("Tomás Sá")).toBeVisible();
+});

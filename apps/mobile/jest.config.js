@@ -1,0 +1,27 @@
+const ES_MODULE_PACKAGES = [
+  "(jest-)?react-native.*",
+  "@react-native.*",
+  "@react-navigation",
+  "expo.*",
+  "@expo.*",
+  "@shopify/flash-list",
+  "@reduxjs/toolkit",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: {
+      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller: { name: "metro", platform } }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
+    setupFilesAfterEnv: ["@cotalume/fakes/jestSetup.ts"],
+    clearMocks: true,
+  };
+}
+
+module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 60_000 };

@@ -1,0 +1,85 @@
+import { FakeApiError } from "@cotalume/fakes/api";
+import { FakeDevice } from "@cotalume/fakes/device";
+import { buildTokens, member } from "@cotalume/fakes/fixtures/users";
+
+import { ApiClient, SessionEndedError, TOKENS_STORAGE_KEY } from "./client";
+import { toApiError } from "./errors";
+
+const refreshedTokens = buildTokens(member, 2);
+
+async function createClientWithExpiredToken() {
+  const device = new FakeDevice(member);
+  device.api.setResponse("refreshSession", refreshedTokens);
+  device.api.setHandler("getUser", ({ authorization }) => {
+    if (authorization !== `Bearer ${refreshedTokens.accessToken}`) {
+      throw new FakeApiError(401, "invalid_session");
+    }
+    return member;
+  });
+  const onSessionRevoked = jest.fn();
+  const client = new ApiClient(device.server, device.secureStorage, onSessionRevoked);
+  await client.restoreSession();
+  return { device, client, onSessionRevoked };
+}
+
+test("refreshes an expired token and repeats the request", async () => {
+  const { client } = await createClientWithExpiredToken();
+
+  await expect(client.sendRequest({ url: "/me" })).resolves.toEqual(member);
+});
+
+test("runs one refresh for concurrent requests", async () => {
+  const { device, client } = await createClientWithExpiredToken();
+
+  await Promise.all([client.sendRequest({ url: "/me" }), client.sendRequest({ url: "/me" })]);
+
+  expect(device.api.getRequests("refreshSession")).toHaveLength(1);
+});
+
+test("stores the rotated refresh token", async () => {
+  const { device, client } = await createClientWithExpiredToken();
+
+  await client.refreshTokens();
+
+  expect(await device.secureStorage.getItem(TOKENS_STORAGE_KEY)).toContain(refreshedTokens.refreshToken);
+});
+
+test("keeps the session when a refresh times out", async () => {
+  const { device, client, onSessionRevoked } = await createClientWithExpiredToken();
+  device.api.setTimeout("refreshSession");
+
+  const error = await client.sendRequest({ url: "/me" }).catch(toApiError);
+
+  expect(error.code).toBe("timeout");
+  expect(onSessionRevoked).not.toHaveBeenCalled();
+});
+
+test("discards a response that arrives after the session ended", async () => {
+  const { client } = await createClientWithExpiredToken();
+  const request = client.sendRequest({ url: "/quotas" });
+
+  void client.endSession();
+
+  await expect(request).rejects.toBeInstanceOf(SessionEndedError);
+});
+
+test("does not store tokens whose refresh finishes after sign-out", async () => {
+  const { device, client } = await createClientWithExpiredToken();
+
+  await Promise.allSettled([client.refreshTokens(), client.endSession()]);
+
+  expect(await device.secureStorage.getItem(TOKENS_STORAGE_KEY)).toBeNull();
+});
+
+test("gives each request a 15-second timeout", async () => {
+  const adapter = jest.fn().mockResolvedValue({ status: 200 });
+  const client = new ApiClient(
+    { baseUrl: "https://api.example.com", adapter },
+    new FakeDevice().secureStorage,
+    jest.fn(),
+  );
+
+  await client.sendRequest({ url: "/administrator" });
+
+  expect(adapter).toHaveBeenCalledWith(expect.objectContaining({ timeout: 15_000 }));
+});

@@ -1,0 +1,747 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "administrator",
+  "documents",
+  "health",
+  "portfolio",
+  "reservations",
+  "sales",
+  "sessions",
+  "slips",
+  "statement",
+  "users",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getAdministrator: build.query<GetAdministratorApiResponse, GetAdministratorApiArg>({
+        query: () => ({ url: `/administrator` }),
+        providesTags: ["administrator"],
+      }),
+      uploadDocument: build.mutation<UploadDocumentApiResponse, UploadDocumentApiArg>({
+        query: (queryArg) => ({ url: `/documents`, method: "POST", body: queryArg }),
+        invalidatesTags: ["documents"],
+      }),
+      downloadDocument: build.query<DownloadDocumentApiResponse, DownloadDocumentApiArg>({
+        query: (queryArg) => ({ url: `/documents/${queryArg}` }),
+        providesTags: ["documents"],
+      }),
+      checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+      listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
+        query: (queryArg) => ({
+          url: `/portfolio`,
+          params: {
+            page: queryArg.page,
+            pageSize: queryArg.pageSize,
+            search: queryArg.search,
+            filter: queryArg.filter,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ["portfolio"],
+      }),
+      getClientStatement: build.query<GetClientStatementApiResponse, GetClientStatementApiArg>({
+        query: (queryArg) => ({ url: `/portfolio/${queryArg}` }),
+        providesTags: ["portfolio"],
+      }),
+      sendClientSlip: build.mutation<SendClientSlipApiResponse, SendClientSlipApiArg>({
+        query: (queryArg) => ({ url: `/portfolio/quotas/${queryArg}/send-slip`, method: "POST" }),
+        invalidatesTags: ["portfolio"],
+      }),
+      listOpenGroups: build.query<ListOpenGroupsApiResponse, ListOpenGroupsApiArg>({
+        query: (queryArg) => ({
+          url: `/groups`,
+          params: {
+            page: queryArg.page,
+            pageSize: queryArg.pageSize,
+            minCreditValue: queryArg.minCreditValue,
+            maxCreditValue: queryArg.maxCreditValue,
+            minTermMonths: queryArg.minTermMonths,
+            maxTermMonths: queryArg.maxTermMonths,
+          },
+        }),
+        providesTags: ["reservations"],
+      }),
+      listAvailableQuotas: build.query<ListAvailableQuotasApiResponse, ListAvailableQuotasApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${queryArg.groupId}/quotas`,
+          params: {
+            page: queryArg.page,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["reservations"],
+      }),
+      reserveQuotas: build.mutation<ReserveQuotasApiResponse, ReserveQuotasApiArg>({
+        query: (queryArg) => ({ url: `/reservations`, method: "POST", body: queryArg }),
+        invalidatesTags: ["reservations"],
+      }),
+      listReservations: build.query<ListReservationsApiResponse, ListReservationsApiArg>({
+        query: (queryArg) => ({
+          url: `/reservations`,
+          params: {
+            page: queryArg.page,
+            pageSize: queryArg.pageSize,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["reservations"],
+      }),
+      getReservation: build.query<GetReservationApiResponse, GetReservationApiArg>({
+        query: (queryArg) => ({ url: `/reservations/${queryArg}` }),
+        providesTags: ["reservations"],
+      }),
+      releaseReservation: build.mutation<ReleaseReservationApiResponse, ReleaseReservationApiArg>({
+        query: (queryArg) => ({ url: `/reservations/${queryArg}/release`, method: "POST" }),
+        invalidatesTags: ["reservations"],
+      }),
+      submitSale: build.mutation<SubmitSaleApiResponse, SubmitSaleApiArg>({
+        query: (queryArg) => ({ url: `/sales`, method: "POST", body: queryArg }),
+        invalidatesTags: ["sales"],
+      }),
+      listSales: build.query<ListSalesApiResponse, ListSalesApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          params: {
+            page: queryArg.page,
+            pageSize: queryArg.pageSize,
+            status: queryArg.status,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["sales"],
+      }),
+      getSellerSummary: build.query<GetSellerSummaryApiResponse, GetSellerSummaryApiArg>({
+        query: () => ({ url: `/sales/summary` }),
+        providesTags: ["sales"],
+      }),
+      getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
+        query: (queryArg) => ({ url: `/sales/${queryArg}` }),
+        providesTags: ["sales"],
+      }),
+      resendSaleEmail: build.mutation<ResendSaleEmailApiResponse, ResendSaleEmailApiArg>({
+        query: (queryArg) => ({ url: `/sales/${queryArg}/resend`, method: "POST" }),
+        invalidatesTags: ["sales"],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({ url: `/auth/login`, method: "POST", body: queryArg }),
+        invalidatesTags: ["sessions"],
+      }),
+      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+        query: (queryArg) => ({ url: `/auth/refresh`, method: "POST", body: queryArg }),
+        invalidatesTags: ["sessions"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: (queryArg) => ({ url: `/auth/logout`, method: "POST", body: queryArg }),
+        invalidatesTags: ["sessions"],
+      }),
+      previewSlip: build.query<PreviewSlipApiResponse, PreviewSlipApiArg>({
+        query: (queryArg) => ({ url: `/slips/preview`, method: "POST", body: queryArg }),
+        providesTags: ["slips"],
+      }),
+      issueSlip: build.mutation<IssueSlipApiResponse, IssueSlipApiArg>({
+        query: (queryArg) => ({ url: `/slips`, method: "POST", body: queryArg }),
+        invalidatesTags: ["slips"],
+      }),
+      listSlips: build.query<ListSlipsApiResponse, ListSlipsApiArg>({
+        query: (queryArg) => ({
+          url: `/slips`,
+          params: {
+            page: queryArg.page,
+            pageSize: queryArg.pageSize,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["slips"],
+      }),
+      getSlip: build.query<GetSlipApiResponse, GetSlipApiArg>({
+        query: (queryArg) => ({ url: `/slips/${queryArg}` }),
+        providesTags: ["slips"],
+      }),
+      downloadSlipPdf: build.query<DownloadSlipPdfApiResponse, DownloadSlipPdfApiArg>({
+        query: (queryArg) => ({ url: `/slips/${queryArg}/pdf` }),
+        providesTags: ["slips"],
+      }),
+      getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
+        query: () => ({ url: `/quotas` }),
+        providesTags: ["statement"],
+      }),
+      listInstallments: build.query<ListInstallmentsApiResponse, ListInstallmentsApiArg>({
+        query: (queryArg) => ({ url: `/quotas/${queryArg}/installments` }),
+        providesTags: ["statement"],
+      }),
+      getBalanceHistory: build.query<GetBalanceHistoryApiResponse, GetBalanceHistoryApiArg>({
+        query: (queryArg) => ({ url: `/quotas/${queryArg}/balance-history` }),
+        providesTags: ["statement"],
+      }),
+      downloadStatementPdf: build.query<DownloadStatementPdfApiResponse, DownloadStatementPdfApiArg>({
+        query: (queryArg) => ({ url: `/quotas/${queryArg}/pdf` }),
+        providesTags: ["statement"],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["users"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type GetAdministratorApiResponse = /** status 200 OK */ Administrator;
+export type GetAdministratorApiArg = void;
+export type UploadDocumentApiResponse = /** status 201 Created */ Document;
+export type UploadDocumentApiArg = DocumentUpload;
+export type DownloadDocumentApiResponse = /** status 200 OK */ Blob;
+export type DownloadDocumentApiArg = string;
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type ListClientsApiResponse = /** status 200 OK */ ClientPage;
+export type ListClientsApiArg = {
+  page?: number;
+  pageSize?: number;
+  search?: string;
+  filter?: "all" | "overdue" | "contemplated";
+  sort?: "overdue" | "name" | "newest";
+};
+export type GetClientStatementApiResponse = /** status 200 OK */ ClientStatement;
+export type GetClientStatementApiArg = string;
+export type SendClientSlipApiResponse = /** status 202 Accepted */ SlipDelivery;
+export type SendClientSlipApiArg = string;
+export type ListOpenGroupsApiResponse = /** status 200 OK */ GroupPage;
+export type ListOpenGroupsApiArg = {
+  page?: number;
+  pageSize?: number;
+  minCreditValue?: number;
+  maxCreditValue?: number;
+  minTermMonths?: number;
+  maxTermMonths?: number;
+};
+export type ListAvailableQuotasApiResponse = /** status 200 OK */ AvailableQuotaPage;
+export type ListAvailableQuotasApiArg = {
+  groupId: string;
+  page?: number;
+  pageSize?: number;
+};
+export type ReserveQuotasApiResponse = /** status 201 Created */ Reservation;
+export type ReserveQuotasApiArg = ReservationRequest;
+export type ListReservationsApiResponse = /** status 200 OK */ ReservationPage;
+export type ListReservationsApiArg = {
+  page?: number;
+  pageSize?: number;
+  status?: "active" | "converted" | "expired" | "released";
+};
+export type GetReservationApiResponse = /** status 200 OK */ Reservation;
+export type GetReservationApiArg = string;
+export type ReleaseReservationApiResponse = /** status 200 OK */ Reservation;
+export type ReleaseReservationApiArg = string;
+export type SubmitSaleApiResponse = /** status 201 Created */ Sale;
+export type SubmitSaleApiArg = SaleRequest;
+export type ListSalesApiResponse = /** status 200 OK */ SalePage;
+export type ListSalesApiArg = {
+  page?: number;
+  pageSize?: number;
+  status?: "submitted" | "approved" | "rejected";
+  startDate?: string;
+  endDate?: string;
+};
+export type GetSellerSummaryApiResponse = /** status 200 OK */ SellerSummary;
+export type GetSellerSummaryApiArg = void;
+export type GetSaleApiResponse = /** status 200 OK */ Sale;
+export type GetSaleApiArg = string;
+export type ResendSaleEmailApiResponse = /** status 202 Accepted */ Sale;
+export type ResendSaleEmailApiArg = string;
+export type SignInApiResponse = /** status 200 OK */ SessionTokens;
+export type SignInApiArg = SignInRequest;
+export type RefreshSessionApiResponse = /** status 200 OK */ SessionTokens;
+export type RefreshSessionApiArg = RefreshRequest;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = RefreshRequest;
+export type PreviewSlipApiResponse = /** status 200 OK */ SlipPreview;
+export type PreviewSlipApiArg = SlipPreviewRequest;
+export type IssueSlipApiResponse = /** status 201 Created */ Slip;
+export type IssueSlipApiArg = SlipRequest;
+export type ListSlipsApiResponse = /** status 200 OK */ SlipPage;
+export type ListSlipsApiArg = {
+  page?: number;
+  pageSize?: number;
+  status?: "issued" | "paid" | "expired" | "cancelled";
+};
+export type GetSlipApiResponse = /** status 200 OK */ Slip;
+export type GetSlipApiArg = string;
+export type DownloadSlipPdfApiResponse = /** status 200 OK */ Blob;
+export type DownloadSlipPdfApiArg = string;
+export type GetStatementApiResponse = /** status 200 OK */ Statement;
+export type GetStatementApiArg = void;
+export type ListInstallmentsApiResponse = /** status 200 OK */ Installment[];
+export type ListInstallmentsApiArg = string;
+export type GetBalanceHistoryApiResponse = /** status 200 OK */ BalanceHistory;
+export type GetBalanceHistoryApiArg = string;
+export type DownloadStatementPdfApiResponse = /** status 200 OK */ Blob;
+export type DownloadStatementPdfApiArg = string;
+export type GetUserApiResponse = /** status 200 OK */ User;
+export type GetUserApiArg = void;
+export type Administrator = {
+  name: string;
+  cnpj: string;
+  address: string;
+  phone: string;
+  email: string;
+  privacyPolicyUrl: string;
+};
+export type Error = {
+  code:
+    | "bad_request"
+    | "client_email_missing"
+    | "client_not_found"
+    | "document_id_reused"
+    | "document_not_found"
+    | "document_storage_full"
+    | "document_too_large"
+    | "documents_unavailable"
+    | "group_not_found"
+    | "group_not_open"
+    | "idempotency_key_reused"
+    | "installments_not_payable"
+    | "internal_error"
+    | "invalid_acceptance_time"
+    | "invalid_credentials"
+    | "invalid_session"
+    | "method_not_allowed"
+    | "not_enough_quotas"
+    | "not_found"
+    | "nothing_to_pay"
+    | "payload_too_large"
+    | "quota_not_found"
+    | "quotas_not_reserved"
+    | "quotas_taken"
+    | "rate_limited"
+    | "required_documents_missing"
+    | "reservation_id_reused"
+    | "reservation_not_active"
+    | "reservation_not_found"
+    | "role_required"
+    | "sale_id_reused"
+    | "sale_not_found"
+    | "sale_rejected"
+    | "slip_amount_changed"
+    | "slip_amount_too_large"
+    | "slip_not_found"
+    | "slip_not_payable"
+    | "unsupported_document_type"
+    | "validation_failed";
+  message: string;
+  details: {
+    [key: string]: unknown;
+  };
+};
+export type Document = {
+  id: string;
+  kind: "id_front" | "id_back" | "address_proof" | "other";
+  filename: string;
+  mime: "image/jpeg" | "image/png" | "application/pdf";
+  sizeBytes: number;
+};
+export type DocumentUpload = {
+  /** Generated by the app for each file, and repeated in a retry. */
+  id: string;
+  kind: "id_front" | "id_back" | "address_proof" | "other";
+  file: Blob;
+};
+export type ClientQuota = {
+  id: string;
+  groupCode: string;
+  number: number;
+  status: "available" | "reserved" | "sold" | "active" | "contemplated" | "cancelled" | "paid_off";
+};
+export type ClientSummary = {
+  id: string;
+  name: string;
+  quotas: ClientQuota[];
+  isOverdue: boolean;
+  overdueTotal: number;
+};
+export type ClientCounts = {
+  all: number;
+  overdue: number;
+  contemplated: number;
+};
+export type ClientPage = {
+  totalCount: number;
+  nextPage: number | null;
+  items: ClientSummary[];
+  counts: ClientCounts;
+};
+export type Client = {
+  id: string;
+  name: string;
+  cpf: string;
+  email: string | null;
+  phone: string | null;
+};
+export type AccountPosition = {
+  quotaCount: number;
+  creditValue: number;
+  paidAmount: number;
+  outstandingBalance: number;
+  overdueTotal: number;
+};
+export type Composition = {
+  amount: number;
+  commonFund: number;
+  adminFee: number;
+  reserveFund: number;
+};
+export type Plan = {
+  creditValue: number;
+  termMonths: number;
+  adminFeePct: string;
+  reserveFundPct: string;
+  total: Composition;
+  installment: Composition;
+  lastInstallment: number;
+};
+export type LineItem = {
+  installmentId: string;
+  seq: number;
+  dueDate: string;
+  amount: number;
+  fee: number;
+  interest: number;
+  total: number;
+  daysOverdue: number;
+};
+export type Quota = {
+  id: string;
+  groupId: string;
+  groupCode: string;
+  number: number;
+  status: "available" | "reserved" | "sold" | "active" | "contemplated" | "cancelled" | "paid_off";
+  contemplatedAt: string | null;
+  plan: Plan;
+  outstandingBalance: number;
+  paidAmount: number;
+  paidCount: number;
+  percentPaid: string;
+  /** What a winning bid took off one installment. */
+  bidCredit: number;
+  /** The last unpaid due date, or the payoff date. */
+  endDate: string;
+  nextInstallment: LineItem | null;
+  overdueCount: number;
+  /** Includes late charges up to today. */
+  overdueTotal: number;
+  percentOverdue: string;
+  paymentUnderReview: number;
+};
+export type NextAssembly = {
+  id: string;
+  groupCode: string;
+  date: string;
+  bidCutoff: string;
+};
+export type Statement = {
+  today: string;
+  position: AccountPosition;
+  quotas: Quota[];
+  nextAssembly: NextAssembly | null;
+};
+export type ClientStatement = {
+  client: Client;
+  statement: Statement;
+};
+export type SlipSummary = {
+  id: string;
+  quotaId: string;
+  groupCode: string;
+  quotaNumber: number;
+  type: "open" | "balance" | "anticipation" | "first";
+  status: "issued" | "paid" | "expired" | "cancelled";
+  amount: number;
+  dueDate: string;
+  issuedAt: string;
+  paidAt: string | null;
+};
+export type SlipDelivery = {
+  recipient: string;
+  slips: SlipSummary[];
+};
+export type Group = {
+  id: string;
+  code: string;
+  status: "forming" | "active" | "closed";
+  startDate: string;
+  plan: Plan;
+};
+export type GroupAvailability = {
+  group: Group;
+  availableCount: number;
+};
+export type GroupPage = {
+  totalCount: number;
+  nextPage: number | null;
+  items: GroupAvailability[];
+};
+export type QuotaReference = {
+  id: string;
+  number: number;
+};
+export type AvailableQuotaPage = {
+  totalCount: number;
+  nextPage: number | null;
+  items: QuotaReference[];
+};
+export type ReservationQuota = {
+  id: string;
+  number: number;
+  /** Only a reserved quota can enter a sale. */
+  status: "reserved" | "sold" | "released";
+  reservedUntil: string;
+};
+export type Reservation = {
+  id: string;
+  status: "active" | "converted" | "expired" | "released";
+  createdAt: string;
+  expiresAt: string;
+  group: Group;
+  quotas: ReservationQuota[];
+};
+export type ReservationRequest = {
+  /** Generated by the app, and repeated in a retry. */
+  id: string;
+  groupId: string;
+  quantity?: number;
+  quotaIds?: string[];
+};
+export type ReservationPage = {
+  totalCount: number;
+  nextPage: number | null;
+  items: Reservation[];
+};
+export type Address = {
+  cep: string;
+  street: string;
+  number: string;
+  complement: string;
+  district: string;
+  city: string;
+  uf: string;
+};
+export type SaleClient = {
+  name: string;
+  cpf: string;
+  email: string;
+  phone: string;
+  maritalStatus:
+    | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null)
+    | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null);
+  address: Address;
+};
+export type Sale = {
+  id: string;
+  status: "submitted" | "approved" | "rejected";
+  clientName: string;
+  groupCode: string;
+  quotas: QuotaReference[];
+  totalCreditValue: number;
+  /** failed from the first failed attempt; cancelled if the sale was rejected first. */
+  emailStatus: "queued" | "sent" | "failed" | "cancelled";
+  createdAt: string;
+  proposalNumber: string;
+  reservationId: string;
+  group: Group;
+  client: SaleClient;
+  documents: Document[];
+  firstSlips: SlipSummary[];
+  acceptedAt: string;
+  decidedAt: string | null;
+  rejectReason: string | null;
+  emailRecipient: string;
+  emailSentAt: string | null;
+};
+export type SaleRequest = {
+  /** Generated by the app, and repeated in a retry. */
+  id: string;
+  reservationId: string;
+  quotaIds: string[];
+  documentIds: string[];
+  client: SaleClient;
+  /** When the client signed. */
+  acceptedAt: string;
+};
+export type SaleSummary = {
+  id: string;
+  status: "submitted" | "approved" | "rejected";
+  clientName: string;
+  groupCode: string;
+  quotas: QuotaReference[];
+  totalCreditValue: number;
+  /** failed from the first failed attempt; cancelled if the sale was rejected first. */
+  emailStatus: "queued" | "sent" | "failed" | "cancelled";
+  createdAt: string;
+};
+export type SalePage = {
+  totalCount: number;
+  nextPage: number | null;
+  items: SaleSummary[];
+};
+export type SellerSummary = {
+  monthStartDate: string;
+  /** Of this month's submitted and approved sales. */
+  creditSold: number;
+  clientCount: number;
+  activeReservationCount: number;
+};
+export type User = {
+  id: string;
+  cpf: string;
+  name: string;
+  email: string;
+  roles: ("member" | "seller")[];
+  sellerCode: string | null;
+  biometricEnabled: boolean;
+};
+export type SessionTokens = {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+};
+export type SignInRequest = {
+  identifier: string;
+  password: string;
+  deviceName: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type SlipBreakdown = {
+  upcomingCount: number;
+  upcomingAmount: number;
+  overdueCount: number;
+  overdueAmount: number;
+  principal: number;
+  fee: number;
+  interest: number;
+};
+export type SlipQuote = {
+  amount: number;
+  dueDate: string;
+  items: LineItem[];
+  breakdown: SlipBreakdown;
+  endDate: string;
+  /** Null when the slip pays the quota off. */
+  newEndDate: string | null;
+};
+export type SlipPreview = {
+  quote: SlipQuote;
+  replacedSlips: SlipSummary[];
+  clearingSlips: SlipSummary[];
+  isDirectDebitActive: boolean;
+};
+export type SlipSelection = {
+  type: "open" | "balance" | "anticipation";
+  /** For type open. The default is the overdue installments and the next one. */
+  installmentIds?: string[];
+  /** For type anticipation. The default is every future installment. */
+  installmentCount?: number;
+};
+export type SlipPreviewRequest = {
+  quotaId: string;
+  selection: SlipSelection;
+};
+export type Beneficiary = {
+  name: string;
+  cnpj: string;
+};
+export type Slip = {
+  id: string;
+  quotaId: string;
+  groupCode: string;
+  quotaNumber: number;
+  type: "open" | "balance" | "anticipation" | "first";
+  status: "issued" | "paid" | "expired" | "cancelled";
+  amount: number;
+  dueDate: string;
+  issuedAt: string;
+  paidAt: string | null;
+  providerRef: string;
+  installmentIds: string[];
+  items: LineItem[];
+  breakdown: SlipBreakdown;
+  beneficiary: Beneficiary;
+  cancelReason:
+    | ("replaced" | "installments_changed" | "contract_ended" | "bank_rejected" | null)
+    | ("replaced" | "installments_changed" | "contract_ended" | "bank_rejected" | null);
+  bankRejection: string | null;
+  /** Null unless the status is issued. */
+  typeableLine: string | null;
+  /** Null unless the status is issued. */
+  barcode: string | null;
+  /** Null unless the status is issued. */
+  pdfUrl: string | null;
+};
+export type SlipRequest = {
+  quotaId: string;
+  selection: SlipSelection;
+  expectedAmount: number;
+  idempotencyKey: string;
+};
+export type SlipPage = {
+  totalCount: number;
+  nextPage: number | null;
+  items: SlipSummary[];
+};
+export type Installment = {
+  id: string;
+  seq: number;
+  dueDate: string;
+  amount: number;
+  paidAt: string | null;
+  status: "open" | "overdue" | "paid" | "anticipated";
+};
+export type BalancePoint = {
+  date: string;
+  amount: number;
+};
+export type BalanceHistory = {
+  actual: BalancePoint[];
+  projected: BalancePoint[];
+};
+export const {
+  useGetAdministratorQuery,
+  useUploadDocumentMutation,
+  useDownloadDocumentQuery,
+  useCheckHealthQuery,
+  useListClientsQuery,
+  useGetClientStatementQuery,
+  useSendClientSlipMutation,
+  useListOpenGroupsQuery,
+  useListAvailableQuotasQuery,
+  useReserveQuotasMutation,
+  useListReservationsQuery,
+  useGetReservationQuery,
+  useReleaseReservationMutation,
+  useSubmitSaleMutation,
+  useListSalesQuery,
+  useGetSellerSummaryQuery,
+  useGetSaleQuery,
+  useResendSaleEmailMutation,
+  useSignInMutation,
+  useRefreshSessionMutation,
+  useSignOutMutation,
+  usePreviewSlipQuery,
+  useIssueSlipMutation,
+  useListSlipsQuery,
+  useGetSlipQuery,
+  useDownloadSlipPdfQuery,
+  useGetStatementQuery,
+  useListInstallmentsQuery,
+  useGetBalanceHistoryQuery,
+  useDownloadStatementPdfQuery,
+  useGetUserQuery,
+} = injectedRtkApi;

@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { type AccessibilityProps, ScrollView, StyleSheet, View } from "react-native";
+
+import { MIN_TOUCH_SIZE, radius, spacing, useColors } from "../theme";
+import { Icon, type IconName } from "./Icon";
+import type { ChoiceProps } from "./options";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps extends Pick<AccessibilityProps, "role" | "aria-checked"> {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  trailingIcon?: IconName;
+}
+
+export function Chip({ label, isSelected, trailingIcon, ...props }: ChipProps): ReactNode {
+  const colors = useColors();
+  const textColor = isSelected ? "primary" : "text";
+  const chipColors = isSelected
+    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer }
+    : { backgroundColor: colors.surface, borderColor: colors.divider };
+
+  return (
+    <Touchable style={styles.touchTarget} {...props}>
+      <View style={[styles.chip, chipColors]}>
+        <Text variant="bodyStrong" color={textColor}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={18} color={textColor} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A row of chips that scrolls to the edges of the screen. */
+export function FilterChips<Value extends string>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: 38,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.chip,
+  },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { type DimensionValue, StyleSheet, View } from "react-native";
+
+import { type ColorName, radius, spacing, useColors } from "../../theme";
+import { Card, DividedCard } from "../Card";
+import { Content } from "../layout/ScrollContent";
+
+const LIST_ROW_COUNT = 6;
+
+interface ShapeProps {
+  width: DimensionValue;
+  height: number;
+  color?: ColorName;
+}
+
+function Shape({ width, height, color = "neutralContainer" }: ShapeProps): ReactNode {
+  const colors = useColors();
+  return <View style={[styles.shape, { width, height, backgroundColor: colors[color] }]} />;
+}
+
+function TextLines(): ReactNode {
+  return (
+    <View style={styles.lines}>
+      <Shape width="65%" height={14} />
+      <Shape width="40%" height={10} />
+    </View>
+  );
+}
+
+function LoadingRegion({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.region}>
+      <Content>{children}</Content>
+    </View>
+  );
+}
+
+/** One placeholder card per height. */
+export function Skeleton({ heights }: { heights: number[] }): ReactNode {
+  return (
+    <LoadingRegion>
+      {heights.map((minHeight, index) => (
+        <Card key={index} style={{ minHeight }}>
+          <TextLines />
+          {minHeight > 100 && <Shape width="100%" height={8} />}
+          {minHeight > 100 && <Shape width="30%" height={14} />}
+        </Card>
+      ))}
+    </LoadingRegion>
+  );
+}
+
+export function ListSkeleton(): ReactNode {
+  return (
+    <LoadingRegion>
+      <DividedCard>
+        {Array.from({ length: LIST_ROW_COUNT }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <Shape width={40} height={40} />
+            <TextLines />
+            <Shape width={72} height={14} />
+          </View>
+        ))}
+      </DividedCard>
+    </LoadingRegion>
+  );
+}
+
+/** The placeholder for the figures of a `<BrandHeader>`. */
+export function HeaderSkeleton(): ReactNode {
+  return (
+    <>
+      <Shape width="45%" height={14} color="headerContainer" />
+      <Shape width="70%" height={32} color="headerContainer" />
+      <Shape width="90%" height={32} color="headerContainer" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  region: { flexShrink: 1, overflow: "hidden" },
+  shape: { borderRadius: radius.pill },
+  lines: { flexGrow: 1, gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
+});

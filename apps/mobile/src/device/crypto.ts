@@ -1,0 +1,34 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from "expo-crypto";
+
+/** AES-256-GCM. Keys are base64; a ciphertext is the nonce, the encrypted bytes and the tag. */
+export interface CryptoService {
+  generateId(): string;
+  generateKey(): Promise<string>;
+  /** Returns the ciphertext as base64. */
+  encryptText(text: string, key: string): Promise<string>;
+  /** Rejects if `ciphertext` was altered or encrypted with another key. */
+  decryptText(ciphertext: string, key: string): Promise<string>;
+}
+
+function importKey(key: string): Promise<AESEncryptionKey> {
+  return AESEncryptionKey.import(key, "base64");
+}
+
+export const nativeCrypto: CryptoService = {
+  generateId: randomUUID,
+
+  async generateKey() {
+    const key = await AESEncryptionKey.generate();
+    return key.encoded("base64");
+  },
+
+  async encryptText(text, key) {
+    const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), await importKey(key));
+    return sealedData.combined("base64");
+  },
+
+  async decryptText(ciphertext, key) {
+    const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), await importKey(key));
+    return new TextDecoder().decode(bytes);
+  },
+};

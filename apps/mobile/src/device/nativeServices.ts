@@ -1,0 +1,30 @@
+import { nativeClipboard } from "./clipboard";
+import { createNativeConnectivity } from "./connectivity";
+import { nativeCrypto } from "./crypto";
+import { getNativeDeviceInfo } from "./deviceInfo";
+import { nativeHaptics } from "./haptics";
+import { nativeLinks } from "./links";
+import { createSocketLiveUpdates } from "./liveUpdates";
+import { nativePdfFiles } from "./pdfFiles";
+import { getApiBaseUrl } from "./server";
+import type { DeviceServices } from "./services";
+import { nativeSplashScreen } from "./splashScreen";
+import { nativeSecureStorage, nativeStorage } from "./storage";
+
+export function createNativeServices(): DeviceServices {
+  const baseUrl = getApiBaseUrl();
+  return {
+    clipboard: nativeClipboard,
+    connectivity: createNativeConnectivity(baseUrl),
+    crypto: nativeCrypto,
+    deviceInfo: getNativeDeviceInfo(),
+    haptics: nativeHaptics,
+    links: nativeLinks,
+    liveUpdates: createSocketLiveUpdates(baseUrl),
+    pdfFiles: nativePdfFiles,
+    secureStorage: nativeSecureStorage,
+    server: { baseUrl },
+    splashScreen: nativeSplashScreen,
+    storage: nativeStorage,
+  };
+}

@@ -1,0 +1,39 @@
+import { createContext, use } from "react";
+
+import type { Clipboard } from "./clipboard";
+import type { Connectivity } from "./connectivity";
+import type { CryptoService } from "./crypto";
+import type { DeviceInfo } from "./deviceInfo";
+import type { Haptics } from "./haptics";
+import type { Links } from "./links";
+import type { LiveUpdates } from "./liveUpdates";
+import type { PdfFiles } from "./pdfFiles";
+import type { ServerConnection } from "./server";
+import type { SplashScreen } from "./splashScreen";
+import type { KeyValueStorage, SecureStorage } from "./storage";
+
+/** Everything that the app needs from the phone. Each entry point passes its own implementation to `<App>`. */
+export interface DeviceServices {
+  clipboard: Clipboard;
+  connectivity: Connectivity;
+  crypto: CryptoService;
+  deviceInfo: DeviceInfo;
+  haptics: Haptics;
+  links: Links;
+  liveUpdates: LiveUpdates;
+  pdfFiles: PdfFiles;
+  secureStorage: SecureStorage;
+  server: ServerConnection;
+  splashScreen: SplashScreen;
+  storage: KeyValueStorage;
+}
+
+export const ServicesContext = createContext<DeviceServices | null>(null);
+
+export function useServices(): DeviceServices {
+  const services = use(ServicesContext);
+  if (services === null) {
+    throw new Error("useServices was called outside ServicesContext");
+  }
+  return services;
+}

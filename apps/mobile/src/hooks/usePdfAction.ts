@@ -1,0 +1,12 @@
+import { useServices } from "../device/services";
+import { downloadFile } from "../store/downloads";
+import { useAppDispatch } from "../store/hooks";
+import { type AsyncAction, useAsyncAction } from "./useAsyncAction";
+
+/** Downloads the PDF at `url` and passes it to the system's share sheet or print dialog. */
+export function usePdfAction(method: "sharePdf" | "savePdf", url: string, fileName: string): AsyncAction {
+  const dispatch = useAppDispatch();
+  const { pdfFiles } = useServices();
+
+  return useAsyncAction(async () => pdfFiles[method]({ name: fileName, bytes: await dispatch(downloadFile(url)) }));
+}

@@ -1,0 +1,26 @@
+import type { Translations } from "../pt-BR";
+
+export const errors: Translations["errors"] = {
+  bad_request: "The request was not understood. Update the app and try again.",
+  client_not_found: "This client is not in your portfolio.",
+  idempotency_key_reused: "This request already issued another slip. Check the Slips tab.",
+  installments_not_payable: "The installments of this quota have changed. Check your selection and try again.",
+  internal_error: "The service is having trouble. Try again in a few minutes.",
+  invalid_credentials: "Wrong CPF, e-mail or password.",
+  invalid_session: "Your session has ended. Sign in again to continue.",
+  method_not_allowed: "This version of the app can no longer do this. Update it and try again.",
+  network_error: "We could not reach the server. Check your connection and try again.",
+  not_found: "We could not find what you are looking for.",
+  nothing_to_pay: "This quota has no installments for this type of slip.",
+  payload_too_large: "The upload is too large.",
+  quota_not_found: "We could not find this quota.",
+  rate_limited: "Too many attempts. Wait a few minutes.",
+  role_required: "Your profile has no access to this feature.",
+  slip_amount_changed: "The total has changed since you opened this screen. Check the new amount and confirm.",
+  slip_amount_too_large: "The amount is over the limit of one slip. Contact the administrator.",
+  slip_not_found: "We could not find this slip.",
+  slip_not_payable: "This slip can no longer be paid.",
+  timeout: "The server took more than 15 seconds to answer. Try again.",
+  unexpected_error: "Something went wrong. Try again.",
+  validation_failed: "Some data was not accepted. Check the fields and try again.",
+};

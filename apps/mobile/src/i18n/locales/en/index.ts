@@ -1,0 +1,24 @@
+import type { Translations } from "../pt-BR";
+import { account } from "./account";
+import { auth } from "./auth";
+import { common } from "./common";
+import { errors } from "./errors";
+import { fields } from "./fields";
+import { formats } from "./formats";
+import { portfolio } from "./portfolio";
+import { slips } from "./slips";
+import { statement } from "./statement";
+import { validation } from "./validation";
+
+export const en: Translations = {
+  account,
+  auth,
+  common,
+  errors,
+  fields,
+  formats,
+  portfolio,
+  slips,
+  statement,
+  validation,
+};

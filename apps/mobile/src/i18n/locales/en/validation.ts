@@ -1,0 +1,11 @@
+import type { Translations } from "../pt-BR";
+
+export const validation: Translations["validation"] = {
+  required: "Fill in this field.",
+  tooLong: "This is too long.",
+  cpf: "Invalid CPF. Check the 11 digits.",
+  cep: "A CEP has 8 digits.",
+  email: "Enter a valid e-mail address.",
+  phone: "Enter the area code and the number.",
+  identifier: "Enter a valid CPF or e-mail address.",
+};

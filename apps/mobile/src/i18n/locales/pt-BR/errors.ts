@@ -1,0 +1,26 @@
+import type { ApiErrorCode } from "../../../api/errors";
+
+export const errors: Record<ApiErrorCode, string> = {
+  bad_request: "Não foi possível entender o pedido. Atualize o aplicativo e tente de novo.",
+  client_not_found: "Este cliente não está na sua carteira.",
+  idempotency_key_reused: "Este pedido já gerou outro boleto. Confira a aba Boletos.",
+  installments_not_payable: "As parcelas desta cota mudaram. Confira a seleção e tente de novo.",
+  internal_error: "O serviço está com problemas. Tente de novo em alguns minutos.",
+  invalid_credentials: "CPF, e-mail ou senha incorretos.",
+  invalid_session: "Sua sessão terminou. Entre de novo para continuar.",
+  method_not_allowed: "Esta versão do aplicativo não faz mais isso. Atualize-o e tente de novo.",
+  network_error: "Não conseguimos falar com o servidor. Confira sua internet e tente de novo.",
+  not_found: "Não encontramos o que você procura.",
+  nothing_to_pay: "Esta cota não tem parcelas para este tipo de boleto.",
+  payload_too_large: "O envio é grande demais.",
+  quota_not_found: "Não encontramos esta cota.",
+  rate_limited: "Muitas tentativas. Aguarde alguns minutos.",
+  role_required: "Seu perfil não tem acesso a esta função.",
+  slip_amount_changed: "O total mudou desde que você abriu esta tela. Confira o novo valor e confirme.",
+  slip_amount_too_large: "O valor passa do limite de um boleto. Fale com a administradora.",
+  slip_not_found: "Não encontramos este boleto.",
+  slip_not_payable: "Este boleto não pode mais ser pago.",
+  timeout: "O servidor demorou mais de 15 segundos para responder. Tente de novo.",
+  unexpected_error: "Algo deu errado. Tente de novo.",
+  validation_failed: "Algum dado não foi aceito. Confira os campos e tente de novo.",
+};

@@ -1,0 +1,21 @@
+export const formats = {
+  monthNames: "janeiro,fevereiro,março,abril,maio,junho,julho,agosto,setembro,outubro,novembro,dezembro",
+  weekdayNames: "segunda-feira,terça-feira,quarta-feira,quinta-feira,sexta-feira,sábado,domingo",
+  dates: {
+    numeric: "{{dd}}/{{mm}}/{{year}}",
+    dayMonth: "{{dd}}/{{mm}}",
+    medium: "{{day}} {{shortMonth}} {{year}}",
+    long: "{{day}} de {{month}}",
+    weekday: "{{weekday}}, {{day}} de {{month}}",
+    month: "{{month}}",
+    shortMonth: "{{shortMonth}}",
+    monthYear: "{{shortMonth}} {{year}}",
+    time: "{{time}}",
+    todayAtTime: "hoje às {{time}}",
+    yesterdayAtTime: "ontem às {{time}}",
+    dayMonthAtTime: "{{dd}}/{{mm}} às {{time}}",
+    dateAtTime: "{{dd}}/{{mm}}/{{year}} às {{time}}",
+  },
+  list: "{{others}} e {{last}}",
+  range: "{{first}} a {{last}}",
+};

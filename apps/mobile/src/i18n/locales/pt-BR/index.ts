@@ -1,0 +1,25 @@
+import { account } from "./account";
+import { auth } from "./auth";
+import { common } from "./common";
+import { errors } from "./errors";
+import { fields } from "./fields";
+import { formats } from "./formats";
+import { portfolio } from "./portfolio";
+import { slips } from "./slips";
+import { statement } from "./statement";
+import { validation } from "./validation";
+
+export const ptBR = {
+  account,
+  auth,
+  common,
+  errors,
+  fields,
+  formats,
+  portfolio,
+  slips,
+  statement,
+  validation,
+};
+
+export type Translations = typeof ptBR;

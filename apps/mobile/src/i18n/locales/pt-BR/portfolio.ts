@@ -1,0 +1,36 @@
+export const portfolio = {
+  tab: "Carteira",
+  searchPlaceholder: "Nome, CPF ou cota",
+  filters: {
+    all: "Todos",
+    overdue: "Em atraso",
+    contemplated: "Contemplados",
+  },
+  sortBy: "Ordenar por",
+  sorts: {
+    overdue: "Em atraso primeiro",
+    name: "Nome",
+    newest: "Venda mais recente",
+  },
+  overdueAmount: "{{amount}} em atraso",
+  clientStatement: "Extrato do cliente",
+  soldQuotas: "Cotas que você vendeu",
+  empty: {
+    all: {
+      title: "Sua carteira está vazia",
+      message: "Cada cliente aparece aqui assim que a venda é aprovada.",
+    },
+    overdue: {
+      title: "Ninguém em atraso",
+      message: "Todos os seus clientes estão em dia.",
+    },
+    contemplated: {
+      title: "Nenhum contemplado ainda",
+      message: "Quem for contemplado por sorteio ou lance aparece aqui.",
+    },
+  },
+  noResults: {
+    title: "Nenhum cliente encontrado",
+    message: "Nada corresponde a “{{search}}”. Confira o nome, o CPF ou o número da cota.",
+  },
+};

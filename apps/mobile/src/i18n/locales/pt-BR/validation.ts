@@ -1,0 +1,9 @@
+export const validation = {
+  required: "Preencha este campo.",
+  tooLong: "O texto é longo demais.",
+  cpf: "CPF inválido. Confira os 11 dígitos.",
+  cep: "O CEP tem 8 dígitos.",
+  email: "Digite um e-mail válido.",
+  phone: "Digite o DDD e o número.",
+  identifier: "Digite um CPF ou e-mail válido.",
+};

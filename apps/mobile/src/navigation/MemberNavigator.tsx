@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AccountScreen } from "../screens/account/AccountScreen";
+import { GenerateSlipScreen } from "../screens/slips/GenerateSlipScreen";
+import { SlipDetailScreen } from "../screens/slips/SlipDetailScreen";
+import { SlipListScreen } from "../screens/slips/SlipListScreen";
+import { QuotaDetailScreen } from "../screens/statement/QuotaDetailScreen";
+import { StatementScreen } from "../screens/statement/StatementScreen";
+import { SCREEN_OPTIONS, Stack } from "./stack";
+import { buildTabOptions, renderTabBar } from "./TabBar";
+import type { MemberTabParamList } from "./types";
+
+const Tabs = createBottomTabNavigator<MemberTabParamList>();
+
+function MemberTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+      <Tabs.Screen
+        name="Statement"
+        component={StatementScreen}
+        options={buildTabOptions(t("statement.tab"), "wallet-outline")}
+      />
+      <Tabs.Screen name="Slips" component={SlipListScreen} options={buildTabOptions(t("slips.tab"), "barcode")} />
+      <Tabs.Screen
+        name="Account"
+        component={AccountScreen}
+        options={buildTabOptions(t("account.tab"), "account-circle-outline")}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+export function MemberNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="MemberTabs" component={MemberTabs} />
+      <Stack.Screen name="QuotaDetail" component={QuotaDetailScreen} />
+      <Stack.Screen name="GenerateSlip" component={GenerateSlipScreen} />
+      <Stack.Screen name="SlipDetail" component={SlipDetailScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,8 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import type { StackParamList } from "./types";
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+/** Screens draw their own bars. */
+export const SCREEN_OPTIONS = { headerShown: false };

@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { SlipSelection } from "../api";
+
+export type MemberTabParamList = {
+  Statement: undefined;
+  Slips: undefined;
+  Account: undefined;
+};
+
+export type SellerTabParamList = {
+  Portfolio: undefined;
+  Account: undefined;
+};
+
+export type StackParamList = {
+  SignIn: undefined;
+
+  MemberTabs: NavigatorScreenParams<MemberTabParamList> | undefined;
+  /** With `clientId`, a seller reads that client's quota. */
+  QuotaDetail: { quotaId: string; clientId?: string };
+  GenerateSlip: { quotaId: string; type: SlipSelection["type"] };
+  SlipDetail: { slipId: string };
+
+  SellerTabs: NavigatorScreenParams<SellerTabParamList> | undefined;
+  ClientStatement: { clientId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends StackParamList {}
+  }
+}

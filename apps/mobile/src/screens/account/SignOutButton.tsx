@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/Button";
+import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDialog } from "../../hooks/useDialog";
+import { useAppDispatch } from "../../store/hooks";
+import { endSession } from "../../store/sessionThunks";
+
+export function SignOutButton(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const dialog = useDialog();
+  const signOut = useAsyncAction(() => dispatch(endSession("signedOut")));
+
+  return (
+    <>
+      <Button label={t("account.signOut.action")} icon="logout" variant="tonal" onPress={dialog.open} />
+      <ConfirmDialog
+        title={t("account.signOut.title")}
+        message={t("account.signOut.message")}
+        confirmLabel={t("account.signOut.confirm")}
+        onConfirm={signOut.run}
+        {...dialog.props}
+      />
+    </>
+  );
+}

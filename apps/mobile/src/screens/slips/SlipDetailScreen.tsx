@@ -1,0 +1,117 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { type Slip, useGetSlipQuery } from "../../api";
+import { HeadlineAmount } from "../../components/Amount";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { DetailRow } from "../../components/DetailRow";
+import { ActionBar } from "../../components/layout/ActionBar";
+import { Screen } from "../../components/layout/Screen";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { TopBar } from "../../components/layout/TopBar";
+import { Notice } from "../../components/Notice";
+import { QueryContent } from "../../components/states/QueryContent";
+import { Skeleton } from "../../components/states/Skeleton";
+import { StaleDataNotice } from "../../components/states/StaleDataNotice";
+import { StatusBadge } from "../../components/StatusBadge";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/formatters";
+import { formatCnpj } from "../../lib/masks";
+import type { ScreenProps } from "../../navigation/types";
+import { spacing } from "../../theme";
+import { PaymentCard } from "./PaymentCard";
+import { SlipBreakdown } from "./SlipBreakdown";
+import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
+import { SlipStatusNotice } from "./SlipStatusNotice";
+
+function SlipHeadline({ slip }: { slip: Slip }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const dateText = useSlipDateText(slip);
+  return (
+    <View accessible style={styles.headline}>
+      <StatusBadge label={t(`slips.status.${slip.status}`)} {...SLIP_APPEARANCES[slip.status]} />
+      <HeadlineAmount cents={slip.amount} align="center" />
+      <Text color="textSecondary" align="center">
+        {slip.status === "issued" ? t("slips.detail.due", { date: formatDate(slip.dueDate, "weekday") }) : dateText}
+      </Text>
+    </View>
+  );
+}
+
+function SlipPayment({ slip }: { slip: Slip }): ReactNode {
+  const { barcode, typeableLine, pdfUrl } = slip;
+  if (barcode === null || typeableLine === null || pdfUrl === null) {
+    return <SlipStatusNotice slip={slip} />;
+  }
+  return <PaymentCard barcode={barcode} typeableLine={typeableLine} pdfUrl={pdfUrl} providerRef={slip.providerRef} />;
+}
+
+function SlipFacts({ slip }: { slip: Slip }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumberRanges } = useFormatters();
+  return (
+    <Card>
+      <DetailRow
+        label={t("slips.detail.quota")}
+        value={t("common.quotaLabel", { group: slip.groupCode, number: slip.quotaNumber })}
+      />
+      <DetailRow
+        label={t("slips.installments", { count: slip.items.length })}
+        value={formatNumberRanges(slip.items.map((item) => item.seq))}
+      />
+      <DetailRow label={t("slips.detail.beneficiary")} value={slip.beneficiary.name} />
+      <DetailRow label="CNPJ" value={formatCnpj(slip.beneficiary.cnpj)} />
+      <DetailRow label={t("slips.detail.providerRef")} value={slip.providerRef} />
+    </Card>
+  );
+}
+
+export function SlipDetailScreen({ navigation, route }: ScreenProps<"SlipDetail">): ReactNode {
+  const { t } = useTranslation();
+  const query = useGetSlipQuery(route.params.slipId);
+
+  return (
+    <Screen>
+      <TopBar navigationIcon="close" title={t(`slips.detail.titles.${query.currentData?.type ?? "unknown"}`)} />
+      <QueryContent query={query} skeleton={<Skeleton heights={[96, 300, 160]} />}>
+        {(slip) => {
+          const isPayable = slip.status === "issued";
+          return (
+            <>
+              <ScrollContent onRefresh={query.refetch}>
+                <StaleDataNotice
+                  query={query}
+                  offlineReason={isPayable ? t("slips.detail.offlineReason") : undefined}
+                />
+                <SlipHeadline slip={slip} />
+                <SlipPayment slip={slip} />
+                <SlipFacts slip={slip} />
+                {isPayable && <Notice icon="shield-check-outline" text={t("slips.detail.checkBeneficiary")} />}
+                {slip.breakdown.overdueCount > 0 && (
+                  <Card>
+                    <SlipBreakdown breakdown={slip.breakdown} items={slip.items} />
+                  </Card>
+                )}
+              </ScrollContent>
+              {!isPayable && (
+                <ActionBar>
+                  <Button
+                    label={t("slips.detail.viewQuota")}
+                    onPress={() => navigation.popTo("QuotaDetail", { quotaId: slip.quotaId })}
+                  />
+                </ActionBar>
+              )}
+            </>
+          );
+        }}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: "center", gap: spacing.xs, paddingBottom: spacing.sm },
+});

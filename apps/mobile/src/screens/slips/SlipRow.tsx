@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { SlipSummary } from "../../api";
+import { Amount } from "../../components/Amount";
+import type { IconName } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { ListRow } from "../../components/ListRow";
+import { StatusLabel } from "../../components/StatusBadge";
+import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
+
+const TYPE_ICONS: Record<SlipSummary["type"], IconName> = {
+  open: "barcode",
+  first: "barcode",
+  balance: "check-decagram-outline",
+  anticipation: "fast-forward-outline",
+};
+
+export function SlipRow({ slip }: { slip: SlipSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dateText = useSlipDateText(slip);
+  const isPayable = slip.status === "issued";
+
+  return (
+    <ListRow
+      leading={<IconTile icon={TYPE_ICONS[slip.type]} tone={isPayable ? "primary" : "neutral"} />}
+      title={t(`slips.types.${slip.type}`)}
+      subtitle={`${t("common.quotaLabel", { group: slip.groupCode, number: slip.quotaNumber })}\n${dateText}`}
+      trailing={
+        <>
+          <Amount cents={slip.amount} />
+          <StatusLabel
+            label={t(isPayable ? "slips.list.filters.issued" : `slips.status.${slip.status}`)}
+            {...SLIP_APPEARANCES[slip.status]}
+          />
+        </>
+      }
+      onPress={() => navigation.navigate("SlipDetail", { slipId: slip.id })}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { configureStore, type Store } from "@reduxjs/toolkit";
+import { type Persistor, persistStore } from "redux-persist";
+
+import { api } from "../api";
+import { ApiClient } from "../api/client";
+import type { DeviceServices } from "../device/services";
+import type { ThunkDependencies } from "./hooks";
+import { createRootReducer } from "./rootReducer";
+import { endSession, restoreSession } from "./sessionThunks";
+
+/** Resolves once the stored state and session are loaded. */
+export async function createAppStore(services: DeviceServices): Promise<Store> {
+  const dependencies: ThunkDependencies = {
+    services,
+    client: new ApiClient(services.server, services.secureStorage, () => void store.dispatch(endSession("revoked"))),
+    flushState: () => persistor.flush(),
+  };
+
+  const store = configureStore({
+    reducer: createRootReducer(services),
+    middleware: (getDefaultMiddleware) =>
+      // Both development checks walk the whole cache on every action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    // The default batching waits for an animation frame, which never comes in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: "tick" } }),
+  });
+
+  const persistor = await rehydrateStore(store);
+  await store.dispatch(restoreSession());
+  return store;
+}
+
+function rehydrateStore(store: Store): Promise<Persistor> {
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+  });
+}

@@ -1,0 +1,50 @@
+import type { DeviceServices } from "../device/services";
+import type { SecureStorage } from "../device/storage";
+
+type StorageServices = Pick<DeviceServices, "crypto" | "secureStorage" | "storage">;
+
+/** Returns a function that resolves to the key under `keyName` in secure storage, creating the key on first use. */
+export function createKeyLoader({ crypto, secureStorage }: StorageServices, keyName: string): () => Promise<string> {
+  let keyPromise: Promise<string> | undefined;
+
+  async function loadOrCreateKey(): Promise<string> {
+    const storedKey = await secureStorage.getItem(keyName);
+    if (storedKey !== null) {
+      return storedKey;
+    }
+    const newKey = await crypto.generateKey();
+    await secureStorage.setItem(keyName, newKey);
+    return newKey;
+  }
+
+  return () =>
+    (keyPromise ??= loadOrCreateKey().catch((error: unknown) => {
+      keyPromise = undefined;
+      throw error;
+    }));
+}
+
+/** `getItem` rejects if a value cannot be decrypted. */
+export function createEncryptedStorage(
+  { crypto, storage }: StorageServices,
+  loadKey: () => Promise<string>,
+): SecureStorage {
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  // Encrypting a large value takes longer than a small one, so without a queue an older write could finish last.
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    const result = lastWrite.then(write, write);
+    lastWrite = result;
+    return result;
+  }
+
+  return {
+    async getItem(key) {
+      const ciphertext = await storage.getItem(key);
+      return ciphertext === null ? null : crypto.decryptText(ciphertext, await loadKey());
+    },
+    setItem: (key, value) =>
+      enqueueWrite(async () => storage.setItem(key, await crypto.encryptText(value, await loadKey()))),
+    removeItem: (key) => enqueueWrite(() => storage.removeItem(key)),
+  };
+}

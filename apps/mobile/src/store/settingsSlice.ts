@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { Language } from "../lib/language";
+
+/** Preferences of the device, which outlive a session. */
+export interface Settings {
+  theme: "system" | "light" | "dark";
+  language: "system" | Language;
+}
+
+const initialState: Settings = { theme: "system", language: "system" };
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState,
+  reducers: {
+    settingsChanged: (state, action: PayloadAction<Partial<Settings>>) => ({ ...state, ...action.payload }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+export const selectSettings = settingsSlice.selectSlice;

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+
+import {
+  type User,
+  useGetAdministratorQuery,
+  useGetBalanceHistoryQuery,
+  useGetSlipQuery,
+  useGetStatementQuery,
+  useGetUserQuery,
+  useListClientPagesInfiniteQuery,
+  useListInstallmentsQuery,
+  useListSlipPagesInfiniteQuery,
+} from "../api";
+
+export const DEFAULT_CLIENT_LIST = { search: "", filter: "all", sort: "overdue" } as const;
+
+// Stored data is fetched again at each start, however recent it is.
+const SYNC_OPTIONS = { refetchOnMountOrArgChange: true };
+
+function QuotaQueries({ quotaId }: { quotaId: string }): ReactNode {
+  useListInstallmentsQuery(quotaId, SYNC_OPTIONS);
+  useGetBalanceHistoryQuery(quotaId, SYNC_OPTIONS);
+  return null;
+}
+
+function SlipQueries({ slipId }: { slipId: string }): ReactNode {
+  useGetSlipQuery(slipId, SYNC_OPTIONS);
+  return null;
+}
+
+function MemberQueries(): ReactNode {
+  const quotas = useGetStatementQuery(undefined, SYNC_OPTIONS).data?.quotas;
+  const issuedSlips = useListSlipPagesInfiniteQuery({ status: "issued" }, SYNC_OPTIONS).data?.pages[0]?.items;
+  useListSlipPagesInfiniteQuery({}, SYNC_OPTIONS);
+
+  return (
+    <>
+      {quotas?.map((quota) => (
+        <QuotaQueries key={quota.id} quotaId={quota.id} />
+      ))}
+      {issuedSlips?.map((slip) => (
+        <SlipQueries key={slip.id} slipId={slip.id} />
+      ))}
+    </>
+  );
+}
+
+function SellerQueries(): ReactNode {
+  useListClientPagesInfiniteQuery(DEFAULT_CLIENT_LIST, SYNC_OPTIONS);
+  return null;
+}
+
+/** Subscribes to the queries that must open offline, so that they are fetched before their screens are visited. */
+export function OfflineQueries({ user }: { user: User }): ReactNode {
+  useGetUserQuery(undefined, SYNC_OPTIONS);
+  useGetAdministratorQuery(undefined, SYNC_OPTIONS);
+
+  return (
+    <>
+      {user.roles.includes("member") && <MemberQueries />}
+      {user.roles.includes("seller") && <SellerQueries />}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { type ReactNode, useEffect } from "react";
+
+import type { User } from "../api";
+import { useAppDispatch } from "../store/hooks";
+import { connectLiveUpdates } from "./liveUpdates";
+import { OfflineQueries } from "./OfflineQueries";
+
+/** The background work of a session. It renders nothing, and stops when it unmounts. */
+export function SessionSync({ user }: { user: User }): ReactNode {
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(connectLiveUpdates()), [dispatch]);
+
+  return <OfflineQueries user={user} />;
+}

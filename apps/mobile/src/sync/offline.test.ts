@@ -1,0 +1,107 @@
+import { flushTimers, pressControl, renderApp, restartApp, setOnline } from "@cotalume/fakes/app";
+import { FakeDevice } from "@cotalume/fakes/device";
+import { buildStatement } from "@cotalume/fakes/fixtures/statement";
+import { buildTokens, member } from "@cotalume/fakes/fixtures/users";
+import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+async function syncMember() {
+  const device = new FakeDevice(member);
+  await renderApp(device);
+  await screen.findByText("Minhas cotas");
+  await flushTimers();
+  return device;
+}
+
+async function restartOffline(device) {
+  await setOnline(device, false);
+  await restartApp(device);
+}
+
+describe("after a cold start with no connection", () => {
+  test("the statement says when it was last updated", async () => {
+    await restartOffline(await syncMember());
+
+    expect(await screen.findByText(/Sem conexão. Atualizado hoje às 12:00/)).toBeOnTheScreen();
+  });
+
+  test("installments open although they were never visited", async () => {
+    await restartOffline(await syncMember());
+
+    await pressControl(/Grupo 2087/);
+
+    expect(await screen.findByText("54 dias de atraso")).toBeOnTheScreen();
+  });
+
+  test("an issued slip opens although it was never visited", async () => {
+    await restartOffline(await syncMember());
+
+    await pressControl("Boletos", "tab");
+    await pressControl(/Quitação/);
+
+    expect(await screen.findByText(/00190.00009/)).toBeOnTheScreen();
+  });
+
+  test("slip actions are disabled with the reason", async () => {
+    await restartOffline(await syncMember());
+
+    await pressControl(/Grupo 2087/);
+
+    expect(await screen.findByRole("button", { name: "Quitar" })).toBeDisabled();
+    expect(screen.getByText(/Boletos e lances precisam de internet/)).toBeOnTheScreen();
+  });
+});
+
+describe("the stored cache", () => {
+  test.each([member.cpf, "Marina", "29333332", buildTokens(member).refreshToken])(
+    "does not contain %s in plain text",
+    async (text) => {
+      const device = await syncMember();
+
+      expect(device.storage.values.has("persist:api")).toBe(true);
+      expect(JSON.stringify([...device.storage.values])).not.toContain(text);
+    },
+  );
+
+  test("is fetched again when it cannot be decrypted", async () => {
+    const device = await syncMember();
+    await device.secureStorage.setItem("cache.key", await device.crypto.generateKey());
+
+    await restartApp(device);
+
+    expect(await screen.findByText("Minhas cotas")).toBeOnTheScreen();
+  });
+
+  test("holds nothing of the user after sign-out", async () => {
+    const device = await syncMember();
+
+    await pressControl("Conta", "tab");
+    await pressControl("Sair da conta");
+    await pressControl("Sair");
+    await flushTimers();
+
+    const key = await device.secureStorage.getItem("cache.key");
+    const ciphertexts = [...device.storage.values].filter(([name]) => name.startsWith("persist:"));
+    const texts = await Promise.all(ciphertexts.map(([, ciphertext]) => device.crypto.decryptText(ciphertext, key)));
+    expect(texts.join()).not.toMatch(/Marina|29333332/);
+  });
+});
+
+describe("the statement is fetched again", () => {
+  test.each([
+    ["on a live update", (device) => act(() => device.liveUpdates.handlers.onInvalidate(["statement"]))],
+    ["when the socket reconnects", (device) => act(() => device.liveUpdates.handlers.onReconnect())],
+    ["when the phone reconnects", (device) => setOnline(device, false).then(() => setOnline(device, true))],
+    [
+      "on returning to the foreground",
+      () => act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active"))),
+    ],
+  ])("%s", async (_name, triggerEvent) => {
+    const device = await syncMember();
+    device.api.setResponse("getStatement", buildStatement({ outstandingBalance: 1_00 }));
+
+    await triggerEvent(device);
+
+    expect(await screen.findByText("R$ 1,00")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,27 @@
+import appConfig from "@cotalume/mobile/app.json";
+import { createSocketLiveUpdates } from "@cotalume/mobile/src/device/liveUpdates";
+import type { DeviceServices } from "@cotalume/mobile/src/device/services";
+
+import { browserConnectivity } from "./connectivity";
+import { browserCrypto } from "./crypto";
+import { browserPdfFiles } from "./pdfFiles";
+import { createBrowserStorage } from "./storage";
+
+// The end-to-end tests run their own API and name its port in the page's address.
+const apiPort = new URLSearchParams(location.search).get("apiPort") ?? process.env.EXPO_PUBLIC_API_PORT;
+const baseUrl = `http://${location.hostname}:${apiPort}`;
+
+export const browserServices: DeviceServices = {
+  clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+  connectivity: browserConnectivity,
+  crypto: browserCrypto,
+  deviceInfo: { name: "Navegador", appVersion: appConfig.expo.version, languageTag: navigator.language },
+  haptics: { playSuccess: () => undefined },
+  links: { openUrl: async (url) => void window.open(url) },
+  liveUpdates: createSocketLiveUpdates(baseUrl),
+  pdfFiles: browserPdfFiles,
+  secureStorage: createBrowserStorage("secure:"),
+  server: { baseUrl },
+  splashScreen: { hide: () => undefined },
+  storage: createBrowserStorage("storage:"),
+};
