@@ -1,5 +1,5 @@
-import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import expoConfig from "eslint-config-expo/flat.js";
 import typescript from "typescript-eslint";
 
 const APP_SOURCE = "apps/mobile/src";

@@ -1,8 +1,8 @@
 import type { Error as ErrorResponse, generatedApi } from "@cotalume/mobile/src/api/generated";
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
 
-import openapi from "../../api/openapi.json";
 import type { FakeConnectivity } from "./connectivity";
+import openapi from "../../api/openapi.json";
 
 type Endpoints = typeof generatedApi.endpoints;
 type OperationId = keyof Endpoints;

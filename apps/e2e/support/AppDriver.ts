@@ -4,8 +4,8 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import path from "node:path";
 
-import credentials from "../../../dev/seed/logins.json";
 import { API_URL, PREVIEW_URL } from "./environment";
+import credentials from "../../../dev/seed/logins.json";
 
 type ControlRole = "button" | "tab" | "radio" | "checkbox" | "switch";
 

@@ -1,8 +1,8 @@
 import { type AxiosInstance, type AxiosRequestConfig, create, isAxiosError } from "axios";
 
+import type { RefreshRequest, SessionTokens } from "./generated";
 import type { ServerConnection } from "../device/server";
 import type { SecureStorage } from "../device/storage";
-import type { RefreshRequest, SessionTokens } from "./generated";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 export const TOKENS_STORAGE_KEY = "session.tokens";

@@ -5,11 +5,11 @@ import { PaperProvider } from "react-native-paper";
 
 import { useServices } from "../device/services";
 import { createI18n } from "../i18n";
+import { PAPER_ICON_SETTINGS } from "./Icon";
 import { resolveLanguage } from "../lib/language";
 import { useAppSelector } from "../store/hooks";
 import { selectSettings } from "../store/settingsSlice";
 import { darkPaperTheme, lightPaperTheme } from "../theme/paperTheme";
-import { PAPER_ICON_SETTINGS } from "./Icon";
 
 /** Applies the theme and the language of the settings, or the device's. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {

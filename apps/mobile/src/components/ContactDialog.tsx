@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useGetAdministratorQuery } from "../api";
-import { useOpenUrl } from "../hooks/useOpenUrl";
-import { formatCnpj } from "../lib/masks";
 import { Dialog, type DialogProps } from "./Dialog";
 import { IconTile } from "./IconTile";
 import { ListRow } from "./ListRow";
+import { useOpenUrl } from "../hooks/useOpenUrl";
+import { formatCnpj } from "../lib/masks";
 import { QueryContent } from "./states/QueryContent";
 import { Skeleton } from "./states/Skeleton";
 import { Text } from "./Text";

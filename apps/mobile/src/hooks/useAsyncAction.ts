@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 
-import { type ApiError, toApiError } from "../api/errors";
 import { useErrorMessage } from "./useErrorMessage";
 import { useSnackbar } from "./useSnackbar";
+import { type ApiError, toApiError } from "../api/errors";
 
 export interface AsyncAction {
   /** Does nothing while the action is running, so a double tap runs it once. */

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../device/services";
 import { useSnackbar } from "./useSnackbar";
+import { useServices } from "../device/services";
 
 /** Returns the function that opens a web, `tel:` or `mailto:` address in another app. */
 export function useOpenUrl(): (url: string) => void {

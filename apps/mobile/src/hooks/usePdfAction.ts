@@ -1,7 +1,7 @@
+import { type AsyncAction, useAsyncAction } from "./useAsyncAction";
 import { useServices } from "../device/services";
 import { downloadFile } from "../store/downloads";
 import { useAppDispatch } from "../store/hooks";
-import { type AsyncAction, useAsyncAction } from "./useAsyncAction";
 
 /** Downloads the PDF at `url` and passes it to the system's share sheet or print dialog. */
 export function usePdfAction(method: "sharePdf" | "savePdf", url: string, fileName: string): AsyncAction {

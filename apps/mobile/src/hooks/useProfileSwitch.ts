@@ -1,6 +1,6 @@
+import { useUser } from "./useUser";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { type Profile, profileChosen, selectActiveProfile } from "../store/sessionSlice";
-import { useUser } from "./useUser";
 
 interface ProfileSwitch {
   activeProfile: Profile;

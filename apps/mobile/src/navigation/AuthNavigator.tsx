@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { SignInScreen } from "../screens/auth/SignInScreen";
 import { SCREEN_OPTIONS, Stack } from "./stack";
+import { SignInScreen } from "../screens/auth/SignInScreen";
 
 export function AuthNavigator(): ReactNode {
   return (

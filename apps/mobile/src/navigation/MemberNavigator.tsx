@@ -2,15 +2,15 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SCREEN_OPTIONS, Stack } from "./stack";
+import { buildTabOptions, renderTabBar } from "./TabBar";
+import type { MemberTabParamList } from "./types";
 import { AccountScreen } from "../screens/account/AccountScreen";
 import { GenerateSlipScreen } from "../screens/slips/GenerateSlipScreen";
 import { SlipDetailScreen } from "../screens/slips/SlipDetailScreen";
 import { SlipListScreen } from "../screens/slips/SlipListScreen";
 import { QuotaDetailScreen } from "../screens/statement/QuotaDetailScreen";
 import { StatementScreen } from "../screens/statement/StatementScreen";
-import { SCREEN_OPTIONS, Stack } from "./stack";
-import { buildTabOptions, renderTabBar } from "./TabBar";
-import type { MemberTabParamList } from "./types";
 
 const Tabs = createBottomTabNavigator<MemberTabParamList>();
 

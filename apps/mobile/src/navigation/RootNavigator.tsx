@@ -1,15 +1,15 @@
 import { type ReactNode, useEffect } from "react";
 
+import { AuthNavigator } from "./AuthNavigator";
+import { MemberNavigator } from "./MemberNavigator";
+import { NavigationRoot } from "./NavigationRoot";
+import { SellerNavigator } from "./SellerNavigator";
 import { UserContext } from "../hooks/useUser";
 import { ProfileChoiceScreen } from "../screens/auth/ProfileChoiceScreen";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { selectActiveProfile, selectUser } from "../store/sessionSlice";
 import { watchDeviceState } from "../sync/deviceState";
 import { SessionSync } from "../sync/SessionSync";
-import { AuthNavigator } from "./AuthNavigator";
-import { MemberNavigator } from "./MemberNavigator";
-import { NavigationRoot } from "./NavigationRoot";
-import { SellerNavigator } from "./SellerNavigator";
 
 export function RootNavigator(): ReactNode {
   const user = useAppSelector(selectUser);

@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SCREEN_OPTIONS, Stack } from "./stack";
+import { buildTabOptions, renderTabBar } from "./TabBar";
+import type { SellerTabParamList } from "./types";
 import { AccountScreen } from "../screens/account/AccountScreen";
 import { ClientStatementScreen } from "../screens/portfolio/ClientStatementScreen";
 import { PortfolioScreen } from "../screens/portfolio/PortfolioScreen";
 import { QuotaDetailScreen } from "../screens/statement/QuotaDetailScreen";
-import { SCREEN_OPTIONS, Stack } from "./stack";
-import { buildTabOptions, renderTabBar } from "./TabBar";
-import type { SellerTabParamList } from "./types";
 
 const Tabs = createBottomTabNavigator<SellerTabParamList>();
 

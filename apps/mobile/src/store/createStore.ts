@@ -2,11 +2,11 @@ import { configureStore, type Store } from "@reduxjs/toolkit";
 import { type Persistor, persistStore } from "redux-persist";
 
 import { api } from "../api";
-import { ApiClient } from "../api/client";
-import type { DeviceServices } from "../device/services";
 import type { ThunkDependencies } from "./hooks";
 import { createRootReducer } from "./rootReducer";
 import { endSession, restoreSession } from "./sessionThunks";
+import { ApiClient } from "../api/client";
+import type { DeviceServices } from "../device/services";
 
 /** Resolves once the stored state and session are loaded. */
 export async function createAppStore(services: DeviceServices): Promise<Store> {

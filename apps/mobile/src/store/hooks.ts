@@ -1,9 +1,9 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
 
+import type { createRootReducer } from "./rootReducer";
 import type { ApiClient } from "../api/client";
 import type { DeviceServices } from "../device/services";
-import type { createRootReducer } from "./rootReducer";
 
 export interface ThunkDependencies {
   client: ApiClient;

@@ -2,13 +2,13 @@ import { combineReducers } from "@reduxjs/toolkit";
 import { createTransform, persistReducer, type Storage } from "redux-persist";
 
 import { api } from "../api";
-import type { DeviceServices } from "../device/services";
 import { connectivitySlice } from "./connectivitySlice";
 import { createEncryptedStorage, createKeyLoader } from "./encryptedStorage";
 import { selectPersistedEntries } from "./offlineCache";
 import { sessionSlice } from "./sessionSlice";
 import { settingsSlice } from "./settingsSlice";
 import { snackbarSlice } from "./snackbarSlice";
+import type { DeviceServices } from "../device/services";
 
 const CACHE_KEY_NAME = "cache.key";
 // A sync updates many queries in a burst, and each write encrypts the whole cache.

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from "react";
 
 import type { User } from "../api";
-import { useAppDispatch } from "../store/hooks";
 import { connectLiveUpdates } from "./liveUpdates";
 import { OfflineQueries } from "./OfflineQueries";
+import { useAppDispatch } from "../store/hooks";
 
 /** The background work of a session. It renders nothing, and stops when it unmounts. */
 export function SessionSync({ user }: { user: User }): ReactNode {

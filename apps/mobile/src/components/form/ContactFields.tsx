@@ -3,11 +3,11 @@ import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { FormSelectField } from "./FormSelectField";
+import { FormTextField } from "./FormTextField";
 import { formatCep, formatPhone } from "../../lib/masks";
 import { type ContactValues, MARITAL_STATUSES, STATE_CODES } from "../../lib/validation";
 import { spacing } from "../../theme";
-import { FormSelectField } from "./FormSelectField";
-import { FormTextField } from "./FormTextField";
 
 export const EMAIL_INPUT_PROPS = { keyboardType: "email-address", autoCapitalize: "none", autoCorrect: false } as const;
 

@@ -3,8 +3,8 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
-import { radius, useColors } from "../../theme";
 import { FieldMessage } from "./FieldMessage";
+import { radius, useColors } from "../../theme";
 
 export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextInputProps,

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
-import { spacing, useColors } from "../../theme";
 import { useBottomInset } from "./useBottomInset";
+import { spacing, useColors } from "../../theme";
 
 /** Pins a screen's primary action above the home bar and the keyboard. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { spacing } from "../../theme";
 import { useBottomInset } from "./useBottomInset";
 import { type Refresh, useRefreshControl } from "./useRefreshControl";
+import { spacing } from "../../theme";
 
 // Keeps the focused field and its error clear of the action bar that sits on the keyboard.
 export const KEYBOARD_CLEARANCE = 128;

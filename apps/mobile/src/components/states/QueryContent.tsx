@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { EmptyState } from "./EmptyState";
 import { isTransientError, toApiError } from "../../api/errors";
 import type { QueryResult } from "../../api/queryResult";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { EmptyState } from "./EmptyState";
 
 function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const { t } = useTranslation();

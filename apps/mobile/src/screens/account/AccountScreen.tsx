@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppearanceSection } from "./AppearanceSection";
+import { ProfileSection } from "./ProfileSection";
+import { SignOutButton } from "./SignOutButton";
+import { SupportSection } from "./SupportSection";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabTitle } from "../../components/layout/TopBar";
 import { Text } from "../../components/Text";
 import { useServices } from "../../device/services";
-import { AppearanceSection } from "./AppearanceSection";
-import { ProfileSection } from "./ProfileSection";
-import { SignOutButton } from "./SignOutButton";
-import { SupportSection } from "./SupportSection";
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();

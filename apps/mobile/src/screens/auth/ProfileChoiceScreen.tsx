@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AuthLayout } from "./AuthLayout";
 import { Icon, type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { Text } from "../../components/Text";
@@ -11,7 +12,6 @@ import { getFirstName } from "../../lib/names";
 import { useAppDispatch } from "../../store/hooks";
 import { type Profile, profileChosen } from "../../store/sessionSlice";
 import { radius, spacing, useColors } from "../../theme";
-import { AuthLayout } from "./AuthLayout";
 
 const PROFILE_ICONS: Record<Profile, IconName> = { member: "wallet-outline", seller: "briefcase-outline" };
 

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
+import { AuthLayout } from "./AuthLayout";
 import { useSignInMutation } from "../../api";
 import { Button } from "../../components/Button";
 import { ContactDialog } from "../../components/ContactDialog";
@@ -23,7 +24,6 @@ import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { selectSessionEndReason } from "../../store/sessionSlice";
 import { startSession } from "../../store/sessionThunks";
 import { spacing } from "../../theme";
-import { AuthLayout } from "./AuthLayout";
 
 const credentialsSchema = z.object({ identifier: identifierSchema, password: z.string().min(1, "required") });
 

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 
+import { ClientRow } from "./ClientRow";
 import { type ListClientsApiArg, useListClientPagesInfiniteQuery } from "../../api";
 import { FilterChips } from "../../components/Chip";
 import { IconButton } from "../../components/IconButton";
@@ -15,7 +16,6 @@ import { EmptyState } from "../../components/states/EmptyState";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { useDialog } from "../../hooks/useDialog";
 import { DEFAULT_CLIENT_LIST } from "../../sync/OfflineQueries";
-import { ClientRow } from "./ClientRow";
 
 type ClientFilter = NonNullable<ListClientsApiArg["filter"]>;
 type ClientSort = NonNullable<ListClientsApiArg["sort"]>;

@@ -3,6 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
+import { sumItems } from "./lineItems";
+import { SlipForm, SlipTotal, type SlipTypeFormProps } from "./SlipForm";
+import { useSlipDraft } from "./useSlipDraft";
 import { Card } from "../../components/Card";
 import { Chip } from "../../components/Chip";
 import { DetailRow } from "../../components/DetailRow";
@@ -11,9 +14,6 @@ import { Stepper } from "../../components/Stepper";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
 import { spacing } from "../../theme";
-import { sumItems } from "./lineItems";
-import { SlipForm, SlipTotal, type SlipTypeFormProps } from "./SlipForm";
-import { useSlipDraft } from "./useSlipDraft";
 
 const SUGGESTED_COUNTS = [6, 12, 24];
 

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 
-import { Card } from "../../components/Card";
-import { Notice } from "../../components/Notice";
 import { SlipBreakdown } from "./SlipBreakdown";
 import { SlipForm, SlipTotal, type SlipTypeFormProps } from "./SlipForm";
 import { useSlipDraft } from "./useSlipDraft";
+import { Card } from "../../components/Card";
+import { Notice } from "../../components/Notice";
 
 export function BalanceSlipForm({ quota, fullQuote }: SlipTypeFormProps): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AnticipationSlipForm } from "./AnticipationSlipForm";
+import { BalanceSlipForm } from "./BalanceSlipForm";
+import { OpenSlipForm } from "./OpenSlipForm";
 import { type SlipSelection, usePreviewSlipQuery } from "../../api";
 import { toApiError } from "../../api/errors";
 import { Screen } from "../../components/layout/Screen";
@@ -12,9 +15,6 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { useQuota } from "../../hooks/useQuota";
 import type { ScreenProps } from "../../navigation/types";
-import { AnticipationSlipForm } from "./AnticipationSlipForm";
-import { BalanceSlipForm } from "./BalanceSlipForm";
-import { OpenSlipForm } from "./OpenSlipForm";
 
 const SLIP_TYPES: SlipSelection["type"][] = ["open", "balance", "anticipation"];
 const FORMS = { open: OpenSlipForm, balance: BalanceSlipForm, anticipation: AnticipationSlipForm };

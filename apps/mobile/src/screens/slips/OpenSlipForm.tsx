@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
+import { sumItems, useItemDescription } from "./lineItems";
+import { SlipForm, SlipTotal, type SlipTypeFormProps } from "./SlipForm";
+import { useSlipDraft } from "./useSlipDraft";
 import type { LineItem } from "../../api";
 import { Amount } from "../../components/Amount";
 import { Card } from "../../components/Card";
 import { DetailRow } from "../../components/DetailRow";
 import { SelectionRow } from "../../components/SelectionRow";
 import { spacing } from "../../theme";
-import { sumItems, useItemDescription } from "./lineItems";
-import { SlipForm, SlipTotal, type SlipTypeFormProps } from "./SlipForm";
-import { useSlipDraft } from "./useSlipDraft";
 
 /** The overdue installments or, without any, the next one. */
 function getDefaultInstallmentIds(items: LineItem[]): string[] {

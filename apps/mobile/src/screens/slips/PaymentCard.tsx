@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Barcode } from "./Barcode";
 import { Button, ButtonRow } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
@@ -12,7 +13,6 @@ import { usePdfAction } from "../../hooks/usePdfAction";
 import { useSnackbar } from "../../hooks/useSnackbar";
 import { formatTypeableLine } from "../../lib/masks";
 import { spacing } from "../../theme";
-import { Barcode } from "./Barcode";
 
 interface PaymentCardProps {
   barcode: string;

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
 
+import { useItemDescription } from "./lineItems";
 import type { LineItem, SlipQuote } from "../../api";
 import { Amount } from "../../components/Amount";
 import { DetailRow } from "../../components/DetailRow";
 import { ListRow } from "../../components/ListRow";
 import { TextLink } from "../../components/TextLink";
-import { useItemDescription } from "./lineItems";
 
 function ChargesPerInstallment({ items }: { items: LineItem[] }): ReactNode {
   const { t } = useTranslation();

@@ -2,6 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PaymentCard } from "./PaymentCard";
+import { SlipBreakdown } from "./SlipBreakdown";
+import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
+import { SlipStatusNotice } from "./SlipStatusNotice";
 import { type Slip, useGetSlipQuery } from "../../api";
 import { HeadlineAmount } from "../../components/Amount";
 import { Button } from "../../components/Button";
@@ -21,10 +25,6 @@ import { useFormatters } from "../../i18n/formatters";
 import { formatCnpj } from "../../lib/masks";
 import type { ScreenProps } from "../../navigation/types";
 import { spacing } from "../../theme";
-import { PaymentCard } from "./PaymentCard";
-import { SlipBreakdown } from "./SlipBreakdown";
-import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
-import { SlipStatusNotice } from "./SlipStatusNotice";
 
 function SlipHeadline({ slip }: { slip: Slip }): ReactNode {
   const { t } = useTranslation();

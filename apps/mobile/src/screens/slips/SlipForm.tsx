@@ -2,6 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DueDateCard } from "./DueDateCard";
+import { SlipWarnings } from "./SlipWarnings";
+import type { SlipDraft } from "./useSlipDraft";
 import type { Quota, SlipQuote } from "../../api";
 import { HeadlineAmount } from "../../components/Amount";
 import { Button } from "../../components/Button";
@@ -12,9 +15,6 @@ import { OfflineNotice } from "../../components/states/OfflineNotice";
 import { Text } from "../../components/Text";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useFormatters } from "../../i18n/formatters";
-import { DueDateCard } from "./DueDateCard";
-import { SlipWarnings } from "./SlipWarnings";
-import type { SlipDraft } from "./useSlipDraft";
 
 /** The props of the form of each slip type. */
 export interface SlipTypeFormProps {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SlipRow } from "./SlipRow";
 import { useListSlipPagesInfiniteQuery } from "../../api";
 import { FilterChips } from "../../components/Chip";
 import { Screen } from "../../components/layout/Screen";
@@ -10,7 +11,6 @@ import { TabTitle } from "../../components/layout/TopBar";
 import { PagedList } from "../../components/PagedList";
 import { EmptyState } from "../../components/states/EmptyState";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
-import { SlipRow } from "./SlipRow";
 
 const FILTERS = ["all", "issued", "paid", "expired", "cancelled"] as const;
 

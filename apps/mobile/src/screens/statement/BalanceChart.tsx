@@ -3,10 +3,6 @@ import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { Circle, Line, Polygon, Polyline, Svg } from "react-native-svg";
 
-import type { BalanceHistory, BalancePoint } from "../../api";
-import { Text } from "../../components/Text";
-import { useFormatters } from "../../i18n/formatters";
-import { useColors } from "../../theme";
 import {
   CHART_HEIGHT,
   CHART_PADDING,
@@ -15,6 +11,10 @@ import {
   findNearestPoint,
   formatCoordinates,
 } from "./chartGeometry";
+import type { BalanceHistory, BalancePoint } from "../../api";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/formatters";
+import { useColors } from "../../theme";
 
 const GRID_LINE_POSITIONS = [CHART_PADDING, CHART_HEIGHT / 2, CHART_HEIGHT - CHART_PADDING];
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
 
+import { BalanceChart } from "./BalanceChart";
 import { type BalanceHistory as History, type BalancePoint, type Quota, useGetBalanceHistoryQuery } from "../../api";
 import { Amount } from "../../components/Amount";
 import { Card } from "../../components/Card";
@@ -13,7 +14,6 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
-import { BalanceChart } from "./BalanceChart";
 
 function HistoryCard({ quota, history }: { quota: Quota; history: History }): ReactNode {
   const { t } = useTranslation();

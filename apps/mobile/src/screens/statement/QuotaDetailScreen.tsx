@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { QuotaActions } from "./QuotaActions";
+import { QuotaNotices } from "./QuotaNotices";
+import { QuotaSections } from "./QuotaSections";
 import type { Quota } from "../../api";
 import { IconButton } from "../../components/IconButton";
 import { Screen } from "../../components/layout/Screen";
@@ -11,9 +14,6 @@ import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { usePdfAction } from "../../hooks/usePdfAction";
 import { useQuota } from "../../hooks/useQuota";
 import type { ScreenProps } from "../../navigation/types";
-import { QuotaActions } from "./QuotaActions";
-import { QuotaNotices } from "./QuotaNotices";
-import { QuotaSections } from "./QuotaSections";
 
 function ShareStatementButton({ quota }: { quota: Quota }): ReactNode {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PaidRing } from "./PaidRing";
 import type { Quota } from "../../api";
 import { BrandHeader, HeaderFacts, HeaderFigure } from "../../components/layout/BrandHeader";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
 import { spacing } from "../../theme";
-import { PaidRing } from "./PaidRing";
 
 export function QuotaHeader({ quota }: { quota: Quota }): ReactNode {
   const { t } = useTranslation();

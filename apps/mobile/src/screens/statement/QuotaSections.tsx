@@ -1,6 +1,10 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BalanceHistory } from "./BalanceHistory";
+import { InstallmentRow } from "./InstallmentRow";
+import { PlanSummary } from "./PlanSummary";
+import { QuotaHeader } from "./QuotaHeader";
 import { type Installment, type Quota, useListInstallmentsQuery } from "../../api";
 import { CardList } from "../../components/CardList";
 import { FilterChips } from "../../components/Chip";
@@ -10,10 +14,6 @@ import { SegmentedControl } from "../../components/SegmentedControl";
 import { EmptyState } from "../../components/states/EmptyState";
 import { QueryContent } from "../../components/states/QueryContent";
 import { ListSkeleton } from "../../components/states/Skeleton";
-import { BalanceHistory } from "./BalanceHistory";
-import { InstallmentRow } from "./InstallmentRow";
-import { PlanSummary } from "./PlanSummary";
-import { QuotaHeader } from "./QuotaHeader";
 
 const SECTIONS = ["installments", "history", "plan"] as const;
 const FILTERS = ["unpaid", "paid", "all"] as const;
