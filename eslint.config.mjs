@@ -18,6 +18,8 @@ export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "server", "var", `${APP_SOURCE}/api/generated.ts`]),
   expoConfig,
   {
+    // Following imports into packages takes minutes and finds nothing of ours.
+    settings: { "import/ignore": ["node_modules"] },
     rules: {
       curly: "error",
       "no-nested-ternary": "error",
@@ -64,4 +66,5 @@ export default defineConfig([
       ],
     },
   },
+  { files: ["apps/e2e/**"], rules: { "expo/no-dynamic-env-var": "off" } },
 ]);

@@ -19,7 +19,7 @@ function createProject(platform) {
       "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller: { name: "metro", platform } }],
     },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
-    setupFilesAfterEnv: ["@cotalume/fakes/jestSetup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/jest.setup.ts"],
     clearMocks: true,
   };
 }

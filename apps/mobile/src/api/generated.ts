@@ -33,6 +33,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      checkReadiness: build.query<CheckReadinessApiResponse, CheckReadinessApiArg>({
+        query: () => ({ url: `/health/ready` }),
+        providesTags: ["health"],
+      }),
       listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
         query: (queryArg) => ({
           url: `/portfolio`,
@@ -201,6 +205,8 @@ export type DownloadDocumentApiResponse = /** status 200 OK */ Blob;
 export type DownloadDocumentApiArg = string;
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type CheckReadinessApiResponse = /** status 200 OK */ Readiness;
+export type CheckReadinessApiArg = void;
 export type ListClientsApiResponse = /** status 200 OK */ ClientPage;
 export type ListClientsApiArg = {
   page?: number;
@@ -352,6 +358,10 @@ export type DocumentUpload = {
   id: string;
   kind: "id_front" | "id_back" | "address_proof" | "other";
   file: Blob;
+};
+export type Readiness = {
+  isDatabaseAvailable: boolean;
+  isRedisAvailable: boolean;
 };
 export type ClientQuota = {
   id: string;
@@ -717,6 +727,7 @@ export const {
   useUploadDocumentMutation,
   useDownloadDocumentQuery,
   useCheckHealthQuery,
+  useCheckReadinessQuery,
   useListClientsQuery,
   useGetClientStatementQuery,
   useSendClientSlipMutation,

@@ -22,7 +22,7 @@ export const MAX_CACHE_LENGTH = 1_200_000;
 /** Returns the entries to store. Past MAX_CACHE_LENGTH, the largest are left out. */
 export function selectPersistedEntries(entries: CacheEntries): Record<string, object> {
   const candidates = Object.entries(entries)
-    .filter(([, entry]) => entry?.data !== undefined && PERSISTED_ENDPOINTS.has(entry.endpointName ?? ""))
+    .filter(([, entry]) => entry?.data !== undefined && PERSISTED_ENDPOINTS.has(entry.endpointName))
     .map(([key, entry]) => ({ key, entry, length: JSON.stringify(entry).length }))
     .sort((first, second) => first.length - second.length);
 

@@ -15,16 +15,14 @@ export function Illustration({ icon, tone = "primary" }: { icon: IconName; tone?
       <Svg width={SIZE} height={SIZE} viewBox="0 0 140 140">
         <Circle cx={70} cy={70} r={68} fill={colors[`${tone}Container`]} />
         <Rect
-          x={16}
-          y={32}
           width={100}
           height={64}
           rx={12}
           fill={colors[tone]}
           opacity={0.25}
-          transform="rotate(-9 70 70)"
+          transform="rotate(-9 70 70) translate(16 32)"
         />
-        <Rect x={20} y={38} width={100} height={66} rx={14} fill={colors.surface} />
+        <Rect transform="translate(20 38)" width={100} height={66} rx={14} fill={colors.surface} />
         <Circle cx={118} cy={41} r={13} fill={colors.accent} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.icon]}>

@@ -6,6 +6,7 @@ import type { ClientQuota, ClientSummary } from "../../api";
 import { Avatar } from "../../components/Avatar";
 import { ListRow } from "../../components/ListRow";
 import { QuotaStatusBadge } from "../../components/statement/QuotaStatusBadge";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useFormatters } from "../../i18n/formatters";
 import { getInitials } from "../../lib/names";
 
@@ -19,6 +20,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: ClientSum
   const { t } = useTranslation();
   const { formatCurrency } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
 
   const [firstQuota] = client.quotas;
   const holdings =
@@ -29,7 +31,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: ClientSum
 
   return (
     <ListRow
-      leading={<Avatar label={getInitials(client.name)} tone={client.isOverdue ? "error" : "primary"} />}
+      leading={!isNarrow && <Avatar label={getInitials(client.name)} tone={client.isOverdue ? "error" : "primary"} />}
       title={client.name}
       subtitle={client.isOverdue ? `${holdings}\n${overdueLine}` : holdings}
       trailing={<QuotaStatusBadge status={client.isOverdue ? "overdue" : getLeadingStatus(client.quotas)} />}

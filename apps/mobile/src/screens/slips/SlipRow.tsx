@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
 import type { SlipSummary } from "../../api";
 import { Amount } from "../../components/Amount";
@@ -20,12 +21,13 @@ const TYPE_ICONS: Record<SlipSummary["type"], IconName> = {
 export function SlipRow({ slip }: { slip: SlipSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const dateText = useSlipDateText(slip);
   const isPayable = slip.status === "issued";
 
   return (
     <ListRow
-      leading={<IconTile icon={TYPE_ICONS[slip.type]} tone={isPayable ? "primary" : "neutral"} />}
+      leading={!isNarrow && <IconTile icon={TYPE_ICONS[slip.type]} tone={isPayable ? "primary" : "neutral"} />}
       title={t(`slips.types.${slip.type}`)}
       subtitle={`${t("common.quotaLabel", { group: slip.groupCode, number: slip.quotaNumber })}\n${dateText}`}
       trailing={
