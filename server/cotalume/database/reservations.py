@@ -83,9 +83,10 @@ def match_reservation_status(status: ReservationStatus) -> ColumnElement[bool]:
             return Reservation.status == status
 
 
-def match_available_quotas() -> ColumnElement[bool]:
+def match_lapsed_quotas() -> ColumnElement[bool]:
     lapsed_reservation_ids = select(Reservation.id).where(match_lapsed_reservations())
-    return or_(
-        Quota.status == QuotaStatus.AVAILABLE,
-        and_(Quota.status == QuotaStatus.RESERVED, Quota.reservation_id.in_(lapsed_reservation_ids)),
-    )
+    return and_(Quota.status == QuotaStatus.RESERVED, Quota.reservation_id.in_(lapsed_reservation_ids))
+
+
+def match_available_quotas() -> ColumnElement[bool]:
+    return or_(Quota.status == QuotaStatus.AVAILABLE, match_lapsed_quotas())

@@ -3,13 +3,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, exists, func, or_, select
 
 from cotalume.database.base import db
 from cotalume.database.quotas import Group, Quota
-from cotalume.database.reservations import match_available_quotas
+from cotalume.database.reservations import match_available_quotas, match_lapsed_quotas
 from cotalume.domain.pagination import Page, PageRequest
-from cotalume.domain.quotas import GroupNotFoundError
+from cotalume.domain.quotas import GroupNotFoundError, QuotaStatus
 from cotalume.domain.reservations import OPEN_GROUP_STATUSES, GroupFilter, GroupNotOpenError
 from cotalume.services.pagination import fetch_page
 
@@ -21,7 +21,11 @@ class GroupAvailability:
 
 
 def select_open_groups(group_filter: GroupFilter) -> Select[Group]:
-    has_available_quota = exists().where(Quota.group_id == Group.id, match_available_quotas())
+    # Each EXISTS is one index lookup; a single one with OR inside would read every quota of a full group.
+    has_quota = exists().where(Quota.group_id == Group.id)
+    has_available_quota = or_(
+        has_quota.where(Quota.status == QuotaStatus.AVAILABLE), has_quota.where(match_lapsed_quotas())
+    )
     query = select(Group).where(Group.status.in_(OPEN_GROUP_STATUSES), has_available_quota)
     if group_filter.min_credit_value_cents is not None:
         query = query.where(Group.credit_value_cents >= group_filter.min_credit_value_cents)
