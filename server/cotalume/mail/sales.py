@@ -13,7 +13,7 @@ PROPOSAL_NOTE = (
     "A contemplação ocorre por sorteio ou lance, sem data garantida."
 )
 REVIEW_SENTENCES = {
-    SaleStatus.SUBMITTED: "Ela está em análise na administradora.",
+    SaleStatus.SUBMITTED: "Agora ela passa pela análise da administradora.",
     SaleStatus.APPROVED: "Ela já foi aprovada pela administradora.",
 }
 

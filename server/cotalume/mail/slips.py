@@ -8,7 +8,7 @@ from cotalume.mail.message import EmailCard, EmailContent, PdfAttachment
 PAYMENT_INSTRUCTION = "Para pagar, copie a linha digitável no aplicativo do seu banco ou abra o PDF em anexo."
 SLIP_NOTES = (
     "Antes de pagar, confira no seu banco o nome e o CNPJ do beneficiário.",
-    "Se você já pagou, não é preciso pagar de novo.",
+    "Um boleto novo pode levar até 1 dia útil para aparecer nos bancos. Se você já pagou, não pague de novo.",
 )
 
 

@@ -91,12 +91,12 @@ def write_terms(writer: PageWriter, administrator: Administrator) -> None:
     writer.write_heading("Condições")
     writer.write_paragraph("1. A adesão ao grupo depende da aprovação desta proposta pela administradora.")
     writer.write_paragraph(
-        "2. A contemplação ocorre somente por sorteio ou lance, nas assembleias do grupo. "
-        "Não há promessa nem garantia de data de contemplação."
+        "2. A contemplação ocorre somente por sorteio ou lance, nas assembleias do grupo, sem promessa de data."
     )
     writer.write_paragraph(
         f"3. O proponente pode desistir em até {WITHDRAWAL_PERIOD.days} dias a contar do aceite, com devolução dos "
-        f"valores pagos. Para desistir, ligue para {administrator.phone} ou escreva para {administrator.email}."
+        f"valores pagos. Para isso, basta avisar a administradora pelo telefone {administrator.phone} "
+        f"ou pelo e-mail {administrator.email}."
     )
     writer.write_paragraph("4. Parcelas em atraso têm multa de 2% e juros de 1% ao mês, proporcionais aos dias.")
     writer.write_paragraph(f"5. O beneficiário dos boletos é {administrator.name}; nenhum valor é pago ao vendedor.")
