@@ -40,7 +40,7 @@ export default defineConfig([
   {
     files: ["**/*.ts", "**/*.tsx"],
     ignores: ["**/*.test.*"],
-    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    languageOptions: { parser: typescript.parser, parserOptions: { project: "./tsconfig.json" } },
     rules: {
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       "@typescript-eslint/no-deprecated": "error",

@@ -46,7 +46,7 @@ export default defineConfig({
     {
       ...PROCESS_OPTIONS,
       name: "api",
-      command: `${PYTHON} dev.prepare_database --reset && ${PYTHON} gunicorn dev.api:app --worker-class gevent --log-level warning --bind 127.0.0.1:${API_PORT}`,
+      command: `${PYTHON} dev.prepare_database --reset && ${PYTHON} gunicorn dev.api:app --worker-class gevent --no-control-socket --log-level warning --bind 127.0.0.1:${API_PORT}`,
       url: `${API_URL}/health`,
     },
     { ...PROCESS_OPTIONS, name: "smtp", command: `${PYTHON} dev.smtp_sink`, port: SMTP_PORT },
