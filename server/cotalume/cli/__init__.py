@@ -4,6 +4,7 @@ import click
 
 from cotalume.cli import (
     database,
+    deletion,
     emails,
     groups,
     payment_exceptions,
@@ -16,12 +17,14 @@ from cotalume.cli import (
     sales,
     sellers,
     slips,
+    users,
 )
 
 cli = click.Group(
     help="Cotalume back office.",
     commands=[
         database.commands,
+        deletion.commands,
         emails.commands,
         groups.commands,
         payment_exceptions.commands,
@@ -34,5 +37,6 @@ cli = click.Group(
         returns.commands,
         sellers.commands,
         slips.commands,
+        users.commands,
     ],
 )

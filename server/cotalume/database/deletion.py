@@ -22,3 +22,7 @@ class DeletionRequest(Entity):
     open_marker: Mapped[bool | None] = mapped_column(Computed("if(status = 'received', 1, null)", persisted=True))
 
     user: Mapped[User] = relationship()
+
+    @property
+    def protocol_number(self) -> str:
+        return self.id.hex[-8:].upper()

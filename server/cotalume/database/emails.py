@@ -19,6 +19,8 @@ class OutgoingEmail(Entity):
     __table_args__ = (Index(None, "status", "next_attempt_at"),)
 
     recipient: Mapped[str] = mapped_column(String(MAX_EMAIL_LENGTH))
+    # Identifies the mail to erase with a user's data: an address can be shared, and a sale's client has no user yet.
+    recipient_cpf: Mapped[str | None] = mapped_column(String(11), index=True)
     subject: Mapped[str] = mapped_column(String(255))
     # The MIME message. It can hold a one-time code or personal data, so it is erased once sent.
     message: Mapped[bytes | None] = mapped_column(MEDIUMBLOB, deferred=True)

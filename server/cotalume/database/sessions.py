@@ -17,6 +17,7 @@ class AuthSession(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     device_name: Mapped[str] = mapped_column(String(MAX_DEVICE_NAME_LENGTH))
+    is_started_by_code: Mapped[bool] = mapped_column(default=False)
     highest_presented_generation: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)

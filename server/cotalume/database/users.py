@@ -43,7 +43,7 @@ class User(Entity):
     password_hash: Mapped[str | None] = mapped_column(String(255))
     biometric_enabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    erased_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None] = mapped_column(index=True)
 
     address: Mapped[Address | None] = relationship(cascade="all, delete-orphan")
 
@@ -53,6 +53,10 @@ class User(Entity):
         if self.seller_code is not None:
             roles.append(Role.SELLER)
         return roles
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
     def set_contact(self, email: str, phone: str) -> None:
         """An erased account can sign in again once it has contact data."""

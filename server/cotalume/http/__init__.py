@@ -6,6 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from cotalume.config import Settings
 from cotalume.http import (
     administrator,
+    deletion,
     documents,
     health,
     portfolio,
@@ -28,6 +29,7 @@ MAX_JSON_BODY_BYTES = 64 * 1024
 
 BLUEPRINTS = [
     administrator.blueprint,
+    deletion.blueprint,
     documents.blueprint,
     health.blueprint,
     portfolio.blueprint,

@@ -1,18 +1,17 @@
 """Rate limits, counted in Redis, or in each process while Redis is down."""
 
-import hmac
 import time
 
 from flask import Flask, Response, request
 from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
 
-from cotalume.config import Settings, get_settings
+from cotalume.config import Settings
 from cotalume.domain.errors import ApplicationError
-from cotalume.domain.sessions import normalize_identifier
 from cotalume.extensions import REDIS_TIMEOUT_SECONDS
 from cotalume.http.authentication import get_current_user
 from cotalume.http.errors import handle_application_error
+from cotalume.services.keyed_hashes import hash_identifier
 
 
 class RateLimitedError(ApplicationError):
@@ -36,8 +35,7 @@ def get_identifier_key() -> str:
     """Return a keyed digest of the request's identifier, so that no CPF reaches Redis or the limiter's log."""
     body = request.get_json(silent=True)
     identifier = str(body.get("identifier")) if isinstance(body, dict) else ""
-    secret_key = get_settings().secret_key.get_secret_value()
-    return hmac.new(secret_key.encode(), (normalize_identifier(identifier) or "").encode(), "sha256").hexdigest()
+    return hash_identifier(identifier)
 
 
 def get_user_resource_key() -> str:

@@ -50,7 +50,7 @@ def build_welcome_content(member_name: str, quotas_label: str, credit_value_cent
         paragraphs=[
             f"Olá, {get_first_name(member_name)}. Boas-vindas ao seu consórcio!",
             "No aplicativo Cotalume você acompanha o extrato, gera boletos e oferta lances. Para o primeiro acesso:",
-            "1. Instale o Cotalume no celular e escolha entrar com código.",
+            "1. Instale o Cotalume no celular e toque em “Primeiro acesso ou esqueci a senha”.",
             "2. Informe o seu CPF. Enviaremos um código de 6 dígitos para este e-mail.",
             "3. Digite o código e crie a sua senha.",
         ],

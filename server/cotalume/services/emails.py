@@ -2,7 +2,7 @@
 
 import logging
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 
 from cotalume.config import get_settings
 from cotalume.database.base import db
@@ -20,10 +20,13 @@ SEND_TASK_NAME = "send_due_emails"
 logger = logging.getLogger(__name__)
 
 
-def queue_email(recipient: str, content: EmailContent) -> OutgoingEmail:
+def queue_email(recipient: str, content: EmailContent, *, recipient_cpf: str | None = None) -> OutgoingEmail:
+    """recipient_cpf is None only for mail to the back office."""
     settings = get_settings()
     message = build_message(content, recipient, settings.smtp_sender, settings.administrator)
-    email = OutgoingEmail(recipient=recipient, subject=content.subject, message=message.as_bytes())
+    email = OutgoingEmail(
+        recipient=recipient, recipient_cpf=recipient_cpf, subject=content.subject, message=message.as_bytes()
+    )
     db.session.add(email)
     db.session.flush()
     run_after_commit(lambda: get_celery().send_task(SEND_TASK_NAME))
@@ -36,11 +39,29 @@ def try_lock_email(email: OutgoingEmail) -> bool:
     return db.session.scalar(query) is not None
 
 
-def cancel_unsent_email(email: OutgoingEmail) -> None:
+def cancel_unsent_emails(condition: ColumnElement[bool]) -> None:
     db.session.execute(
         update(OutgoingEmail)
-        .where(OutgoingEmail.id == email.id, OutgoingEmail.status != EmailStatus.SENT)
+        .where(condition, OutgoingEmail.status != EmailStatus.SENT)
         .values(status=EmailStatus.CANCELLED, message=None)
+    )
+
+
+def cancel_unsent_email(email: OutgoingEmail) -> None:
+    cancel_unsent_emails(OutgoingEmail.id == email.id)
+
+
+def cancel_user_emails(cpf: str) -> None:
+    cancel_unsent_emails(OutgoingEmail.recipient_cpf == cpf)
+
+
+def erase_user_emails(cpf: str) -> None:
+    """The rows remain, with only their status and times, because sales refer to them."""
+    cancel_user_emails(cpf)
+    db.session.execute(
+        update(OutgoingEmail)
+        .where(OutgoingEmail.recipient_cpf == cpf)
+        .values(recipient="", recipient_cpf=None, subject="", last_error=None)
     )
 
 

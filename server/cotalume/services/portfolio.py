@@ -141,6 +141,6 @@ def send_client_slip(seller_id: UUID, quota_id: UUID) -> SlipDelivery:
     contract = lock_contract(get_contract(quota_id, Contract.seller_id == seller_id))
     recipient = get_registered_email(contract.approved_member)
     slips = get_or_add_slips(contract, SlipSelection(SlipType.OPEN), get_member_payer(contract))
-    queue_email(recipient, build_slip_email(contract, slips))
+    queue_email(recipient, build_slip_email(contract, slips), recipient_cpf=contract.approved_member.cpf)
     db.session.commit()
     return SlipDelivery(recipient, slips)

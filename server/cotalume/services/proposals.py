@@ -68,5 +68,5 @@ def queue_proposal_email(sale: Sale) -> None:
         slip_cards=[build_slip_card(slip) for slip in slips],
         attachments=[build_proposal_attachment(sale), *(build_slip_attachment(slip) for slip in slips)],
     )
-    sale.email = queue_email(recipient, content)
+    sale.email = queue_email(recipient, content, recipient_cpf=sale.client.cpf)
     publish_invalidation([sale.seller_id], [Topic.SALES])

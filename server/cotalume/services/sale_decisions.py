@@ -81,7 +81,8 @@ def approve_sale(sale_id: UUID, *, allows_email_mismatch: bool = False) -> SaleA
     record_decision(sale, SaleStatus.APPROVED)
     publish_invalidation([member.id], NEW_MEMBER_TOPICS)
     if is_first_access:
-        queue_email(client.email, build_welcome_content(member.name, sale.quotas_label, sale.total_credit_value_cents))
+        content = build_welcome_content(member.name, sale.quotas_label, sale.total_credit_value_cents)
+        queue_email(client.email, content, recipient_cpf=client.cpf)
     db.session.commit()
     return SaleApproval(sale, member, is_first_access)
 

@@ -1,27 +1,63 @@
-"""Signing in, refreshing and signing out."""
+"""Starting, refreshing, listing and revoking sessions.
 
-from sqlalchemy import select, update
+Credentials are checked and changed under the user's row lock, so a sign-in cannot outlive a concurrent reset.
+"""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import joinedload
 
 from cotalume.database.base import db
 from cotalume.database.sessions import AuthSession, match_active_sessions
+from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time
-from cotalume.domain.sessions import InvalidCredentialsError, InvalidSessionError
+from cotalume.domain.events import Topic
+from cotalume.domain.sessions import InvalidCredentialsError, InvalidSessionError, SessionNotFoundError
+from cotalume.services.events import publish_invalidation
 from cotalume.services.password_hashes import verify_password
 from cotalume.services.tokens import SessionTokens, create_tokens, decode_claims
-from cotalume.services.users import find_user_by_identifier
+from cotalume.services.users import lock_user, lock_user_by_identifier
+
+
+def add_session(session: AuthSession) -> SessionTokens:
+    db.session.add(session)
+    db.session.flush()
+    publish_invalidation([session.user_id], [Topic.SESSIONS])
+    return create_tokens(session, generation=1)
+
+
+def cancel_sessions(user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    """Revoke the user's sessions that match conditions.
+
+    The event is published first, so that it is their last one: it makes their apps refetch the user and get a 401.
+    """
+    publish_invalidation([user_id], [Topic.SESSIONS, Topic.USERS])
+    db.session.execute(
+        update(AuthSession)
+        .where(AuthSession.user_id == user_id, match_active_sessions(), *conditions)
+        .values(revoked_at=get_current_time())
+    )
+
+
+def lock_session_user(session: AuthSession) -> User:
+    """Lock the user, then check that the session was not revoked while waiting for the lock."""
+    user = lock_user(session.user_id)
+    if db.session.scalar(select(AuthSession.id).where(AuthSession.id == session.id, match_active_sessions())) is None:
+        raise InvalidSessionError
+    return user
 
 
 def sign_in(identifier: str, password: str, device_name: str) -> SessionTokens:
-    user = find_user_by_identifier(identifier)
+    user = lock_user_by_identifier(identifier)
     is_password_valid = verify_password(password, user.password_hash if user else None)
     if user is None or not is_password_valid:
         raise InvalidCredentialsError
 
-    session = AuthSession(user=user, device_name=device_name)
-    db.session.add(session)
+    tokens = add_session(AuthSession(user=user, device_name=device_name))
     db.session.commit()
-    return create_tokens(session, generation=1)
+    return tokens
 
 
 def refresh_session(refresh_token: str) -> SessionTokens:
@@ -37,7 +73,7 @@ def refresh_session(refresh_token: str) -> SessionTokens:
         raise InvalidSessionError
 
     if claims.generation < session.highest_presented_generation:
-        session.revoked_at = get_current_time()
+        cancel_sessions(session.user_id, AuthSession.id == session.id)
         db.session.commit()
         raise InvalidSessionError
 
@@ -49,11 +85,21 @@ def refresh_session(refresh_token: str) -> SessionTokens:
 
 def sign_out(refresh_token: str) -> None:
     claims = decode_claims(refresh_token, "refresh")
-    db.session.execute(
-        update(AuthSession)
-        .where(AuthSession.id == claims.session_id, match_active_sessions())
-        .values(revoked_at=get_current_time())
-    )
+    session = db.session.scalar(select(AuthSession).where(AuthSession.id == claims.session_id, match_active_sessions()))
+    if session is not None:
+        cancel_sessions(session.user_id, AuthSession.id == session.id)
+        db.session.commit()
+
+
+def list_sessions(user_id: UUID) -> Sequence[AuthSession]:
+    query = select(AuthSession).where(AuthSession.user_id == user_id, match_active_sessions())
+    return db.session.scalars(query.order_by(AuthSession.refreshed_at.desc())).all()
+
+
+def revoke_session(user_id: UUID, session_id: UUID) -> None:
+    if db.session.scalar(select(AuthSession.id).filter_by(id=session_id, user_id=user_id)) is None:
+        raise SessionNotFoundError(session_id=session_id)
+    cancel_sessions(user_id, AuthSession.id == session_id)
     db.session.commit()
 
 

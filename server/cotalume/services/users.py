@@ -1,4 +1,4 @@
-"""Finding users."""
+"""Finding and updating users."""
 
 from uuid import UUID
 
@@ -27,9 +27,19 @@ def find_user_by_identifier(identifier: str) -> User | None:
     if value is None:
         return None
     column = User.email if "@" in value else User.cpf
-    users = db.session.scalars(select(User).where(column == value).limit(2)).all()
+    users = db.session.scalars(select(User).where(column == value, User.erased_at.is_(None)).limit(2)).all()
     return users[0] if len(users) == 1 else None
 
 
 def lock_user(user_id: UUID) -> User:
     return db.session.get_one(User, user_id, with_for_update=True, populate_existing=True)
+
+
+def lock_user_by_identifier(identifier: str) -> User | None:
+    user = find_user_by_identifier(identifier)
+    return lock_user(user.id) if user else None
+
+
+def set_biometric_enabled(user: User, is_enabled: bool) -> None:
+    user.biometric_enabled = is_enabled
+    db.session.commit()

@@ -13,6 +13,7 @@ def upgrade() -> None:
         "outgoing_emails",
         sa.Column("id", mysql.BINARY(length=16), nullable=False),
         sa.Column("recipient", sa.String(length=254), nullable=False),
+        sa.Column("recipient_cpf", sa.String(length=11), nullable=True),
         sa.Column("subject", sa.String(length=255), nullable=False),
         sa.Column("message", mysql.MEDIUMBLOB(), nullable=True),
         sa.Column("status", sa.String(length=32), nullable=False),
@@ -23,6 +24,7 @@ def upgrade() -> None:
         sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(op.f("ix_outgoing_emails_recipient_cpf"), "outgoing_emails", ["recipient_cpf"], unique=False)
     op.create_index(
         op.f("ix_outgoing_emails_status_next_attempt_at"),
         "outgoing_emails",
@@ -75,6 +77,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("seller_code", name=op.f("uq_users_seller_code")),
     )
     op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(op.f("ix_users_erased_at"), "users", ["erased_at"], unique=False)
     op.create_table(
         "addresses",
         sa.Column("user_id", mysql.BINARY(length=16), nullable=False),
@@ -106,6 +109,7 @@ def upgrade() -> None:
         sa.Column("id", mysql.BINARY(length=16), nullable=False),
         sa.Column("user_id", mysql.BINARY(length=16), nullable=False),
         sa.Column("device_name", sa.String(length=80), nullable=False),
+        sa.Column("is_started_by_code", sa.Boolean(), nullable=False),
         sa.Column("highest_presented_generation", sa.BigInteger(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("refreshed_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -127,6 +131,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "open_marker", name=op.f("uq_deletion_requests_user_id_open_marker")),
     )
     op.create_index(op.f("ix_deletion_requests_status"), "deletion_requests", ["status"], unique=False)
+    op.create_table(
+        "one_time_codes",
+        sa.Column("identifier_hash", sa.String(length=64), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("attempt_count", sa.SmallInteger(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("email_id", mysql.BINARY(length=16), nullable=True),
+        sa.ForeignKeyConstraint(["email_id"], ["outgoing_emails.id"], name=op.f("fk_one_time_codes_email_id")),
+        sa.PrimaryKeyConstraint("identifier_hash"),
+    )
+    op.create_index(op.f("ix_one_time_codes_expires_at"), "one_time_codes", ["expires_at"], unique=False)
     op.create_table(
         "profile_changes",
         sa.Column("id", mysql.BINARY(length=16), nullable=False),

@@ -29,8 +29,10 @@ def test_only_the_expected_routes_are_public():
         "health.check_health",
         "health.check_readiness",
         "sessions.refresh_session",
+        "sessions.request_code",
         "sessions.sign_in",
         "sessions.sign_out",
+        "sessions.verify_code",
     ]
 
 

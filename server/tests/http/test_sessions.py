@@ -4,7 +4,7 @@ import pytest
 
 from cotalume.services.password_hashes import hash_password
 from tests.factories.users import MemberFactory
-from tests.support.client import create_session_tokens
+from tests.support.client import create_client, create_session_tokens
 
 PASSWORD = "correct password"
 
@@ -115,3 +115,49 @@ def test_sign_out_revokes_the_access_token(anonymous_client, tokens):
     anonymous_client.post("/auth/logout", json={"refreshToken": tokens.refresh_token})
 
     assert get_user(anonymous_client, tokens.access_token).status_code == 401
+
+
+def get_session_id(client):
+    return client.get("/me/sessions").json["currentSessionId"]
+
+
+def list_session_ids(client):
+    return [session["id"] for session in client.get("/me/sessions").json["sessions"]]
+
+
+def test_list_starts_with_the_most_recently_active_session(member, member_client, clock):
+    clock.shift(timedelta(minutes=1))
+    newer_client = create_client(member)
+
+    assert list_session_ids(member_client) == [get_session_id(newer_client), get_session_id(member_client)]
+
+
+def test_list_omits_the_sessions_of_other_users(member_client, seller_client):
+    assert list_session_ids(member_client) == [get_session_id(member_client)]
+
+
+def test_list_omits_a_revoked_session(member, member_client):
+    member_client.delete(f"/me/sessions/{get_session_id(create_client(member))}")
+
+    assert list_session_ids(member_client) == [get_session_id(member_client)]
+
+
+def test_revoked_device_gets_401(member, member_client):
+    other_client = create_client(member)
+
+    member_client.delete(f"/me/sessions/{get_session_id(other_client)}")
+
+    assert other_client.get("/me").status_code == 401
+
+
+def test_revocation_can_be_retried(member, member_client):
+    path = f"/me/sessions/{get_session_id(create_client(member))}"
+    member_client.delete(path)
+
+    assert member_client.delete(path).status_code == 204
+
+
+def test_revoking_the_session_of_another_user_returns_404(member_client, seller_client):
+    response = member_client.delete(f"/me/sessions/{get_session_id(seller_client)}")
+
+    assert (response.status_code, response.json["code"]) == (404, "session_not_found")

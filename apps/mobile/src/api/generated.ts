@@ -1,6 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "administrator",
+  "deletion",
   "documents",
   "health",
   "portfolio",
@@ -20,6 +21,14 @@ const injectedRtkApi = api
       getAdministrator: build.query<GetAdministratorApiResponse, GetAdministratorApiArg>({
         query: () => ({ url: `/administrator` }),
         providesTags: ["administrator"],
+      }),
+      getDeletionState: build.query<GetDeletionStateApiResponse, GetDeletionStateApiArg>({
+        query: () => ({ url: `/me/deletion` }),
+        providesTags: ["deletion"],
+      }),
+      requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
+        query: () => ({ url: `/me/deletion`, method: "POST" }),
+        invalidatesTags: ["deletion"],
       }),
       uploadDocument: build.mutation<UploadDocumentApiResponse, UploadDocumentApiArg>({
         query: (queryArg) => ({ url: `/documents`, method: "POST", body: queryArg }),
@@ -138,12 +147,28 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/auth/login`, method: "POST", body: queryArg }),
         invalidatesTags: ["sessions"],
       }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({ url: `/auth/code`, method: "POST", body: queryArg }),
+        invalidatesTags: ["sessions"],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({ url: `/auth/verify`, method: "POST", body: queryArg }),
+        invalidatesTags: ["sessions"],
+      }),
       refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
         query: (queryArg) => ({ url: `/auth/refresh`, method: "POST", body: queryArg }),
         invalidatesTags: ["sessions"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: (queryArg) => ({ url: `/auth/logout`, method: "POST", body: queryArg }),
+        invalidatesTags: ["sessions"],
+      }),
+      listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+        query: () => ({ url: `/me/sessions` }),
+        providesTags: ["sessions"],
+      }),
+      revokeSession: build.mutation<RevokeSessionApiResponse, RevokeSessionApiArg>({
+        query: (queryArg) => ({ url: `/me/sessions/${queryArg}`, method: "DELETE" }),
         invalidatesTags: ["sessions"],
       }),
       previewSlip: build.query<PreviewSlipApiResponse, PreviewSlipApiArg>({
@@ -193,12 +218,24 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["users"],
       }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({ url: `/me`, method: "PATCH", body: queryArg }),
+        invalidatesTags: ["users"],
+      }),
+      setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
+        query: (queryArg) => ({ url: `/me/password`, method: "PUT", body: queryArg }),
+        invalidatesTags: ["users"],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
 export type GetAdministratorApiResponse = /** status 200 OK */ Administrator;
 export type GetAdministratorApiArg = void;
+export type GetDeletionStateApiResponse = /** status 200 OK */ DeletionState;
+export type GetDeletionStateApiArg = void;
+export type RequestDeletionApiResponse = /** status 202 Accepted */ DeletionRequest;
+export type RequestDeletionApiArg = void;
 export type UploadDocumentApiResponse = /** status 201 Created */ Document;
 export type UploadDocumentApiArg = DocumentUpload;
 export type DownloadDocumentApiResponse = /** status 200 OK */ Blob;
@@ -264,10 +301,18 @@ export type ResendSaleEmailApiResponse = /** status 202 Accepted */ Sale;
 export type ResendSaleEmailApiArg = string;
 export type SignInApiResponse = /** status 200 OK */ SessionTokens;
 export type SignInApiArg = SignInRequest;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = CodeRequest;
+export type VerifyCodeApiResponse = /** status 200 OK */ SessionTokens;
+export type VerifyCodeApiArg = CodeVerification;
 export type RefreshSessionApiResponse = /** status 200 OK */ SessionTokens;
 export type RefreshSessionApiArg = RefreshRequest;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = RefreshRequest;
+export type ListSessionsApiResponse = /** status 200 OK */ SessionList;
+export type ListSessionsApiArg = void;
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = string;
 export type PreviewSlipApiResponse = /** status 200 OK */ SlipPreview;
 export type PreviewSlipApiArg = SlipPreviewRequest;
 export type IssueSlipApiResponse = /** status 201 Created */ Slip;
@@ -292,6 +337,10 @@ export type DownloadStatementPdfApiResponse = /** status 200 OK */ Blob;
 export type DownloadStatementPdfApiArg = string;
 export type GetUserApiResponse = /** status 200 OK */ User;
 export type GetUserApiArg = void;
+export type UpdateUserApiResponse = unknown;
+export type UpdateUserApiArg = UserUpdate;
+export type SetPasswordApiResponse = unknown;
+export type SetPasswordApiArg = PasswordChange;
 export type Administrator = {
   name: string;
   cnpj: string;
@@ -305,6 +354,9 @@ export type Error = {
     | "bad_request"
     | "client_email_missing"
     | "client_not_found"
+    | "code_attempts_exceeded"
+    | "code_expired"
+    | "current_password_required"
     | "document_id_reused"
     | "document_not_found"
     | "document_storage_full"
@@ -335,16 +387,28 @@ export type Error = {
     | "sale_id_reused"
     | "sale_not_found"
     | "sale_rejected"
+    | "session_not_found"
     | "slip_amount_changed"
     | "slip_amount_too_large"
     | "slip_not_found"
     | "slip_not_payable"
     | "unsupported_document_type"
-    | "validation_failed";
+    | "validation_failed"
+    | "wrong_code"
+    | "wrong_password";
   message: string;
   details: {
     [key: string]: unknown;
   };
+};
+export type DeletionRequest = {
+  id: string;
+  protocolNumber: string;
+  status: "received" | "done";
+  createdAt: string;
+};
+export type DeletionState = {
+  openRequest: DeletionRequest | null;
 };
 export type Document = {
   id: string;
@@ -615,6 +679,7 @@ export type User = {
   roles: ("member" | "seller")[];
   sellerCode: string | null;
   biometricEnabled: boolean;
+  hasPassword: boolean;
 };
 export type SessionTokens = {
   accessToken: string;
@@ -626,8 +691,26 @@ export type SignInRequest = {
   password: string;
   deviceName: string;
 };
+export type CodeRequest = {
+  identifier: string;
+};
+export type CodeVerification = {
+  identifier: string;
+  code: string;
+  deviceName: string;
+};
 export type RefreshRequest = {
   refreshToken: string;
+};
+export type Session = {
+  id: string;
+  deviceName: string;
+  createdAt: string;
+  refreshedAt: string;
+};
+export type SessionList = {
+  currentSessionId: string;
+  sessions: Session[];
 };
 export type SlipBreakdown = {
   upcomingCount: number;
@@ -722,8 +805,17 @@ export type BalanceHistory = {
   actual: BalancePoint[];
   projected: BalancePoint[];
 };
+export type UserUpdate = {
+  biometricEnabled: boolean;
+};
+export type PasswordChange = {
+  currentPassword?: string | null;
+  newPassword: string;
+};
 export const {
   useGetAdministratorQuery,
+  useGetDeletionStateQuery,
+  useRequestDeletionMutation,
   useUploadDocumentMutation,
   useDownloadDocumentQuery,
   useCheckHealthQuery,
@@ -743,8 +835,12 @@ export const {
   useGetSaleQuery,
   useResendSaleEmailMutation,
   useSignInMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
   useRefreshSessionMutation,
   useSignOutMutation,
+  useListSessionsQuery,
+  useRevokeSessionMutation,
   usePreviewSlipQuery,
   useIssueSlipMutation,
   useListSlipsQuery,
@@ -755,4 +851,6 @@ export const {
   useGetBalanceHistoryQuery,
   useDownloadStatementPdfQuery,
   useGetUserQuery,
+  useUpdateUserMutation,
+  useSetPasswordMutation,
 } = injectedRtkApi;

@@ -4,6 +4,9 @@ export const errors: Record<ApiErrorCode, string> = {
   bad_request: "Não foi possível entender o pedido. Atualize o aplicativo e tente de novo.",
   client_email_missing: "Este cliente não tem e-mail cadastrado.",
   client_not_found: "Este cliente não está na sua carteira.",
+  code_attempts_exceeded: "Este código foi bloqueado depois de 5 tentativas erradas. Peça um novo.",
+  code_expired: "Este código expirou ou já foi usado. Peça um novo.",
+  current_password_required: "Para criar outra senha, informe a atual ou entre com um novo código.",
   document_id_reused: "Um documento conflita com outro já enviado. Anexe-o de novo.",
   document_not_found: "Não encontramos este documento.",
   document_storage_full:
@@ -36,6 +39,7 @@ export const errors: Record<ApiErrorCode, string> = {
   sale_id_reused: "Esta venda já foi enviada com outros dados. Confira a aba Vendas.",
   sale_not_found: "Não encontramos esta venda.",
   sale_rejected: "Esta venda foi recusada e não tem proposta para enviar.",
+  session_not_found: "Este aparelho não está mais conectado.",
   slip_amount_changed: "O total mudou desde que você abriu esta tela. Confira o novo valor e confirme.",
   slip_amount_too_large: "O valor passa do limite de um boleto. Fale com a administradora.",
   slip_not_found: "Não encontramos este boleto.",
@@ -44,4 +48,6 @@ export const errors: Record<ApiErrorCode, string> = {
   unexpected_error: "Algo deu errado. Tente de novo.",
   unsupported_document_type: "O arquivo precisa ser JPEG, PNG ou PDF.",
   validation_failed: "Algum dado não foi aceito. Confira os campos e tente de novo.",
+  wrong_code: "Código incorreto.",
+  wrong_password: "Senha incorreta.",
 };
