@@ -1,12 +1,12 @@
 import { API_URL } from "../support/environment";
-import { test } from "../support/fixtures";
+import { credentials, test } from "../support/fixtures";
 
 test("sign-in", async ({ app, page, t }) => {
   await app.openApp();
   await app.captureScreen("auth-sign-in", app.getControl(t("auth.signIn")));
   await app.pressControl(t("auth.signIn"));
   await app.captureScreen("auth-field-errors", app.getText(t("validation.required")));
-  await app.pressControl(t("common.contact.helpAndPrivacy"));
+  await app.pressControl(t("auth.privacyAndHelp"));
   await app.captureScreen("auth-contact", app.getText(t("common.contact.privacyPolicy")));
 
   await app.signIn("member", "wrong password");
@@ -22,4 +22,38 @@ test("sign-in", async ({ app, page, t }) => {
 test("profile choice", async ({ app, t }) => {
   await app.signIn("bothProfiles");
   await app.captureScreen("auth-profile-choice", app.getText(t("auth.profileChoice.title")));
+});
+
+test("one-time code", async ({ app, t }) => {
+  const codeField = app.getField(t("auth.code.label"));
+  await app.openApp();
+  await app.pressControl(t("auth.firstAccess"));
+  await app.captureScreen("auth-code-request", app.getControl(t("auth.codeRequest.send")));
+
+  await app.openApp();
+  await app.requestCode("auth.signInByCode", "unknown@example.com");
+  await codeField.fill("402");
+  await app.captureScreen("auth-code-entry", codeField);
+  await codeField.fill("402118");
+  await app.captureScreen("auth-code-wrong", app.getText(t("auth.code.remainingAttempts", { count: 4 })));
+  await app.failRequests("/auth/verify", 401, { code: "code_attempts_exceeded" });
+  await codeField.fill("402119");
+  await app.captureScreen("auth-code-blocked", app.getText(t("errors.code_attempts_exceeded")));
+
+  await app.openApp();
+  await app.requestCode("auth.signInByCode", credentials.logins.member.cpf);
+  await app.failRequests("/auth/verify", 401, { code: "code_expired" });
+  await codeField.fill("402118");
+  await app.captureScreen("auth-code-expired", app.getText(t("errors.code_expired")));
+});
+
+test("new password", async ({ app, t }) => {
+  const { cpf, email } = credentials.logins.memberWithoutPassword;
+  await app.openApp();
+  await app.requestCode("auth.firstAccess", cpf);
+  await app.enterEmailedCode(email);
+  await app.captureScreen("auth-new-password", app.getText(t("auth.newPassword.firstTitle")));
+  await app.failRequests("/me/password", 403, { code: "current_password_required" });
+  await app.saveNewPassword("a new password");
+  await app.captureScreen("auth-new-password-expired", app.getText(t("auth.newPassword.expired")));
 });

@@ -5,6 +5,7 @@ import type { TFunction } from "i18next";
 import path from "node:path";
 
 import { API_URL, PREVIEW_URL } from "./environment";
+import { waitForCode } from "./mail";
 import credentials from "../../../dev/seed/logins.json";
 
 type ControlRole = "button" | "tab" | "radio" | "checkbox" | "switch";
@@ -47,6 +48,31 @@ export class AppDriver {
     await this.getField(this.t("auth.identifier")).fill(credentials.logins[login].cpf);
     await this.getField(this.t("auth.password")).fill(password);
     await this.pressControl(this.t("auth.signIn"));
+  }
+
+  /** Starts on the Sign-in screen, at the control whose translation key is `control`. */
+  async requestCode(control: "auth.signInByCode" | "auth.firstAccess", identifier: string): Promise<void> {
+    await this.getField(this.t("auth.identifier")).fill(identifier);
+    await this.pressControl(this.t(control));
+    await this.pressControl(this.t("auth.codeRequest.send"));
+  }
+
+  async enterEmailedCode(email: string): Promise<void> {
+    await this.getField(this.t("auth.code.label")).fill(await waitForCode(email));
+  }
+
+  async saveNewPassword(password: string): Promise<void> {
+    await this.getField(this.t("auth.newPassword.label")).fill(password);
+    await this.getField(this.t("auth.newPassword.confirmation")).fill(password);
+    await this.pressControl(this.t("auth.newPassword.save"));
+  }
+
+  /** Signs in with a code read from the SMTP sink and sets the password. No user may be signed in. */
+  async completeFirstAccess(user: { cpf: string; email: string }, password = credentials.password): Promise<void> {
+    await this.openApp();
+    await this.requestCode("auth.firstAccess", user.cpf);
+    await this.enterEmailedCode(user.email);
+    await this.saveNewPassword(password);
   }
 
   async openQuota(groupCode: string): Promise<void> {

@@ -29,3 +29,10 @@ export async function waitForEmail(recipient: string, subject: RegExp): Promise<
   assert(email);
   return email;
 }
+
+export async function waitForCode(recipient: string): Promise<string> {
+  const { text } = await waitForEmail(recipient, /código de acesso/);
+  const code = /\b\d{6}\b/.exec(text)?.[0];
+  assert(code, `the message to recipient=${recipient} has no 6-digit code`);
+  return code;
+}

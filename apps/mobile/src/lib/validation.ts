@@ -48,6 +48,24 @@ export const identifierSchema = z
   .min(1, "required")
   .refine((text) => (text.includes("@") ? emailSchema : cpfSchema).safeParse(text).success, "identifier");
 
+const passwordFieldsSchema = z.object({
+  currentPassword: z.string(),
+  // The server counts code points, and a string's length counts an emoji twice.
+  newPassword: z.string().refine((text) => [...text].length >= 8, "passwordTooShort"),
+  confirmation: z.string(),
+});
+
+export type PasswordValues = z.infer<typeof passwordFieldsSchema>;
+
+export function buildPasswordSchema(requiresCurrentPassword: boolean): typeof passwordFieldsSchema {
+  return passwordFieldsSchema
+    .extend({ currentPassword: z.string().min(requiresCurrentPassword ? 1 : 0, "required") })
+    .refine((values) => values.confirmation === values.newPassword, {
+      path: ["confirmation"],
+      error: "passwordMismatch",
+    });
+}
+
 const addressSchema = z.object({
   cep: z.string().overwrite(extractDigits).min(1, "required").length(8, "cep"),
   street: buildTextSchema(120),

@@ -1,12 +1,16 @@
 import type { ReactNode } from "react";
 
 import { SCREEN_OPTIONS, Stack } from "./stack";
+import { CodeEntryScreen } from "../screens/auth/CodeEntryScreen";
+import { CodeRequestScreen } from "../screens/auth/CodeRequestScreen";
 import { SignInScreen } from "../screens/auth/SignInScreen";
 
 export function AuthNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="CodeRequest" component={CodeRequestScreen} />
+      <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ACCOUNT_SCREENS } from "./accountScreens";
 import { SCREEN_OPTIONS, Stack } from "./stack";
 import { buildTabOptions, renderTabBar } from "./TabBar";
 import type { MemberTabParamList } from "./types";
@@ -37,6 +38,7 @@ export function MemberNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="MemberTabs" component={MemberTabs} />
+      {ACCOUNT_SCREENS}
       <Stack.Screen name="QuotaDetail" component={QuotaDetailScreen} />
       <Stack.Screen name="GenerateSlip" component={GenerateSlipScreen} />
       <Stack.Screen name="SlipDetail" component={SlipDetailScreen} />

@@ -5,15 +5,31 @@ import { MemberNavigator } from "./MemberNavigator";
 import { NavigationRoot } from "./NavigationRoot";
 import { SellerNavigator } from "./SellerNavigator";
 import { UserContext } from "../hooks/useUser";
+import { NewPasswordScreen } from "../screens/auth/NewPasswordScreen";
 import { ProfileChoiceScreen } from "../screens/auth/ProfileChoiceScreen";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
-import { selectActiveProfile, selectUser } from "../store/sessionSlice";
+import { selectActiveProfile, selectIsPasswordPending, selectUser } from "../store/sessionSlice";
 import { watchDeviceState } from "../sync/deviceState";
 import { SessionSync } from "../sync/SessionSync";
 
+/** The steps that follow a sign-in, and then the active profile's screens. */
+function SessionScreens(): ReactNode {
+  const isPasswordPending = useAppSelector(selectIsPasswordPending);
+  const profile = useAppSelector(selectActiveProfile);
+
+  if (isPasswordPending) {
+    return <NewPasswordScreen />;
+  }
+  if (profile === null) {
+    return <ProfileChoiceScreen />;
+  }
+  return (
+    <NavigationRoot key={profile}>{profile === "member" ? <MemberNavigator /> : <SellerNavigator />}</NavigationRoot>
+  );
+}
+
 export function RootNavigator(): ReactNode {
   const user = useAppSelector(selectUser);
-  const profile = useAppSelector(selectActiveProfile);
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(watchDeviceState()), [dispatch]);
 
@@ -27,11 +43,7 @@ export function RootNavigator(): ReactNode {
   return (
     <UserContext key={user.id} value={user}>
       <SessionSync user={user} />
-      <NavigationRoot key={profile}>
-        {profile === null && <ProfileChoiceScreen />}
-        {profile === "member" && <MemberNavigator />}
-        {profile === "seller" && <SellerNavigator />}
-      </NavigationRoot>
+      <SessionScreens />
     </UserContext>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ACCOUNT_SCREENS } from "./accountScreens";
 import { SCREEN_OPTIONS, Stack } from "./stack";
 import { buildTabOptions, renderTabBar } from "./TabBar";
 import type { SellerTabParamList } from "./types";
@@ -34,6 +35,7 @@ export function SellerNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="SellerTabs" component={SellerTabs} />
+      {ACCOUNT_SCREENS}
       <Stack.Screen name="ClientStatement" component={ClientStatementScreen} />
       <Stack.Screen name="QuotaDetail" component={QuotaDetailScreen} />
     </Stack.Navigator>

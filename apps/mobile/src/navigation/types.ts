@@ -14,8 +14,16 @@ export type SellerTabParamList = {
   Account: undefined;
 };
 
+type CodeParams = { identifier: string; purpose: "signIn" | "setPassword" };
+
 export type StackParamList = {
   SignIn: undefined;
+  CodeRequest: CodeParams;
+  CodeEntry: CodeParams;
+
+  ChangePassword: undefined;
+  Devices: undefined;
+  Deletion: undefined;
 
   MemberTabs: NavigatorScreenParams<MemberTabParamList> | undefined;
   /** With `clientId`, a seller reads that client's quota. */

@@ -8,17 +8,25 @@ export type SessionEndReason = "signedOut" | "revoked";
 interface SessionState {
   user: User | null;
   chosenProfile: Profile | null;
+  /** True between the code and the new password of a first access or a reset. */
+  isPasswordPending: boolean;
   endReason: SessionEndReason | null;
 }
 
-const initialState: SessionState = { user: null, chosenProfile: null, endReason: null };
+const initialState: SessionState = { user: null, chosenProfile: null, isPasswordPending: false, endReason: null };
 
 export const sessionSlice = createSlice({
   name: "session",
   initialState,
   reducers: {
-    sessionStarted: (_state, action: PayloadAction<User>) => ({ ...initialState, user: action.payload }),
+    sessionStarted: (_state, action: PayloadAction<{ user: User; isPasswordPending: boolean }>) => ({
+      ...initialState,
+      ...action.payload,
+    }),
     sessionEnded: (_state, action: PayloadAction<SessionEndReason>) => ({ ...initialState, endReason: action.payload }),
+    passwordStepFinished(state) {
+      state.isPasswordPending = false;
+    },
     profileChosen(state, action: PayloadAction<Profile>) {
       state.chosenProfile = action.payload;
     },
@@ -30,6 +38,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectUser: (state) => state.user,
+    selectIsPasswordPending: (state) => state.isPasswordPending,
     selectSessionEndReason: (state) => state.endReason,
     /** Null while a user with both profiles has not chosen one. */
     selectActiveProfile: (state) =>
@@ -37,5 +46,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, profileChosen } = sessionSlice.actions;
-export const { selectUser, selectSessionEndReason, selectActiveProfile } = sessionSlice.selectors;
+export const { sessionStarted, sessionEnded, passwordStepFinished, profileChosen } = sessionSlice.actions;
+export const { selectUser, selectIsPasswordPending, selectSessionEndReason, selectActiveProfile } =
+  sessionSlice.selectors;

@@ -4,11 +4,11 @@ import { selectUser, sessionEnded, type SessionEndReason, sessionStarted } from 
 
 export const INSTALLATION_MARKER_KEY = "installed";
 
-export function startSession(tokens: SessionTokens): AppThunk {
+export function startSession(tokens: SessionTokens, { isPasswordPending = false } = {}): AppThunk {
   return async (dispatch, _getState, { client, flushState }) => {
     await client.startSession(tokens);
     dispatch(api.util.resetApiState());
-    dispatch(sessionStarted(tokens.user));
+    dispatch(sessionStarted({ user: tokens.user, isPasswordPending }));
     await flushState();
   };
 }

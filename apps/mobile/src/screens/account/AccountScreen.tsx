@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppearanceSection } from "./AppearanceSection";
 import { ProfileSection } from "./ProfileSection";
+import { SecuritySection } from "./SecuritySection";
 import { SignOutButton } from "./SignOutButton";
 import { SupportSection } from "./SupportSection";
 import { Screen } from "../../components/layout/Screen";
@@ -20,6 +21,7 @@ export function AccountScreen(): ReactNode {
       <TabTitle title={t("account.tab")} />
       <ScrollContent>
         <ProfileSection />
+        <SecuritySection />
         <AppearanceSection />
         <SupportSection />
         <SignOutButton />

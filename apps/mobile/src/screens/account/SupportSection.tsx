@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +11,7 @@ import { useDialog } from "../../hooks/useDialog";
 
 export function SupportSection(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const contactDialog = useDialog();
 
   return (
@@ -21,6 +23,11 @@ export function SupportSection(): ReactNode {
           title={t("common.contact.title")}
           subtitle={t("account.contactHint")}
           onPress={contactDialog.open}
+        />
+        <ListRow
+          leading={<IconTile icon="delete-outline" tone="error" />}
+          title={t("account.deletion.action")}
+          onPress={() => navigation.navigate("Deletion")}
         />
       </DividedCard>
       <ContactDialog {...contactDialog.props} />

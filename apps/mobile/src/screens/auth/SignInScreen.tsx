@@ -6,28 +6,29 @@ import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
 import { AuthLayout } from "./AuthLayout";
+import { IDENTIFIER_INPUT_PROPS } from "./identifierInput";
 import { useSignInMutation } from "../../api";
 import { Button } from "../../components/Button";
 import { ContactDialog } from "../../components/ContactDialog";
-import { EMAIL_INPUT_PROPS } from "../../components/form/ContactFields";
 import { FormPasswordField } from "../../components/form/FormPasswordField";
 import { FormTextField } from "../../components/form/FormTextField";
 import { Notice } from "../../components/Notice";
 import { ErrorNotice } from "../../components/states/ErrorNotice";
 import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { useServices } from "../../device/services";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDialog } from "../../hooks/useDialog";
-import { formatIdentifier } from "../../lib/masks";
 import { identifierSchema } from "../../lib/validation";
+import type { ScreenProps, StackParamList } from "../../navigation/types";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { selectSessionEndReason } from "../../store/sessionSlice";
 import { startSession } from "../../store/sessionThunks";
-import { spacing } from "../../theme";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme";
 
 const credentialsSchema = z.object({ identifier: identifierSchema, password: z.string().min(1, "required") });
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { deviceInfo } = useServices();
@@ -35,7 +36,7 @@ export function SignInScreen(): ReactNode {
   const contactDialog = useDialog();
   const [signIn] = useSignInMutation();
 
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { identifier: "", password: "" },
   });
@@ -47,6 +48,10 @@ export function SignInScreen(): ReactNode {
     "inline",
   );
 
+  function openCodeRequest(purpose: StackParamList["CodeRequest"]["purpose"]): void {
+    navigation.navigate("CodeRequest", { identifier: getValues("identifier"), purpose });
+  }
+
   return (
     <AuthLayout headline={t("auth.tagline")}>
       <Text variant="title" role="heading">
@@ -57,10 +62,8 @@ export function SignInScreen(): ReactNode {
         control={control}
         name="identifier"
         label={t("auth.identifier")}
-        format={formatIdentifier}
-        autoComplete="username"
         onNext={() => setFocus("password")}
-        {...EMAIL_INPUT_PROPS}
+        {...IDENTIFIER_INPUT_PROPS}
       />
       <FormPasswordField
         control={control}
@@ -75,8 +78,23 @@ export function SignInScreen(): ReactNode {
         onPress={submission.run}
         style={styles.submit}
       />
+      <Button
+        label={t("auth.signInByCode")}
+        icon="email-fast-outline"
+        variant="tonal"
+        onPress={() => openCodeRequest("signIn")}
+      />
+      <Touchable onPress={() => openCodeRequest("setPassword")} style={styles.link}>
+        <Text variant="bodyStrong" color="primary" align="center">
+          {t("auth.firstAccess")}
+        </Text>
+      </Touchable>
       <View style={styles.footer}>
-        <Button label={t("common.contact.helpAndPrivacy")} variant="text" size="small" onPress={contactDialog.open} />
+        <Touchable onPress={contactDialog.open} style={styles.link}>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t("auth.privacyAndHelp")}
+          </Text>
+        </Touchable>
       </View>
       <ContactDialog {...contactDialog.props} />
     </AuthLayout>
@@ -85,5 +103,6 @@ export function SignInScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   submit: { marginTop: spacing.sm },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   footer: { flexGrow: 1, justifyContent: "flex-end" },
 });

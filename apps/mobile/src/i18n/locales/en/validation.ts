@@ -7,5 +7,8 @@ export const validation: Translations["validation"] = {
   cep: "A CEP has 8 digits.",
   email: "Enter a valid e-mail address.",
   phone: "Enter the area code and the number.",
+  passwordTooShort: "Use at least 8 characters.",
+  passwordMismatch: "The two passwords must match.",
+  wrongPassword: "Wrong password.",
   identifier: "Enter a valid CPF or e-mail address.",
 };

@@ -5,5 +5,8 @@ export const validation = {
   cep: "O CEP tem 8 dígitos.",
   email: "Digite um e-mail válido.",
   phone: "Digite o DDD e o número.",
+  passwordTooShort: "Use pelo menos 8 caracteres.",
+  passwordMismatch: "As duas senhas precisam ser iguais.",
+  wrongPassword: "Senha incorreta.",
   identifier: "Digite um CPF ou e-mail válido.",
 };
