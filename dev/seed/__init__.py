@@ -1,6 +1,7 @@
 """Sample data, dated relative to today."""
 
 from cotalume.database.base import db
+from dev.seed.assemblies import seed_assemblies
 from dev.seed.groups import seed_groups
 from dev.seed.logins import seed_logins
 from dev.seed.portfolio import seed_portfolios
@@ -16,6 +17,7 @@ def seed_database() -> None:
     seed_statements()
     seed_portfolios()
     seed_slips()
+    seed_assemblies()
     seed_reservations()
     seed_sales()
     db.session.commit()

@@ -37,7 +37,9 @@ def create_member(name: str, cpf: str, email: str) -> User:
     return user
 
 
-def create_contract(member: User, seller: User, group_code: str, number: int, overdue_count: int = 0) -> Contract:
+def create_contract(
+    member: User, seller: User | None, group_code: str, number: int, overdue_count: int = 0
+) -> Contract:
     """Create a contract from the group's start, paid up to today except for the last overdue_count installments."""
     quota = get_quota_by_number(group_code, number)
     quota.status = QuotaStatus.ACTIVE

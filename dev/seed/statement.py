@@ -12,7 +12,8 @@ def seed_statements() -> None:
     create_contract(member, seller, "2087", 342, overdue_count=2)
     # The slips seed pays this quota's last past installment and the whole of quota 0930/25.
     create_contract(member, seller, "1042", 117, overdue_count=1)
-    award_quota(create_contract(member, other_seller, "1107", 58), months_ago=5)
+    # The assemblies seed awards this quota.
+    create_contract(member, other_seller, "1107", 58)
     award_quota(create_contract(member, other_seller, "0930", 25, overdue_count=2), months_ago=14)
 
     both_profiles_user = get_login_user("bothProfiles")

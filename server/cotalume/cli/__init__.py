@@ -3,6 +3,8 @@
 import click
 
 from cotalume.cli import (
+    assemblies,
+    bids,
     database,
     deletion,
     emails,
@@ -23,6 +25,8 @@ from cotalume.cli import (
 cli = click.Group(
     help="Cotalume back office.",
     commands=[
+        assemblies.commands,
+        bids.commands,
         database.commands,
         deletion.commands,
         emails.commands,

@@ -16,6 +16,8 @@ def list_pending_work() -> None:
         ("Profile changes", work.profile_change_count, "details list"),
         ("Direct debit requests", work.debit_request_count, "debits list"),
         ("Deletion requests", work.deletion_request_count, "deletions list"),
+        ("Assemblies without a result", work.assembly_result_count, "assemblies list"),
+        ("Unpaid winning bids", work.bid_payment_count, "bids list"),
         ("Payment exceptions", work.payment_exception_count, "exceptions list"),
         ("Failed e-mails", work.failed_email_count, "emails list"),
         ("Slips to register", work.slip_registration_count, "remittances export"),

@@ -1,8 +1,10 @@
 """Amounts and dates as operators and spreadsheets write them. Each parser raises ValueError."""
 
 import re
-from datetime import date
+from datetime import date, datetime, time
 from decimal import Decimal
+
+from cotalume.domain.clock import BUSINESS_TIME_ZONE
 
 MIN_YEAR = 1900
 MAX_YEAR = 2099
@@ -10,6 +12,7 @@ BRAZILIAN_AMOUNT_PATTERN = re.compile(r"([0-9]{1,3}(?:\.[0-9]{3})+(?=,)|[0-9]+)(
 DECIMAL_POINT_AMOUNT_PATTERN = re.compile(r"([0-9]+)\.([0-9]{1,2})")
 BRAZILIAN_DATE_PATTERN = re.compile(r"(?P<day>[0-9]{1,2})[/.-](?P<month>[0-9]{1,2})[/.-](?P<year>[0-9]{4})")
 ISO_DATE_PATTERN = re.compile(r"(?P<year>[0-9]{4})[/-](?P<month>[0-9]{1,2})[/-](?P<day>[0-9]{1,2})")
+DATETIME_PATTERN = re.compile(r"(?P<date>\S+)[ T]+(?P<hour>[01]?[0-9]|2[0-3]):(?P<minute>[0-5][0-9])")
 
 
 def parse_amount_cents(text: str) -> int:
@@ -40,3 +43,12 @@ def parse_date(text: str) -> date:
         return date(int(match["year"]), int(match["month"]), int(match["day"]))
     except ValueError as error:
         raise ValueError(f"date={text!r} does not exist as dd/mm/yyyy or yyyy-mm-dd") from error
+
+
+def parse_datetime(text: str) -> datetime:
+    """Read a date followed by hh:mm, in Brasília time."""
+    match = DATETIME_PATTERN.fullmatch(text.strip())
+    if match is None:
+        raise ValueError(f"datetime={text!r} must be written as dd/mm/yyyy hh:mm or yyyy-mm-dd hh:mm")
+    time_of_day = time(int(match["hour"]), int(match["minute"]))
+    return datetime.combine(parse_date(match["date"]), time_of_day, BUSINESS_TIME_ZONE)

@@ -6,6 +6,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from cotalume.config import Settings
 from cotalume.http import (
     administrator,
+    assemblies,
+    bids,
     deletion,
     documents,
     health,
@@ -29,6 +31,8 @@ MAX_JSON_BODY_BYTES = 64 * 1024
 
 BLUEPRINTS = [
     administrator.blueprint,
+    assemblies.blueprint,
+    bids.blueprint,
     deletion.blueprint,
     documents.blueprint,
     health.blueprint,

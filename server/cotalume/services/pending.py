@@ -4,7 +4,9 @@ from dataclasses import dataclass
 
 from sqlalchemy import ColumnElement, func, select
 
+from cotalume.database.assemblies import match_assemblies_awaiting_result
 from cotalume.database.base import db
+from cotalume.database.bids import match_bids_awaiting_payment
 from cotalume.database.deletion import DeletionRequest
 from cotalume.database.details import ProfileChange
 from cotalume.database.emails import OutgoingEmail
@@ -25,6 +27,8 @@ class PendingWork:
     profile_change_count: int
     debit_request_count: int
     deletion_request_count: int
+    assembly_result_count: int
+    bid_payment_count: int
     payment_exception_count: int
     failed_email_count: int
     slip_registration_count: int
@@ -41,6 +45,8 @@ def count_pending_work() -> PendingWork:
         profile_change_count=count_rows(ProfileChange.status == ProfileChangeStatus.PENDING),
         debit_request_count=count_rows(PaymentPreferences.debit_status == DebitStatus.REQUESTED),
         deletion_request_count=count_rows(DeletionRequest.status == DeletionStatus.RECEIVED),
+        assembly_result_count=count_rows(match_assemblies_awaiting_result()),
+        bid_payment_count=count_rows(match_bids_awaiting_payment()),
         payment_exception_count=count_rows(PaymentException.resolution.is_(None)),
         failed_email_count=count_rows(OutgoingEmail.status == EmailStatus.FAILED),
         slip_registration_count=len(db.session.scalars(select_slip_ids_to_register()).all()),

@@ -9,12 +9,14 @@ from cotalume.database.base import db
 from cotalume.database.contracts import Contract, Installment
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaStatus
 from cotalume.domain.slips import SlipCancelReason
+from cotalume.services.bids import cancel_contract_bids
 from cotalume.services.slip_issuance import cancel_overlapping_slips
 
 
 def update_payoff_status(contract: Contract) -> None:
     if contract.oldest_unpaid_due_date is None and contract.quota.status in PAYABLE_QUOTA_STATUSES:
         contract.quota.status = QuotaStatus.PAID_OFF
+        cancel_contract_bids(contract)
 
 
 def settle_installments(

@@ -9,11 +9,10 @@ from sqlalchemy import ScalarSelect, case, func, select
 from sqlalchemy.orm import joinedload
 
 from cotalume.config import get_settings
-from cotalume.database.assemblies import Assembly
+from cotalume.database.assemblies import Assembly, match_upcoming_assemblies
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract, Installment
 from cotalume.database.payments import Payment, PaymentException
-from cotalume.domain.assemblies import AssemblyStatus
 from cotalume.domain.clock import get_current_time, get_today
 from cotalume.domain.installments import get_installment_status
 from cotalume.domain.quotas import QuotaStatus
@@ -142,11 +141,7 @@ def find_next_assembly(quotas: list[QuotaStatement]) -> Assembly | None:
     group_ids = {quota.group_id for quota in quotas if quota.status != QuotaStatus.CANCELLED}
     return db.session.scalar(
         select(Assembly)
-        .where(
-            Assembly.group_id.in_(group_ids),
-            Assembly.status == AssemblyStatus.SCHEDULED,
-            Assembly.date >= get_current_time(),
-        )
+        .where(Assembly.group_id.in_(group_ids), match_upcoming_assemblies())
         .options(joinedload(Assembly.group))
         .order_by(Assembly.date)
         .limit(1)

@@ -1,8 +1,8 @@
-from datetime import date
+from datetime import UTC, date, datetime
 
 import pytest
 
-from cotalume.domain.parsing import parse_amount_cents, parse_date
+from cotalume.domain.parsing import parse_amount_cents, parse_date, parse_datetime
 
 
 @pytest.mark.parametrize(
@@ -28,3 +28,14 @@ def test_date_is_read_day_first_or_as_iso(text):
 def test_malformed_date_is_refused(text):
     with pytest.raises(ValueError, match="date="):
         parse_date(text)
+
+
+@pytest.mark.parametrize("text", ["31/01/2027 23:30", "2027-01-31 23:30", " 2027-01-31T23:30 "])
+def test_datetime_is_read_in_brasilia_time(text):
+    assert parse_datetime(text) == datetime(2027, 2, 1, 2, 30, tzinfo=UTC)
+
+
+@pytest.mark.parametrize("text", ["31/01/2027", "31/01/2027 24:00", "31/01/2027 19:60", "2027-01-31T19:00Z"])
+def test_malformed_datetime_is_refused(text):
+    with pytest.raises(ValueError, match="datetime="):
+        parse_datetime(text)

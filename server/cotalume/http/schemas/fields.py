@@ -1,6 +1,8 @@
 """Fields shared by the schemas."""
 
+import re
 from collections.abc import Callable, Mapping
+from decimal import Decimal
 from enum import StrEnum
 from typing import Any, TypeVar
 from uuid import UUID
@@ -23,6 +25,14 @@ class Percent(fields.Decimal):
     def __init__(self, **kwargs: Any) -> None:
         schema_type = ["string", "null"] if kwargs.get("allow_none") else "string"
         super().__init__(places=2, as_string=True, metadata={"type": schema_type}, **kwargs)
+
+    def _deserialize(
+        self, value: object, attr: str | None, data: Mapping[str, Any] | None, **kwargs: object
+    ) -> Decimal:
+        # The base field would round a third decimal instead of refusing it.
+        if not isinstance(value, str) or not re.fullmatch(r"[0-9]{1,3}([.,][0-9]{1,2})?", value):
+            raise ValidationError('percent must be a string with at most two decimals, such as "12.50"')
+        return super()._deserialize(value.replace(",", "."), attr, data, **kwargs)
 
 
 class ParsedString(fields.String):

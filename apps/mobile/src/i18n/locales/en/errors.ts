@@ -2,6 +2,19 @@ import type { Translations } from "../pt-BR";
 
 export const errors: Translations["errors"] = {
   bad_request: "The request was not understood. Update the app and try again.",
+  bid_already_submitted: "This quota already has a bid for this assembly. Cancel it to place another.",
+  bid_assembly_changed: "The next assembly has changed. Check the new date and confirm again.",
+  bid_assembly_not_scheduled: "You can bid as soon as the administrator schedules the group's next assembly.",
+  bid_cutoff_passed: "The cutoff for placing or cancelling bids in this assembly has passed.",
+  bid_key_reused: "This request already placed another bid. Check your bids.",
+  bid_maximum_too_low:
+    "Less than 1% of the plan is left to pay, and the minimum bid is 1%. The quota stays in the draws.",
+  bid_not_found: "We could not find this bid.",
+  bid_percent_too_high: "The bid is above this quota's current maximum. Check the limit and change the percent.",
+  bid_percent_too_low: "The minimum bid is 1.00%.",
+  bid_quota_not_active: "Only active quotas that are not yet awarded can bid.",
+  bid_quota_overdue:
+    "Only quotas that are up to date can bid. Pay the overdue installments and return once the bank confirms.",
   client_email_missing: "This client has no registered e-mail address.",
   client_not_found: "This client is not in your portfolio.",
   code_attempts_exceeded: "This code was blocked after 5 wrong attempts. Request a new one.",

@@ -2,6 +2,19 @@ import type { ApiErrorCode } from "../../../api/errors";
 
 export const errors: Record<ApiErrorCode, string> = {
   bad_request: "Não foi possível entender o pedido. Atualize o aplicativo e tente de novo.",
+  bid_already_submitted: "Esta cota já tem um lance para esta assembleia. Cancele-o para ofertar outro.",
+  bid_assembly_changed: "A próxima assembleia mudou. Confira a nova data e confirme de novo.",
+  bid_assembly_not_scheduled:
+    "Você poderá ofertar um lance assim que a administradora agendar a próxima assembleia do grupo.",
+  bid_cutoff_passed: "O limite para ofertar ou cancelar lances nesta assembleia já passou.",
+  bid_key_reused: "Este pedido já registrou outro lance. Confira seus lances.",
+  bid_maximum_too_low: "Falta pagar menos de 1% do plano, e o lance mínimo é de 1%. A cota continua nos sorteios.",
+  bid_not_found: "Não encontramos este lance.",
+  bid_percent_too_high: "O lance passa do máximo atual desta cota. Confira o limite e ajuste o percentual.",
+  bid_percent_too_low: "O lance mínimo é de 1,00%.",
+  bid_quota_not_active: "Só cotas ativas e ainda não contempladas podem ofertar lances.",
+  bid_quota_overdue:
+    "Só cotas em dia podem ofertar lances. Pague as parcelas em atraso e volte quando o banco confirmar.",
   client_email_missing: "Este cliente não tem e-mail cadastrado.",
   client_not_found: "Este cliente não está na sua carteira.",
   code_attempts_exceeded: "Este código foi bloqueado depois de 5 tentativas erradas. Peça um novo.",
