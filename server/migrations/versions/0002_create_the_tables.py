@@ -99,7 +99,7 @@ def upgrade() -> None:
         sa.Column("bid_cutoff", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("location", sa.String(length=255), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
-        sa.Column("result_text", sa.Text(), nullable=True),
+        sa.Column("awards", mysql.MEDIUMTEXT(), nullable=False),
         sa.ForeignKeyConstraint(["group_id"], ["quota_groups.id"], name=op.f("fk_assemblies_group_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("group_id", "date", name=op.f("uq_assemblies_group_id_date")),
@@ -351,6 +351,39 @@ def upgrade() -> None:
         ["status", "write_off_remittance_number"],
         unique=False,
     )
+    op.create_table(
+        "bids",
+        sa.Column("id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("contract_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("assembly_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("protocol", sa.String(length=32), nullable=False),
+        sa.Column("percent", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("value_cents", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("idempotency_key", mysql.BINARY(length=16), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("cancelled_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("payment_id", mysql.BINARY(length=16), nullable=True),
+        sa.Column(
+            "submitted_marker",
+            sa.Boolean(),
+            sa.Computed("if(status = 'submitted', 1, null)", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["assembly_id"], ["assemblies.id"], name=op.f("fk_bids_assembly_id")),
+        sa.ForeignKeyConstraint(["contract_id"], ["contracts.id"], name=op.f("fk_bids_contract_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_bids_payment_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "contract_id",
+            "assembly_id",
+            "submitted_marker",
+            name=op.f("uq_bids_contract_id_assembly_id_submitted_marker"),
+        ),
+        sa.UniqueConstraint("contract_id", "idempotency_key", name=op.f("uq_bids_contract_id_idempotency_key")),
+        sa.UniqueConstraint("protocol", name=op.f("uq_bids_protocol")),
+    )
+    op.create_index(op.f("ix_bids_status"), "bids", ["status"], unique=False)
     op.create_table(
         "payment_exceptions",
         sa.Column("id", mysql.BINARY(length=16), nullable=False),

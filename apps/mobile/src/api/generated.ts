@@ -1,6 +1,8 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "administrator",
+  "assemblies",
+  "bids",
   "deletion",
   "documents",
   "health",
@@ -21,6 +23,33 @@ const injectedRtkApi = api
       getAdministrator: build.query<GetAdministratorApiResponse, GetAdministratorApiArg>({
         query: () => ({ url: `/administrator` }),
         providesTags: ["administrator"],
+      }),
+      listAssemblies: build.query<ListAssembliesApiResponse, ListAssembliesApiArg>({
+        query: (queryArg) => ({
+          url: `/assemblies`,
+          params: {
+            page: queryArg.page,
+            pageSize: queryArg.pageSize,
+          },
+        }),
+        providesTags: ["assemblies"],
+      }),
+      getBidOffer: build.query<GetBidOfferApiResponse, GetBidOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/bids`,
+          params: {
+            quotaId: queryArg,
+          },
+        }),
+        providesTags: ["bids"],
+      }),
+      submitBid: build.mutation<SubmitBidApiResponse, SubmitBidApiArg>({
+        query: (queryArg) => ({ url: `/bids`, method: "POST", body: queryArg }),
+        invalidatesTags: ["bids"],
+      }),
+      cancelBid: build.mutation<CancelBidApiResponse, CancelBidApiArg>({
+        query: (queryArg) => ({ url: `/bids/${queryArg}/cancel`, method: "POST" }),
+        invalidatesTags: ["bids"],
       }),
       getDeletionState: build.query<GetDeletionStateApiResponse, GetDeletionStateApiArg>({
         query: () => ({ url: `/me/deletion` }),
@@ -232,6 +261,17 @@ const injectedRtkApi = api
 export { injectedRtkApi as generatedApi };
 export type GetAdministratorApiResponse = /** status 200 OK */ Administrator;
 export type GetAdministratorApiArg = void;
+export type ListAssembliesApiResponse = /** status 200 OK */ AssemblyPage;
+export type ListAssembliesApiArg = {
+  page?: number;
+  pageSize?: number;
+};
+export type GetBidOfferApiResponse = /** status 200 OK */ BidOffer;
+export type GetBidOfferApiArg = string;
+export type SubmitBidApiResponse = /** status 201 Created */ Bid;
+export type SubmitBidApiArg = BidRequest;
+export type CancelBidApiResponse = /** status 200 OK */ Bid;
+export type CancelBidApiArg = string;
 export type GetDeletionStateApiResponse = /** status 200 OK */ DeletionState;
 export type GetDeletionStateApiArg = void;
 export type RequestDeletionApiResponse = /** status 202 Accepted */ DeletionRequest;
@@ -352,6 +392,17 @@ export type Administrator = {
 export type Error = {
   code:
     | "bad_request"
+    | "bid_already_submitted"
+    | "bid_assembly_changed"
+    | "bid_assembly_not_scheduled"
+    | "bid_cutoff_passed"
+    | "bid_key_reused"
+    | "bid_maximum_too_low"
+    | "bid_not_found"
+    | "bid_percent_too_high"
+    | "bid_percent_too_low"
+    | "bid_quota_not_active"
+    | "bid_quota_overdue"
     | "client_email_missing"
     | "client_not_found"
     | "code_attempts_exceeded"
@@ -400,6 +451,94 @@ export type Error = {
   details: {
     [key: string]: unknown;
   };
+};
+export type Award = {
+  quotaNumber: number;
+  bidPercent: string | null | null;
+};
+export type Assembly = {
+  id: string;
+  groupCode: string;
+  date: string;
+  bidCutoff: string;
+  groupId: string;
+  location: string;
+  /** location, if it is an http(s) address. */
+  onlineUrl: string | null;
+  status: "scheduled" | "held";
+  /** awards as pt-BR text, once held. */
+  resultText: string | null;
+  /** An award by draw has no bidPercent. */
+  awards: Award[];
+};
+export type AssemblyPage = {
+  totalCount: number;
+  nextPage: number | null;
+  items: Assembly[];
+};
+export type NextAssembly = {
+  id: string;
+  groupCode: string;
+  date: string;
+  bidCutoff: string;
+};
+export type Bid = {
+  id: string;
+  quotaId: string;
+  assemblyId: string;
+  assemblyDate: string;
+  protocol: string;
+  percent: string;
+  valueCents: number;
+  status: "submitted" | "cancelled" | "winner" | "lost";
+  isCancellable: boolean;
+  createdAt: string;
+  cancelledAt: string | null;
+  paidAt: string | null;
+};
+export type BidTerms = {
+  assembly: NextAssembly | null;
+  submittedBid: Bid | null;
+  minPercent: string;
+  maxPercent: string;
+  /** The error code that a submission would get now. */
+  blockingReason:
+    | (
+        | "bid_quota_not_active"
+        | "bid_quota_overdue"
+        | "bid_assembly_not_scheduled"
+        | "bid_cutoff_passed"
+        | "bid_already_submitted"
+        | "bid_maximum_too_low"
+        | null
+      )
+    | (
+        | "bid_quota_not_active"
+        | "bid_quota_overdue"
+        | "bid_assembly_not_scheduled"
+        | "bid_cutoff_passed"
+        | "bid_already_submitted"
+        | "bid_maximum_too_low"
+        | null
+      );
+};
+export type WinningPercent = {
+  date: string;
+  percent: string;
+};
+export type BidOffer = {
+  terms: BidTerms;
+  /** The lowest winner of each recent assembly. */
+  winningPercents: WinningPercent[];
+  /** The quota's newest 100 bids. */
+  bids: Bid[];
+};
+export type BidRequest = {
+  quotaId: string;
+  /** The assembly that the member saw. */
+  assemblyId: string;
+  percent: string;
+  idempotencyKey: string;
 };
 export type DeletionRequest = {
   id: string;
@@ -512,12 +651,6 @@ export type Quota = {
   overdueTotal: number;
   percentOverdue: string;
   paymentUnderReview: number;
-};
-export type NextAssembly = {
-  id: string;
-  groupCode: string;
-  date: string;
-  bidCutoff: string;
 };
 export type Statement = {
   today: string;
@@ -814,6 +947,10 @@ export type PasswordChange = {
 };
 export const {
   useGetAdministratorQuery,
+  useListAssembliesQuery,
+  useGetBidOfferQuery,
+  useSubmitBidMutation,
+  useCancelBidMutation,
   useGetDeletionStateQuery,
   useRequestDeletionMutation,
   useUploadDocumentMutation,

@@ -1,4 +1,5 @@
 import {
+  type AssemblyPage,
   type ClientPage,
   generatedApi,
   type ListClientsApiArg,
@@ -19,6 +20,11 @@ export const api = generatedApi
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAssemblyPages: build.infiniteQuery<AssemblyPage, void, number>({
+        infiniteQueryOptions,
+        query: ({ pageParam }) => ({ url: "/assemblies", params: { page: pageParam } }),
+        providesTags: ["assemblies"],
+      }),
       listClientPages: build.infiniteQuery<ClientPage, ListFilter<ListClientsApiArg>, number>({
         infiniteQueryOptions,
         query: ({ queryArg, pageParam }) => ({ url: "/portfolio", params: { ...queryArg, page: pageParam } }),
@@ -32,4 +38,5 @@ export const api = generatedApi
     }),
   });
 
-export const { useListClientPagesInfiniteQuery, useListSlipPagesInfiniteQuery } = api;
+export const { useListAssemblyPagesInfiniteQuery, useListClientPagesInfiniteQuery, useListSlipPagesInfiniteQuery } =
+  api;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import type { Page } from "../api/pagination";
+import { mergePages, type Page } from "../api/pagination";
 import type { QueryResult } from "../api/queryResult";
 import { spacing, useColors } from "../theme";
 import { CardList, type CardListProps } from "./CardList";
@@ -15,12 +15,6 @@ interface PagedListProps<Item> extends Pick<CardListProps<Item>, "renderRow" | "
     isFetchingNextPage: boolean;
     fetchNextPage(): unknown;
   };
-}
-
-/** A row can appear on two pages when the list changes between their requests. */
-function mergePages<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
-  const itemsById = new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item]));
-  return [...itemsById.values()];
 }
 
 /** A `<CardList>` over an infinite query, with its loading and error states. */

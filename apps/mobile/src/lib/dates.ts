@@ -16,3 +16,17 @@ export function parseDateTime(value: DateValue): DateTime {
 export function countDaysBetween(start: DateValue, end: DateValue): number {
   return parseDateTime(end).startOf("day").diff(parseDateTime(start).startOf("day"), "days").days;
 }
+
+/** Returns the calendar day of `value` in Brasília, such as "2027-01-15". */
+export function getCalendarDay(value: DateValue): string {
+  return parseDateTime(value).toISODate() ?? "";
+}
+
+export function getToday(): string {
+  return getCalendarDay(Date.now());
+}
+
+/** Returns the first calendar day of the month that is `monthOffset` months after that of `value`. */
+export function getMonthStart(value: DateValue, monthOffset = 0): string {
+  return getCalendarDay(parseDateTime(value).startOf("month").plus({ months: monthOffset }).toMillis());
+}

@@ -7,6 +7,8 @@ import { SCREEN_OPTIONS, Stack } from "./stack";
 import { buildTabOptions, renderTabBar } from "./TabBar";
 import type { MemberTabParamList } from "./types";
 import { AccountScreen } from "../screens/account/AccountScreen";
+import { AssembliesScreen } from "../screens/assemblies/AssembliesScreen";
+import { BidOfferScreen } from "../screens/bids/BidOfferScreen";
 import { GenerateSlipScreen } from "../screens/slips/GenerateSlipScreen";
 import { SlipDetailScreen } from "../screens/slips/SlipDetailScreen";
 import { SlipListScreen } from "../screens/slips/SlipListScreen";
@@ -26,6 +28,11 @@ function MemberTabs(): ReactNode {
       />
       <Tabs.Screen name="Slips" component={SlipListScreen} options={buildTabOptions(t("slips.tab"), "barcode")} />
       <Tabs.Screen
+        name="Assemblies"
+        component={AssembliesScreen}
+        options={buildTabOptions(t("assemblies.tab"), "calendar-month-outline")}
+      />
+      <Tabs.Screen
         name="Account"
         component={AccountScreen}
         options={buildTabOptions(t("account.tab"), "account-circle-outline")}
@@ -42,6 +49,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="QuotaDetail" component={QuotaDetailScreen} />
       <Stack.Screen name="GenerateSlip" component={GenerateSlipScreen} />
       <Stack.Screen name="SlipDetail" component={SlipDetailScreen} />
+      <Stack.Screen name="BidOffer" component={BidOfferScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,8 @@ import type { SlipSelection } from "../api";
 export type MemberTabParamList = {
   Statement: undefined;
   Slips: undefined;
+  /** With `assemblyId`, the calendar opens at that assembly. */
+  Assemblies: { assemblyId?: string } | undefined;
   Account: undefined;
 };
 
@@ -30,6 +32,7 @@ export type StackParamList = {
   QuotaDetail: { quotaId: string; clientId?: string };
   GenerateSlip: { quotaId: string; type: SlipSelection["type"] };
   SlipDetail: { slipId: string };
+  BidOffer: { quotaId: string };
 
   SellerTabs: NavigatorScreenParams<SellerTabParamList> | undefined;
   ClientStatement: { clientId: string };

@@ -8,9 +8,11 @@ type CacheEntries = ReturnType<typeof api.reducer>["queries"];
 const PERSISTED_ENDPOINTS = new Set<string>([
   "getAdministrator",
   "getBalanceHistory",
+  "getBidOffer",
   "getClientStatement",
   "getSlip",
   "getStatement",
+  "listAssemblyPages",
   "listClientPages",
   "listInstallments",
   "listSlipPages",

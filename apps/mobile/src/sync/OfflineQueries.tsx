@@ -4,9 +4,11 @@ import {
   type User,
   useGetAdministratorQuery,
   useGetBalanceHistoryQuery,
+  useGetBidOfferQuery,
   useGetSlipQuery,
   useGetStatementQuery,
   useGetUserQuery,
+  useListAssemblyPagesInfiniteQuery,
   useListClientPagesInfiniteQuery,
   useListInstallmentsQuery,
   useListSlipPagesInfiniteQuery,
@@ -20,6 +22,7 @@ const SYNC_OPTIONS = { refetchOnMountOrArgChange: true };
 function QuotaQueries({ quotaId }: { quotaId: string }): ReactNode {
   useListInstallmentsQuery(quotaId, SYNC_OPTIONS);
   useGetBalanceHistoryQuery(quotaId, SYNC_OPTIONS);
+  useGetBidOfferQuery(quotaId, SYNC_OPTIONS);
   return null;
 }
 
@@ -32,6 +35,7 @@ function MemberQueries(): ReactNode {
   const quotas = useGetStatementQuery(undefined, SYNC_OPTIONS).data?.quotas;
   const issuedSlips = useListSlipPagesInfiniteQuery({ status: "issued" }, SYNC_OPTIONS).data?.pages[0]?.items;
   useListSlipPagesInfiniteQuery({}, SYNC_OPTIONS);
+  useListAssemblyPagesInfiniteQuery(undefined, SYNC_OPTIONS);
 
   return (
     <>

@@ -52,6 +52,11 @@ function QuotaSummary({ quota }: { quota: Quota }): ReactNode {
             : t("statement.card.paidCount", { paid: quota.paidCount, total: quota.plan.termMonths })}
         </Text>
       </View>
+      {quota.contemplatedAt !== null && (
+        <Text variant="captionStrong" color="warning">
+          {t("statement.statusLine.contemplated", { date: formatDate(quota.contemplatedAt) })}
+        </Text>
+      )}
       {quota.paymentUnderReview > 0 && (
         <Text variant="captionStrong" color="info">
           {t("statement.card.paymentUnderReview", { amount: formatCurrency(quota.paymentUnderReview) })}

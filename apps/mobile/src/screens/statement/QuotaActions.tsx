@@ -6,6 +6,7 @@ import type { Quota, SlipSelection } from "../../api";
 import { QuickAction, QuickActions } from "../../components/QuickActions";
 import { useIsOnline } from "../../hooks/useIsOnline";
 
+/** The bid screen also holds the cached receipts, so it opens offline and disables its own actions. */
 export function QuotaActions({ quota }: { quota: Quota }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,6 +23,11 @@ export function QuotaActions({ quota }: { quota: Quota }): ReactNode {
         label={t("statement.actions.pay")}
         disabled={disabled}
         onPress={() => openSlipForm("open")}
+      />
+      <QuickAction
+        icon="gavel"
+        label={t("statement.actions.bid")}
+        onPress={() => navigation.navigate("BidOffer", { quotaId: quota.id })}
       />
       <QuickAction
         icon="fast-forward-outline"

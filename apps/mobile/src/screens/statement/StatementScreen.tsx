@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AwardNotices } from "./AwardNotices";
 import { type Quota, useGetStatementQuery } from "../../api";
 import { Button } from "../../components/Button";
 import { ContactDialog } from "../../components/ContactDialog";
@@ -9,6 +10,7 @@ import { BrandHeader } from "../../components/layout/BrandHeader";
 import { Greeting } from "../../components/layout/Greeting";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
+import { NextAssemblyCard } from "../../components/NextAssemblyCard";
 import { SectionHeader } from "../../components/SectionHeader";
 import { PositionFigures } from "../../components/statement/PositionFigures";
 import { QuotaCard } from "../../components/statement/QuotaCard";
@@ -60,6 +62,7 @@ function MemberQuotaCard({ quota }: { quota: Quota }): ReactNode {
 
 export function StatementScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatRecentInstant } = useFormatters();
   const query = useGetStatementQuery();
   const isOnline = useIsOnline();
@@ -67,6 +70,10 @@ export function StatementScreen(): ReactNode {
     isOnline && query.isSuccess && query.fulfilledTimeStamp
       ? t("common.lastUpdated", { time: formatRecentInstant(query.fulfilledTimeStamp) })
       : undefined;
+
+  function openAssembly(assemblyId: string): void {
+    navigation.navigate("MemberTabs", { screen: "Assemblies", params: { assemblyId } });
+  }
 
   return (
     <Screen tone="brand">
@@ -79,7 +86,7 @@ export function StatementScreen(): ReactNode {
           </BrandHeader>
         }
       >
-        {({ position, quotas }) => (
+        {({ position, quotas, nextAssembly, today }) => (
           <ScrollContent
             onRefresh={query.refetch}
             header={
@@ -93,6 +100,7 @@ export function StatementScreen(): ReactNode {
               query={query}
               offlineReason={position.overdueTotal > 0 ? t("slips.offlineReason") : undefined}
             />
+            <AwardNotices quotas={quotas} today={today} />
             {quotas.length === 0 ? (
               <NoQuotas />
             ) : (
@@ -101,6 +109,7 @@ export function StatementScreen(): ReactNode {
             {quotas.map((quota) => (
               <MemberQuotaCard key={quota.id} quota={quota} />
             ))}
+            {nextAssembly && <NextAssemblyCard assembly={nextAssembly} onPress={() => openAssembly(nextAssembly.id)} />}
           </ScrollContent>
         )}
       </QueryContent>

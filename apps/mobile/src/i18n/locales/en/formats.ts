@@ -12,6 +12,7 @@ export const formats: Translations["formats"] = {
     month: "{{month}}",
     shortMonth: "{{shortMonth}}",
     monthYear: "{{shortMonth}} {{year}}",
+    longMonthYear: "{{month}} {{year}}",
     time: "{{time}}",
     todayAtTime: "today at {{time}}",
     yesterdayAtTime: "yesterday at {{time}}",

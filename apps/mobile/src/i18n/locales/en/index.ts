@@ -1,6 +1,8 @@
 import type { Translations } from "../pt-BR";
 import { account } from "./account";
+import { assemblies } from "./assemblies";
 import { auth } from "./auth";
+import { bids } from "./bids";
 import { common } from "./common";
 import { errors } from "./errors";
 import { fields } from "./fields";
@@ -12,7 +14,9 @@ import { validation } from "./validation";
 
 export const en: Translations = {
   account,
+  assemblies,
   auth,
+  bids,
   common,
   errors,
   fields,

@@ -44,8 +44,14 @@ export const statement: Translations["statement"] = {
     overdue_other: "{{count}} overdue installments, with charges",
     paymentUnderReview: "Payment under review: {{amount}}",
   },
+  award: {
+    title: "Congratulations, your quota was awarded!",
+    message: "Group {{group}}, quota {{number}}, at the assembly of {{date}}.",
+    viewQuota: "View the quota",
+  },
   actions: {
     pay: "Pay",
+    bid: "Bid",
     anticipate: "Anticipate",
     payOff: "Pay off",
   },

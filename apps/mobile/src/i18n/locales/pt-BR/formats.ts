@@ -10,6 +10,7 @@ export const formats = {
     month: "{{month}}",
     shortMonth: "{{shortMonth}}",
     monthYear: "{{shortMonth}} {{year}}",
+    longMonthYear: "{{month}} de {{year}}",
     time: "{{time}}",
     todayAtTime: "hoje às {{time}}",
     yesterdayAtTime: "ontem às {{time}}",

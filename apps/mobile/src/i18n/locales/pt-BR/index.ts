@@ -1,5 +1,7 @@
 import { account } from "./account";
+import { assemblies } from "./assemblies";
 import { auth } from "./auth";
+import { bids } from "./bids";
 import { common } from "./common";
 import { errors } from "./errors";
 import { fields } from "./fields";
@@ -11,7 +13,9 @@ import { validation } from "./validation";
 
 export const ptBR = {
   account,
+  assemblies,
   auth,
+  bids,
   common,
   errors,
   fields,

@@ -42,8 +42,14 @@ export const statement = {
     overdue_other: "{{count}} parcelas em atraso, com encargos",
     paymentUnderReview: "Pagamento em análise: {{amount}}",
   },
+  award: {
+    title: "Parabéns, sua cota foi contemplada!",
+    message: "Grupo {{group}}, cota {{number}}, na assembleia de {{date}}.",
+    viewQuota: "Ver a cota",
+  },
   actions: {
     pay: "Pagar",
+    bid: "Ofertar lance",
     anticipate: "Antecipar",
     payOff: "Quitar",
   },

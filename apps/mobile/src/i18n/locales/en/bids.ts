@@ -1,0 +1,81 @@
+import type { Translations } from "../pt-BR";
+
+export const bids: Translations["bids"] = {
+  title: "Bid offer",
+  submittedTitle: "Your bid",
+  offlineReason: "Placing or cancelling a bid needs a connection.",
+  status: {
+    submitted: "Submitted",
+    cancelled: "Cancelled",
+    winner: "Winner",
+    lost: "Not awarded",
+  },
+  form: {
+    label: "Bid percent",
+    creditValue: "Percent of the {{amount}} credit",
+    maximum: "Max",
+    range: "From {{min}} to {{max}}",
+    review: "Review bid",
+  },
+  validation: {
+    required: "Type or choose a percent, from {{min}} to {{max}}",
+    format: "Use a number with up to two decimals, such as 12.50",
+    tooLow: "Bid too low: minimum {{min}}",
+    tooHigh: "Bid too high: maximum {{max}}",
+  },
+  chart: {
+    title: "Winning bids in the group",
+    label: "Lowest winning bid of each assembly: {{values}}",
+    lowestWinner: "Lowest winning bid of each assembly.",
+    ownBid: "The line marks your bid.",
+    disclaimer: "Past results do not guarantee an award.",
+    emptyTitle: "No history yet",
+    emptyMessage: "Winning percents appear here after each of the group's assemblies.",
+  },
+  details: {
+    quota: "Quota",
+    assembly: "Assembly",
+    percent: "Percent",
+    value: "Bid value",
+    protocol: "Protocol",
+    submittedAt: "Submitted",
+    cancelledAt: "Cancelled",
+    paidAt: "Paid",
+  },
+  confirmation: {
+    title: "Confirm the bid?",
+    message: "You pay only if the bid wins, and you can cancel it until {{date}} (Brasília time).",
+    submit: "Place a bid of {{percent}}",
+    edit: "Change",
+    success: "Bid submitted",
+  },
+  receipt: {
+    title: "Bid receipt",
+    serverTime: "Recorded by the administrator, in Brasília time.",
+    awaitingPayment: "Your bid won. The administrator explains how to pay it, and it settles the last installments.",
+    cutoffPassed: "The cutoff for cancelling has passed. Your bid competes in this assembly.",
+  },
+  cancellation: {
+    action: "Cancel bid",
+    title: "Cancel the bid of {{percent}}?",
+    message: "Your quota stays in the draw. If it is up to date, you can place another bid until the cutoff.",
+    confirm: "Yes, cancel it",
+    keep: "Keep the bid",
+    success: "Bid cancelled",
+  },
+  list: {
+    title: "My bids",
+    assembly: "Assembly of {{date}}",
+  },
+  blocked: {
+    titles: {
+      bid_already_submitted: "Bid already submitted",
+      bid_assembly_not_scheduled: "No assembly scheduled",
+      bid_cutoff_passed: "Bidding is closed",
+      bid_maximum_too_low: "Your quota is almost paid off",
+      bid_quota_not_active: "This quota can no longer bid",
+      bid_quota_overdue: "Installments are overdue",
+    },
+    payOverdue: "Pay installments",
+  },
+};

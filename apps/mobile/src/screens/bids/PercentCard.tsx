@@ -1,0 +1,122 @@
+import type { ReactNode } from "react";
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { type BidValues, calculateBidValue, parsePercent } from "./bidPercent";
+import type { BidTerms, Quota } from "../../api";
+import { Amount } from "../../components/Amount";
+import { Card } from "../../components/Card";
+import { Chip } from "../../components/Chip";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/formatters";
+import { spacing, typography, useColors } from "../../theme";
+
+const QUICK_PERCENTS = [10, 25, 50];
+const MAX_TEXT_LENGTH = "100,00%".length;
+const INPUT_FONT_SIZE = 48;
+// The width of a tabular digit of Inter Bold, as a fraction of the font size.
+const DIGIT_WIDTH_RATIO = 0.65;
+
+interface PercentCardProps {
+  control: Control<BidValues>;
+  quota: Quota;
+  terms: BidTerms;
+}
+
+export function PercentCard({ control, quota, terms }: PercentCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCurrency, formatPercent } = useFormatters();
+  const colors = useColors();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: "percent" });
+
+  const percent = parsePercent(value);
+  const formatInput = (inputPercent: string): string => formatPercent(inputPercent).replace("%", "");
+  const placeholder = formatInput("0");
+  const inputWidth = Math.max(2, (value || placeholder).length) * INPUT_FONT_SIZE * DIGIT_WIDTH_RATIO;
+  const limits = { min: formatPercent(terms.minPercent), max: formatPercent(terms.maxPercent) };
+  const rangeText = t("bids.form.range", limits);
+  const quickChoices = [
+    ...QUICK_PERCENTS.filter((choice) => choice < Number(terms.maxPercent)).map((choice) => ({
+      label: `${choice}%`,
+      percent: choice.toFixed(2),
+    })),
+    { label: t("bids.form.maximum"), percent: terms.maxPercent },
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Text variant="bodyStrong" align="center">
+          {t("common.quotaLabel", { group: quota.groupCode, number: quota.number })}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t("bids.form.creditValue", { amount: formatCurrency(quota.plan.creditValue) })}
+        </Text>
+      </View>
+      <View style={[styles.field, { borderBottomColor: error ? colors.error : colors.outline }]}>
+        <TextInput
+          ref={ref}
+          aria-label={t("bids.form.label")}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          inputMode="decimal"
+          maxLength={MAX_TEXT_LENGTH}
+          placeholder={placeholder}
+          placeholderTextColor={colors.outline}
+          cursorColor={colors.primary}
+          allowFontScaling={false}
+          selectTextOnFocus
+          style={[styles.input, { width: inputWidth, color: error ? colors.error : colors.text }]}
+        />
+        <Text variant="display" color="textSecondary" allowFontScaling={false} aria-hidden>
+          %
+        </Text>
+      </View>
+      <Text
+        variant={error ? "captionStrong" : "caption"}
+        color={error ? "error" : "textSecondary"}
+        align="center"
+        aria-live="polite"
+      >
+        {error ? t(`bids.validation.${error.message}`, { ...limits, defaultValue: rangeText }) : rangeText}
+      </Text>
+      <Amount
+        variant="barTitle"
+        color={percent === null || error ? "textSecondary" : "primary"}
+        cents={percent === null ? 0 : calculateBidValue(quota.plan.creditValue, percent)}
+      />
+      <View style={styles.choices}>
+        {quickChoices.map((choice) => (
+          <Chip
+            key={choice.percent}
+            role="radio"
+            aria-checked={choice.percent === percent}
+            label={choice.label}
+            isSelected={choice.percent === percent}
+            onPress={() => onChange(formatInput(choice.percent))}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.md },
+  field: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm, borderBottomWidth: 1 },
+  input: {
+    height: 60,
+    padding: 0,
+    fontFamily: typography.display.fontFamily,
+    fontSize: INPUT_FONT_SIZE,
+    fontVariant: ["tabular-nums"],
+    textAlign: "center",
+    includeFontPadding: false,
+  },
+  choices: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: spacing.sm },
+});
