@@ -10,9 +10,13 @@ def request_code(identifier):
     return create_client().post("/auth/code", json={"identifier": identifier})
 
 
+def extract_code(message):
+    return re.search(r"Código: (\d{6})", get_body(message)).group(1)
+
+
 def receive_code(smtp_sink, identifier):
     request_code(identifier)
-    return re.search(r"Código: (\d{6})", get_body(smtp_sink.receive_messages()[-1])).group(1)
+    return extract_code(smtp_sink.receive_messages()[-1])
 
 
 def verify_code(identifier, code):
