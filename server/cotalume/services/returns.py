@@ -73,7 +73,7 @@ def cancel_refused_slip(slip: Slip, explanation: str) -> None:
     if recipient := find_payer_email(contract):
         has_account = contract.member is not None
         content = build_rejection_content(slip.payer.name, explanation, build_slip_card(slip), has_account=has_account)
-        queue_email(recipient, content)
+        queue_email(recipient, content, recipient_cpf=slip.payer.cpf)
     publish_contract_change(contract)
     if contract.seller_id is not None and contract.member is None:
         publish_invalidation([contract.seller_id], [Topic.SALES])

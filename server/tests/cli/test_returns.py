@@ -4,6 +4,7 @@ from functools import partial
 import pytest
 
 from cotalume.database.base import db
+from cotalume.database.emails import OutgoingEmail
 from cotalume.database.payments import Payment, PaymentException
 from cotalume.database.remittances import SlipRegistration
 from cotalume.services import returns
@@ -105,7 +106,7 @@ def test_malformed_file_changes_nothing(run_import, slip):
 
 def test_failure_after_a_payment_changes_nothing(run_import, slip, monkeypatch):
     other_slip = create_open_slip(slip.contract, [6])
-    monkeypatch.setattr(returns, "queue_email", lambda *_: 1 / 0)
+    monkeypatch.setattr(returns, "queue_email", lambda *arguments, **options: 1 / 0)
 
     with pytest.raises(ZeroDivisionError):
         run_import(build_payment(slip), build_rejection(other_slip))
@@ -141,6 +142,12 @@ def test_rejection_email_has_the_reason_and_no_typeable_line(run_import, slip, s
     [message] = smtp_sink.receive_messages()
     assert "não aceitou o CEP" in get_body(message)
     assert slip.typeable_line[-14:] not in get_body(message)
+
+
+def test_rejection_email_is_linked_to_the_payer_for_data_deletion(run_import, slip, member):
+    run_import(build_rejection(slip))
+
+    assert [email.recipient_cpf for email in list_rows(OutgoingEmail)] == [member.cpf]
 
 
 def test_rejection_publishes_a_live_update(run_import, slip, member_client, published_events):
