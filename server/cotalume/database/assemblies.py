@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, ForeignKey, String, UniqueConstraint, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cotalume.database.base import Entity
+from cotalume.database.clock import bind_current_time
 from cotalume.database.columns import JsonSnapshot
 from cotalume.database.quotas import Group
 from cotalume.domain.assemblies import MAX_LOCATION_LENGTH, AssemblyStatus, Award, format_result, parse_online_url
@@ -27,6 +28,10 @@ class Assembly(Entity):
     group: Mapped[Group] = relationship()
 
     @property
+    def group_code(self) -> str:
+        return self.group.code
+
+    @property
     def online_url(self) -> str | None:
         return parse_online_url(self.location)
 
@@ -36,7 +41,7 @@ class Assembly(Entity):
 
 
 def match_upcoming_assemblies() -> ColumnElement[bool]:
-    return and_(Assembly.status == AssemblyStatus.SCHEDULED, Assembly.date >= get_current_time())
+    return and_(Assembly.status == AssemblyStatus.SCHEDULED, Assembly.date >= bind_current_time())
 
 
 def match_assemblies_awaiting_result() -> ColumnElement[bool]:

@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, UniqueConstraint
+from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, SmallInteger, UniqueConstraint, or_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 from uuid_utils.compat import uuid7
 
@@ -60,3 +60,8 @@ class Installment(Base):
     # The remainder of a winning bid, already subtracted from amount_cents.
     bid_credit_cents: Mapped[int] = mapped_column(server_default="0")
     bid_credited_at: Mapped[date | None]
+
+
+def match_ended_contracts() -> ColumnElement[bool]:
+    """Return the SQL condition that is equivalent to Contract.has_ended, for a query that joins the quota."""
+    return or_(Contract.voided_at.is_not(None), Quota.status == QuotaStatus.CANCELLED)

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, ForeignKey, String, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cotalume.database.base import Entity
+from cotalume.database.clock import bind_current_time
 from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.sessions import MAX_DEVICE_NAME_LENGTH, SESSION_LIFETIME
@@ -27,4 +28,4 @@ class AuthSession(Entity):
 
 
 def match_active_sessions() -> ColumnElement[bool]:
-    return and_(AuthSession.revoked_at.is_(None), AuthSession.refreshed_at > get_current_time() - SESSION_LIFETIME)
+    return and_(AuthSession.revoked_at.is_(None), AuthSession.refreshed_at > bind_current_time(-SESSION_LIFETIME))

@@ -10,7 +10,7 @@ from cotalume.database.base import Base, Entity
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.contacts import MAX_ADDRESS_LENGTHS, MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, PostalAddress
 from cotalume.domain.sellers import MAX_SELLER_CODE_LENGTH
-from cotalume.domain.users import MaritalStatus, Role
+from cotalume.domain.users import MaritalStatus, Role, list_roles
 
 
 class Address(Base):
@@ -49,10 +49,7 @@ class User(Entity):
 
     @property
     def roles(self) -> list[Role]:
-        roles = [Role.MEMBER] if self.is_member else []
-        if self.seller_code is not None:
-            roles.append(Role.SELLER)
-        return roles
+        return list_roles(self.is_member, self.seller_code)
 
     @property
     def has_password(self) -> bool:

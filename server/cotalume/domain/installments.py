@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from decimal import Decimal
 from enum import StrEnum, auto
 from functools import lru_cache
-from typing import Protocol
+from typing import NamedTuple, Protocol
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
@@ -32,6 +32,13 @@ class InstallmentTerms(Protocol):
     def due_date(self) -> date: ...
     @property
     def amount_cents(self) -> int: ...
+
+
+class UnpaidInstallment(NamedTuple):
+    id: UUID
+    seq: int
+    due_date: date
+    amount_cents: int
 
 
 class InvalidTermError(InvalidInputError):

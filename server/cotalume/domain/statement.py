@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
@@ -24,6 +24,13 @@ class StatementInstallment(NamedTuple):
     status: InstallmentStatus
 
 
+class UpcomingAssembly(NamedTuple):
+    id: UUID
+    group_code: str
+    date: datetime
+    bid_cutoff: datetime
+
+
 @dataclass(frozen=True)
 class QuotaStatement:
     id: UUID
@@ -40,6 +47,7 @@ class QuotaStatement:
     overdue_items: list[LineItem]
     next_installment: LineItem | None
     payment_under_review_cents: int
+    next_assembly: UpcomingAssembly | None
 
     @property
     def paid_amount_cents(self) -> int:
@@ -94,6 +102,11 @@ def calculate_account_position(quotas: Sequence[QuotaStatement]) -> AccountPosit
         outstanding_balance_cents=sum(quota.outstanding_balance_cents for quota in held_quotas),
         overdue_total_cents=sum(quota.overdue_total_cents for quota in held_quotas),
     )
+
+
+def find_next_assembly(quotas: Iterable[QuotaStatement]) -> UpcomingAssembly | None:
+    assemblies = [quota.next_assembly for quota in quotas if quota.next_assembly]
+    return min(assemblies, key=lambda assembly: assembly.date, default=None)
 
 
 def sort_quotas(quotas: Iterable[QuotaStatement]) -> list[QuotaStatement]:

@@ -28,5 +28,12 @@ class UserNotFoundError(NotFoundError):
     message_template = "no user has the given cpf"
 
 
+def list_roles(is_member: bool, seller_code: str | None) -> list[Role]:
+    roles = [Role.MEMBER] if is_member else []
+    if seller_code is not None:
+        roles.append(Role.SELLER)
+    return roles
+
+
 def get_first_name(name: str) -> str:
     return name.split()[0]

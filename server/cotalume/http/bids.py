@@ -14,7 +14,7 @@ from cotalume.domain.bids import (
     BidPercentTooLowError,
 )
 from cotalume.domain.quotas import QuotaNotFoundError
-from cotalume.http.authentication import get_current_user
+from cotalume.http.authentication import get_current_user_id
 from cotalume.http.routing import Access, Blueprint
 from cotalume.http.schemas.bids import BidOfferSchema, BidQuerySchema, BidRequestSchema, BidSchema
 from cotalume.services import bids
@@ -36,7 +36,7 @@ blueprint = Blueprint("bids")
 @blueprint.response(200, BidOfferSchema)
 def get_bid_offer(quota_id: UUID) -> bids.BidOffer:
     """Get a quota's bids, what it may offer at the next assembly, and its group's recent winning percents."""
-    return bids.get_bid_offer(get_current_user().id, quota_id)
+    return bids.get_bid_offer(get_current_user_id(), quota_id)
 
 
 @blueprint.post("/bids", access=Access.MEMBER, errors=SUBMISSION_ERRORS)
@@ -44,11 +44,11 @@ def get_bid_offer(quota_id: UUID) -> bids.BidOffer:
 @blueprint.response(201, BidSchema)
 def submit_bid(quota_id: UUID, assembly_id: UUID, percent: Decimal, idempotency_key: UUID) -> Bid:
     """Submit a bid. Repeating idempotencyKey returns the same bid."""
-    return bids.submit_bid(get_current_user().id, quota_id, assembly_id, percent, idempotency_key)
+    return bids.submit_bid(get_current_user_id(), quota_id, assembly_id, percent, idempotency_key)
 
 
 @blueprint.post("/bids/<uuid:bid_id>/cancel", access=Access.MEMBER, errors=[BidNotFoundError, BidCutoffPassedError])
 @blueprint.response(200, BidSchema)
 def cancel_bid(bid_id: UUID) -> Bid:
     """Cancel a bid before the cutoff. Repeating the request returns the cancelled bid."""
-    return bids.cancel_bid(get_current_user().id, bid_id)
+    return bids.cancel_bid(get_current_user_id(), bid_id)

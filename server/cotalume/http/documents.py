@@ -17,7 +17,7 @@ from cotalume.domain.documents import (
     DocumentUpload,
     UnsupportedDocumentTypeError,
 )
-from cotalume.http.authentication import get_current_user
+from cotalume.http.authentication import get_current_user_id
 from cotalume.http.files import BINARY_SCHEMA
 from cotalume.http.routing import Access, Blueprint
 from cotalume.http.schemas.documents import DocumentSchema, DocumentUploadSchema
@@ -53,13 +53,13 @@ blueprint.ARGUMENTS_PARSER = UploadParser()
 @blueprint.response(201, DocumentSchema)
 def upload_document(upload: DocumentUpload) -> Document:
     """Upload a JPEG, PNG or PDF of up to 10 MB before its sale. Repeating id returns the same document."""
-    return documents.upload_document(get_current_user().id, upload)
+    return documents.upload_document(get_current_user_id(), upload)
 
 
 @blueprint.get("/documents/<uuid:document_id>", access=Access.SELLER, errors=[DocumentNotFoundError])
 @blueprint.response(200, BINARY_SCHEMA, content_type="*/*")
 def download_document(document_id: UUID) -> Response:
     """Download a document that the seller uploaded. Its Content-Type is the document's mime."""
-    document = documents.get_document(get_current_user().id, document_id)
+    document = documents.get_document(get_current_user_id(), document_id)
     path = get_document_path(document.storage_key)
     return send_file(path, document.mime, as_attachment=True, download_name=document.filename, conditional=False)

@@ -3,14 +3,14 @@
 from flask_socketio import ConnectionRefusedError, join_room
 
 from cotalume.domain.sessions import InvalidSessionError
+from cotalume.services.authentication import authenticate_token
 from cotalume.services.events import get_room_name
-from cotalume.services.sessions import authenticate_token
 
 
 def accept_connection(auth: object) -> None:
     access_token = str(auth.get("accessToken")) if isinstance(auth, dict) else ""
     try:
-        session = authenticate_token(access_token)
+        principal = authenticate_token(access_token)
     except InvalidSessionError as error:
         raise ConnectionRefusedError(error.code) from error
-    join_room(get_room_name(session.id))
+    join_room(get_room_name(principal.session_id))

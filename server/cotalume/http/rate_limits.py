@@ -9,7 +9,7 @@ from flask_limiter.util import get_remote_address
 from cotalume.config import Settings
 from cotalume.domain.errors import ApplicationError
 from cotalume.extensions import REDIS_TIMEOUT_SECONDS
-from cotalume.http.authentication import get_current_user
+from cotalume.http.authentication import get_current_user_id
 from cotalume.http.errors import handle_application_error
 from cotalume.services.keyed_hashes import hash_identifier
 
@@ -40,7 +40,7 @@ def get_identifier_key() -> str:
 
 def get_user_resource_key() -> str:
     """Return a key for the signed-in user and the ids in the request's path."""
-    return ":".join(str(value) for value in (get_current_user().id, *(request.view_args or {}).values()))
+    return ":".join(str(value) for value in (get_current_user_id(), *(request.view_args or {}).values()))
 
 
 def is_accepted(response: Response) -> bool:

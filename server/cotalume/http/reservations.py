@@ -16,7 +16,7 @@ from cotalume.domain.reservations import (
     ReservationRequest,
     ReservationStatus,
 )
-from cotalume.http.authentication import get_current_user
+from cotalume.http.authentication import get_current_user_id
 from cotalume.http.routing import Access, Blueprint
 from cotalume.http.schemas.base import PageQuerySchema
 from cotalume.http.schemas.reservations import (
@@ -63,7 +63,7 @@ def reserve_quotas(request: ReservationRequest) -> Reservation:
 
     The details of quotas_taken hold quotaIds and quotaNumbers; those of not_enough_quotas hold availableCount.
     """
-    return reservations.reserve_quotas(get_current_user().id, request)
+    return reservations.reserve_quotas(get_current_user_id(), request)
 
 
 @blueprint.get("/reservations", access=Access.SELLER)
@@ -71,18 +71,18 @@ def reserve_quotas(request: ReservationRequest) -> Reservation:
 @blueprint.response(200, ReservationPageSchema)
 def list_reservations(page_request: PageRequest, status: ReservationStatus | None = None) -> Page[Reservation]:
     """List the seller's reservations: active ones by the nearest expiry, then the others from the newest."""
-    return reservations.list_reservations(get_current_user().id, status, page_request)
+    return reservations.list_reservations(get_current_user_id(), status, page_request)
 
 
 @blueprint.get("/reservations/<uuid:reservation_id>", access=Access.SELLER, errors=[ReservationNotFoundError])
 @blueprint.response(200, ReservationSchema)
 def get_reservation(reservation_id: UUID) -> Reservation:
     """Get a reservation."""
-    return reservations.get_reservation(get_current_user().id, reservation_id)
+    return reservations.get_reservation(get_current_user_id(), reservation_id)
 
 
 @blueprint.post("/reservations/<uuid:reservation_id>/release", access=Access.SELLER, errors=[ReservationNotFoundError])
 @blueprint.response(200, ReservationSchema)
 def release_reservation(reservation_id: UUID) -> Reservation:
     """Free the unsold quotas. A reservation that has already ended is returned unchanged."""
-    return reservations.release_reservation(get_current_user().id, reservation_id)
+    return reservations.release_reservation(get_current_user_id(), reservation_id)

@@ -24,7 +24,7 @@ from cotalume.domain.sales import (
     SellerSummary,
 )
 from cotalume.domain.slips import SlipAmountTooLargeError
-from cotalume.http.authentication import get_current_user
+from cotalume.http.authentication import get_current_user_id
 from cotalume.http.rate_limits import RateLimitedError, limit_client_emails
 from cotalume.http.routing import Access, Blueprint
 from cotalume.http.schemas.sales import (
@@ -59,7 +59,7 @@ def submit_sale(submission: SaleSubmission) -> Sale:
 
     After reservation_not_active, quotas_not_reserved or group_not_open, the same id can use a new reservation.
     """
-    return sales.submit_sale(get_current_user().id, submission)
+    return sales.submit_sale(get_current_user_id(), submission)
 
 
 @blueprint.get("/sales", access=Access.SELLER)
@@ -72,21 +72,21 @@ def list_sales(
     end_date: date | None = None,
 ) -> Page[Sale]:
     """List the seller's sales from the newest. The dates are inclusive."""
-    return sales.list_sales(get_current_user().id, SaleFilter(status, start_date, end_date), page_request)
+    return sales.list_sales(get_current_user_id(), SaleFilter(status, start_date, end_date), page_request)
 
 
 @blueprint.get("/sales/summary", access=Access.SELLER)
 @blueprint.response(200, SellerSummarySchema)
 def get_seller_summary() -> SellerSummary:
     """Get the figures of the seller's home screen."""
-    return sales.get_seller_summary(get_current_user().id)
+    return sales.get_seller_summary(get_current_user_id())
 
 
 @blueprint.get("/sales/<uuid:sale_id>", access=Access.SELLER, errors=[SaleNotFoundError])
 @blueprint.response(200, SaleSchema)
 def get_sale(sale_id: UUID) -> Sale:
     """Get a sale."""
-    return sales.get_seller_sale(get_current_user().id, sale_id)
+    return sales.get_seller_sale(get_current_user_id(), sale_id)
 
 
 @blueprint.post(
@@ -98,4 +98,4 @@ def get_sale(sale_id: UUID) -> Sale:
 @blueprint.response(202, SaleSchema)
 def resend_sale_email(sale_id: UUID) -> Sale:
     """E-mail the proposal and the unpaid first slips again, replacing those that have expired."""
-    return sales.resend_sale_email(get_current_user().id, sale_id)
+    return sales.resend_sale_email(get_current_user_id(), sale_id)

@@ -6,7 +6,7 @@ from flask import Response
 
 from cotalume.domain.one_time_codes import CodeAttemptsExceededError, CodeExpiredError, WrongCodeError
 from cotalume.domain.sessions import InvalidCredentialsError, InvalidSessionError, SessionNotFoundError
-from cotalume.http.authentication import get_current_session, get_current_user
+from cotalume.http.authentication import get_current_user_id, get_principal
 from cotalume.http.rate_limits import RateLimitedError, get_identifier_key, limiter
 from cotalume.http.routing import Access, Blueprint
 from cotalume.http.schemas.sessions import (
@@ -82,11 +82,11 @@ def sign_out(refresh_token: str) -> None:
 @blueprint.response(200, SessionListSchema)
 def list_sessions() -> dict[str, object]:
     """List the user's signed-in devices, most recently active first."""
-    return {"current_session_id": get_current_session().id, "sessions": sessions.list_sessions(get_current_user().id)}
+    return {"current_session_id": get_principal().session_id, "sessions": sessions.list_sessions(get_current_user_id())}
 
 
 @blueprint.delete("/me/sessions/<uuid:session_id>", errors=[SessionNotFoundError])
 @blueprint.response(204)
 def revoke_session(session_id: UUID) -> None:
     """Sign one of the user's devices out."""
-    sessions.revoke_session(get_current_user().id, session_id)
+    sessions.revoke_session(get_current_user_id(), session_id)

@@ -2,7 +2,7 @@
 
 from cotalume.database.users import User
 from cotalume.domain.passwords import CurrentPasswordRequiredError, WrongPasswordError
-from cotalume.http.authentication import get_current_session, get_current_user
+from cotalume.http.authentication import get_current_session, get_current_user, get_principal
 from cotalume.http.rate_limits import RateLimitedError, limiter
 from cotalume.http.routing import Blueprint
 from cotalume.http.schemas.users import PasswordChangeSchema, UserSchema, UserUpdateSchema
@@ -12,7 +12,7 @@ blueprint = Blueprint("users")
 
 
 def get_session_key() -> str:
-    return str(get_current_session().id)
+    return str(get_principal().session_id)
 
 
 @blueprint.get("/me")

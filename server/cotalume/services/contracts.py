@@ -4,7 +4,7 @@ from datetime import date
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, insert, or_, select
+from sqlalchemy import BindParameter, ColumnElement, Select, and_, insert, or_, select
 from sqlalchemy.orm import contains_eager
 
 from cotalume.database.base import db
@@ -22,18 +22,22 @@ class InstallmentValues(TypedDict):
     amount_cents: int
 
 
+def match_approved_contracts() -> ColumnElement[bool]:
+    return and_(Contract.member_id.is_not(None), Contract.voided_at.is_(None))
+
+
 def select_approved_contracts() -> Select[Contract]:
     """Select the contracts that have a member, joined to their quotas and groups."""
     return (
         select(Contract)
         .join(Contract.quota)
         .join(Quota.group)
-        .where(Contract.member_id.is_not(None), Contract.voided_at.is_(None))
+        .where(match_approved_contracts())
         .options(contains_eager(Contract.quota).contains_eager(Quota.group))
     )
 
 
-def match_visible_contracts(user_id: UUID) -> ColumnElement[bool]:
+def match_visible_contracts(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """A contract is visible to its member and to the seller who sold it."""
     return or_(Contract.member_id == user_id, Contract.seller_id == user_id)
 

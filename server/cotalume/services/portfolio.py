@@ -4,9 +4,10 @@ import re
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, and_, case, cast, distinct, func, or_, true
+from sqlalchemy import ColumnElement, Select, String, and_, bindparam, case, cast, distinct, func, or_, true
 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
@@ -14,6 +15,7 @@ from cotalume.database.quotas import Group, Quota
 from cotalume.database.slips import Slip
 from cotalume.database.users import User
 from cotalume.domain.clock import get_today
+from cotalume.domain.installments import UnpaidInstallment
 from cotalume.domain.pagination import Page, PageRequest
 from cotalume.domain.portfolio import (
     ClientEmailMissingError,
@@ -23,13 +25,14 @@ from cotalume.domain.portfolio import (
     ClientSort,
     ClientSummary,
 )
-from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES
-from cotalume.domain.slips import SlipSelection, SlipType
+from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaStatus
+from cotalume.domain.slips import SlipSelection, SlipType, build_line_item
 from cotalume.services.contracts import get_contract, list_contracts, lock_contract, select_approved_contracts
 from cotalume.services.emails import queue_email
+from cotalume.services.installments import select_overdue_installments
 from cotalume.services.slip_documents import build_slip_email
 from cotalume.services.slip_issuance import get_member_payer, get_or_add_slips
-from cotalume.services.statement import Statement, build_statement, fetch_unpaid_items
+from cotalume.services.statement import Statement, build_quota_statements, build_statement
 
 # Shorter numbers are quota numbers and group codes, and would match many CPFs by chance.
 MIN_CPF_SEARCH_LENGTH = 5
@@ -78,18 +81,24 @@ def match_filter(client_filter: ClientFilter, today: date) -> ColumnElement[bool
             return Quota.contemplated_at.is_not(None)
 
 
+@cache
+def select_client_quotas() -> Select[UUID | None, UUID, str, int, QuotaStatus, list[UnpaidInstallment]]:
+    overdue_installments = select_overdue_installments().scalar_subquery()
+    return (
+        select_approved_contracts()
+        .with_only_columns(Contract.member_id, Quota.id, Group.code, Quota.number, Quota.status, overdue_installments)
+        .where(Contract.seller_id == bindparam("seller_id"), Contract.member_id.in_(bindparam("client_ids")))
+    )
+
+
 def fetch_client_quotas(seller_id: UUID, client_ids: list[UUID], today: date) -> dict[UUID | None, list[ClientQuota]]:
-    contracts = list_contracts(and_(Contract.seller_id == seller_id, Contract.member_id.in_(client_ids)))
-    items_by_contract = fetch_unpaid_items(
-        [contract.id for contract in contracts if not contract.has_ended], max_due_date=today, today=today
+    rows = db.session.execute(
+        select_client_quotas(), {"seller_id": seller_id, "client_ids": client_ids, "today": today}
     )
     quotas_by_client: dict[UUID | None, list[ClientQuota]] = defaultdict(list)
-    for contract in contracts:
-        quota = contract.quota
-        overdue_total_cents = sum(item.total_cents for item in items_by_contract[contract.id] if item.days_overdue)
-        quotas_by_client[contract.member_id].append(
-            ClientQuota(quota.id, quota.group.code, quota.number, quota.status, overdue_total_cents)
-        )
+    for client_id, quota_id, group_code, number, status, overdue_installments in rows:
+        overdue_total_cents = sum(build_line_item(item, today).total_cents for item in overdue_installments)
+        quotas_by_client[client_id].append(ClientQuota(quota_id, group_code, number, status, overdue_total_cents))
     return quotas_by_client
 
 
@@ -128,7 +137,9 @@ def get_client_statement(seller_id: UUID, client_id: UUID) -> ClientStatement:
     contracts = list_contracts(and_(Contract.seller_id == seller_id, Contract.member_id == client_id))
     if not contracts:
         raise ClientNotFoundError(client_id=client_id)
-    return ClientStatement(contracts[0].approved_member, build_statement(contracts))
+    today = get_today()
+    statement = build_statement(build_quota_statements(contracts, today), today)
+    return ClientStatement(contracts[0].approved_member, statement)
 
 
 def get_registered_email(client: User) -> str:

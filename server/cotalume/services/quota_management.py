@@ -13,9 +13,10 @@ from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaNotCancellableEr
 from cotalume.domain.statement import QuotaStatement, StatementInstallment
 from cotalume.services.bids import cancel_contract_bids
 from cotalume.services.events import publish_contract_change, publish_invalidation
+from cotalume.services.installments import fetch_installments
 from cotalume.services.quotas import get_quota_by_number, lock_quotas
 from cotalume.services.slip_issuance import cancel_contract_slips
-from cotalume.services.statement import build_quota_statements, fetch_installments, get_member_statement
+from cotalume.services.statement import build_quota_statements, get_member_statement
 from cotalume.services.users import get_user_by_cpf
 
 

@@ -7,7 +7,6 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
-from sqlalchemy.orm import joinedload
 
 from cotalume.database.base import db
 from cotalume.database.sessions import AuthSession, match_active_sessions
@@ -101,15 +100,3 @@ def revoke_session(user_id: UUID, session_id: UUID) -> None:
         raise SessionNotFoundError(session_id=session_id)
     cancel_sessions(user_id, AuthSession.id == session_id)
     db.session.commit()
-
-
-def authenticate_token(access_token: str) -> AuthSession:
-    claims = decode_claims(access_token, "access")
-    session = db.session.scalar(
-        select(AuthSession)
-        .where(AuthSession.id == claims.session_id, match_active_sessions())
-        .options(joinedload(AuthSession.user))
-    )
-    if session is None:
-        raise InvalidSessionError
-    return session

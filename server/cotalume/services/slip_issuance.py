@@ -13,13 +13,12 @@ from cotalume.database.slips import Slip, SlipNumber, match_slip_status
 from cotalume.domain.clock import get_today
 from cotalume.domain.slip_barcode import build_barcode
 from cotalume.domain.slips import Payer, SlipCancelReason, SlipQuote, SlipSelection, SlipStatus, calculate_quote
-from cotalume.services.contracts import list_unpaid_installments
 from cotalume.services.events import publish_contract_change
+from cotalume.services.installments import list_charged_installments
 
 
 def quote_slip(contract: Contract, selection: SlipSelection) -> SlipQuote:
-    unpaid_installments = [] if contract.has_ended else list_unpaid_installments(contract)
-    return calculate_quote(selection, unpaid_installments, get_today())
+    return calculate_quote(selection, list_charged_installments(contract), get_today())
 
 
 def get_member_payer(contract: Contract) -> Payer:

@@ -1,34 +1,41 @@
 """Reading a member's statement."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
+from decimal import Decimal
+from functools import cache
+from operator import attrgetter
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, case, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import BigInteger, Select, String, bindparam, case, cast, func, select
 
 from cotalume.config import get_settings
 from cotalume.database.assemblies import Assembly, match_upcoming_assemblies
 from cotalume.database.base import db
-from cotalume.database.contracts import Contract, Installment
+from cotalume.database.contracts import Contract, Installment, match_ended_contracts
+from cotalume.database.packed_rows import pack_row
 from cotalume.database.payments import Payment, PaymentException
+from cotalume.database.quotas import Group, Quota
 from cotalume.domain.clock import get_current_time, get_today
-from cotalume.domain.installments import get_installment_status
+from cotalume.domain.installments import UnpaidInstallment
+from cotalume.domain.plans import build_plan
 from cotalume.domain.quotas import QuotaStatus
-from cotalume.domain.slips import LineItem, build_line_item
+from cotalume.domain.slips import build_line_item
 from cotalume.domain.statement import (
     AccountPosition,
     BalanceHistory,
     DatedAmount,
     QuotaStatement,
-    StatementInstallment,
+    UpcomingAssembly,
     calculate_account_position,
     calculate_balance_history,
+    find_next_assembly,
     sort_quotas,
 )
 from cotalume.pdf.statement import StatementDocument, render_statement_pdf
-from cotalume.services.contracts import get_visible_contract, list_contracts
+from cotalume.services.contracts import get_visible_contract, match_approved_contracts
+from cotalume.services.installments import fetch_installments, select_next_installment, select_overdue_installments
 from cotalume.services.threads import run_in_thread
 
 
@@ -37,152 +44,120 @@ class Statement:
     today: date
     position: AccountPosition
     quotas: list[QuotaStatement]
-    next_assembly: Assembly | None
+    next_assembly: UpcomingAssembly | None
 
 
-@dataclass(frozen=True)
-class ContractTotals:
+class QuotaRow(NamedTuple):
+    id: UUID
+    group_id: UUID
+    group_code: str
+    number: int
+    status: QuotaStatus
+    contemplated_at: date | None
+
+
+class ContractTotals(NamedTuple):
     outstanding_balance_cents: int
     paid_count: int
     bid_credit_cents: int
-    payment_under_review_cents: int
-    next_due_date: date | None
     end_date: date
 
 
-def select_payment_under_review() -> ScalarSelect[int]:
-    return (
-        select(func.coalesce(func.sum(PaymentException.unapplied_cents), 0))
-        .join(PaymentException.payment)
-        .where(Payment.contract_id == Installment.contract_id, PaymentException.resolution.is_(None))
-        .scalar_subquery()
-    )
+class PlanTerms(NamedTuple):
+    credit_value_cents: int
+    admin_fee_rate: Decimal
+    reserve_fund_rate: Decimal
+    term_months: int
 
 
-def fetch_contract_totals(contract_ids: list[UUID], today: date) -> dict[UUID, ContractTotals]:
+StatementQuery = Select[
+    QuotaRow, PlanTerms, ContractTotals, list[UnpaidInstallment], UnpaidInstallment, int, UpcomingAssembly
+]
+
+
+def select_contract_totals() -> Select[ContractTotals]:
     is_unpaid = Installment.paid_at.is_(None)
-    rows = db.session.execute(
-        select(
-            Installment.contract_id,
-            func.sum(case((is_unpaid, Installment.amount_cents), else_=0)).label("outstanding_balance_cents"),
-            func.count(Installment.paid_at).label("paid_count"),
-            func.sum(Installment.bid_credit_cents).label("bid_credit_cents"),
-            select_payment_under_review().label("payment_under_review_cents"),
-            func.min(case((is_unpaid & (Installment.due_date >= today), Installment.due_date))).label("next_due_date"),
-            func.max(case((is_unpaid, Installment.due_date))).label("last_due_date"),
-            func.max(Installment.paid_at).label("last_paid_at"),
-        )
-        .where(Installment.contract_id.in_(contract_ids))
-        .group_by(Installment.contract_id)
+    totals = pack_row(
+        ContractTotals,
+        func.sum(case((is_unpaid, Installment.amount_cents), else_=0)),
+        func.count(Installment.paid_at),
+        func.sum(Installment.bid_credit_cents),
+        func.coalesce(func.max(case((is_unpaid, Installment.due_date))), func.max(Installment.paid_at)),
     )
-    # MySQL returns SUM() as DECIMAL.
-    return {
-        row.contract_id: ContractTotals(
-            outstanding_balance_cents=int(row.outstanding_balance_cents),
-            paid_count=row.paid_count,
-            bid_credit_cents=int(row.bid_credit_cents),
-            payment_under_review_cents=int(row.payment_under_review_cents),
-            next_due_date=row.next_due_date,
-            end_date=row.last_due_date or row.last_paid_at,
-        )
-        for row in rows
-    }
+    return select(totals).where(Installment.contract_id == Contract.id)
 
 
-def fetch_unpaid_items(contract_ids: list[UUID], max_due_date: date, today: date) -> dict[UUID, list[LineItem]]:
-    installments = db.session.scalars(
-        select(Installment)
-        .where(
-            Installment.contract_id.in_(contract_ids),
-            Installment.paid_at.is_(None),
-            Installment.due_date <= max_due_date,
-        )
-        .order_by(Installment.contract_id, Installment.seq)
-    )
-    items_by_contract: dict[UUID, list[LineItem]] = defaultdict(list)
-    for installment in installments:
-        items_by_contract[installment.contract_id].append(build_line_item(installment, today))
-    return items_by_contract
-
-
-def build_quota_statement(contract: Contract, totals: ContractTotals, unpaid_items: list[LineItem]) -> QuotaStatement:
-    quota = contract.quota
-    return QuotaStatement(
-        id=quota.id,
-        group_id=quota.group_id,
-        group_code=quota.group.code,
-        number=quota.number,
-        status=quota.status,
-        contemplated_at=quota.contemplated_at,
-        plan=quota.group.plan,
-        outstanding_balance_cents=totals.outstanding_balance_cents,
-        paid_count=totals.paid_count,
-        bid_credit_cents=totals.bid_credit_cents,
-        end_date=totals.end_date,
-        overdue_items=[item for item in unpaid_items if item.days_overdue],
-        next_installment=next((item for item in unpaid_items if not item.days_overdue), None),
-        payment_under_review_cents=totals.payment_under_review_cents,
+def select_payment_under_review() -> Select[int]:
+    return (
+        select(cast(func.coalesce(func.sum(PaymentException.unapplied_cents), 0), BigInteger))
+        .join(PaymentException.payment)
+        .where(Payment.contract_id == Contract.id, PaymentException.resolution.is_(None))
     )
 
 
-def build_quota_statements(contracts: list[Contract], today: date) -> list[QuotaStatement]:
-    """Return one statement per contract, in the same order, with two queries for any number of contracts."""
-    totals_by_contract = fetch_contract_totals([contract.id for contract in contracts], today)
-    max_due_date = max((totals.next_due_date or today for totals in totals_by_contract.values()), default=today)
-    charged_contract_ids = [contract.id for contract in contracts if not contract.has_ended]
-    items_by_contract = fetch_unpaid_items(charged_contract_ids, max_due_date, today)
-    return [
-        build_quota_statement(contract, totals_by_contract[contract.id], items_by_contract[contract.id])
-        for contract in contracts
-    ]
-
-
-def find_next_assembly(quotas: list[QuotaStatement]) -> Assembly | None:
-    group_ids = {quota.group_id for quota in quotas if quota.status != QuotaStatus.CANCELLED}
-    return db.session.scalar(
-        select(Assembly)
-        .where(Assembly.group_id.in_(group_ids), match_upcoming_assemblies())
-        .options(joinedload(Assembly.group))
+def select_next_assembly() -> Select[UpcomingAssembly]:
+    utc_times = (func.concat(Assembly.date, "Z"), func.concat(Assembly.bid_cutoff, "Z"))
+    return (
+        select(pack_row(UpcomingAssembly, func.hex(Assembly.id), Group.code, *utc_times))
+        .where(Assembly.group_id == Group.id, match_upcoming_assemblies(), ~match_ended_contracts())
         .order_by(Assembly.date)
         .limit(1)
     )
 
 
-def build_statement(contracts: list[Contract]) -> Statement:
-    today = get_today()
-    quotas = sort_quotas(build_quota_statements(contracts, today))
+@cache
+def select_quota_statements() -> StatementQuery:
+    quota_columns = (func.hex(Quota.id), func.hex(Group.id), Group.code, Quota.number, Quota.status)
+    # A JSON number would pass the rates through a float.
+    rates = (cast(Group.admin_fee_rate, String), cast(Group.reserve_fund_rate, String))
+    return (
+        select(
+            pack_row(QuotaRow, *quota_columns, Quota.contemplated_at),
+            pack_row(PlanTerms, Group.credit_value_cents, *rates, Group.term_months),
+            select_contract_totals().scalar_subquery(),
+            select_overdue_installments().scalar_subquery(),
+            select_next_installment().scalar_subquery(),
+            select_payment_under_review().scalar_subquery(),
+            select_next_assembly().scalar_subquery(),
+        )
+        .join_from(Contract, Quota)
+        .join(Quota.group)
+    )
+
+
+@cache
+def select_member_quota_statements() -> StatementQuery:
+    return select_quota_statements().where(match_approved_contracts(), Contract.member_id == bindparam("member_id"))
+
+
+def fetch_quota_statements(query: StatementQuery, today: date, **parameters: UUID) -> list[QuotaStatement]:
+    rows = db.session.execute(query, {"today": today, **parameters})
+    return sort_quotas(
+        QuotaStatement(
+            **quota._asdict(),
+            **totals._asdict(),
+            plan=build_plan(*plan_terms),
+            overdue_items=[build_line_item(item, today) for item in sorted(overdue, key=attrgetter("seq"))],
+            next_installment=build_line_item(next_installment, today) if next_installment else None,
+            payment_under_review_cents=under_review_cents,
+            next_assembly=next_assembly,
+        )
+        for quota, plan_terms, totals, overdue, next_installment, under_review_cents, next_assembly in rows
+    )
+
+
+def build_quota_statements(contracts: list[Contract], today: date) -> list[QuotaStatement]:
+    query = select_quota_statements().where(Contract.id.in_([contract.id for contract in contracts]))
+    return fetch_quota_statements(query, today)
+
+
+def build_statement(quotas: list[QuotaStatement], today: date) -> Statement:
     return Statement(today, calculate_account_position(quotas), quotas, find_next_assembly(quotas))
 
 
 def get_member_statement(member_id: UUID) -> Statement:
-    return build_statement(list_contracts(Contract.member_id == member_id))
-
-
-def fetch_installments(contract: Contract, today: date) -> list[StatementInstallment]:
-    rows = db.session.execute(
-        select(
-            Installment.id,
-            Installment.seq,
-            Installment.due_date,
-            Installment.amount_cents,
-            Installment.paid_at,
-            Installment.is_anticipated,
-        )
-        .where(Installment.contract_id == contract.id)
-        .order_by(Installment.seq)
-    )
-    installments = [
-        StatementInstallment(
-            id, seq, due_date, amount_cents, paid_at, get_installment_status(due_date, paid_at, is_anticipated, today)
-        )
-        for id, seq, due_date, amount_cents, paid_at, is_anticipated in rows
-    ]
-    # A cancelled quota's unpaid installments are no longer charged.
-    return [installment for installment in installments if installment.paid_at] if contract.has_ended else installments
-
-
-def list_installments(user_id: UUID, quota_id: UUID) -> list[StatementInstallment]:
-    return fetch_installments(get_visible_contract(user_id, quota_id), get_today())
+    today = get_today()
+    return build_statement(fetch_quota_statements(select_member_quota_statements(), today, member_id=member_id), today)
 
 
 def get_balance_history(user_id: UUID, quota_id: UUID) -> BalanceHistory:

@@ -6,9 +6,9 @@ import pytest
 from cotalume.domain.clock import get_today
 from cotalume.domain.payments import PaymentReport
 from cotalume.domain.quotas import QuotaStatus
+from cotalume.services.installments import fetch_installments
 from cotalume.services.payment_exceptions import list_exceptions
 from cotalume.services.payments import record_payment
-from cotalume.services.statement import fetch_installments
 from tests.factories.contracts import create_overdue_contract
 from tests.factories.slips import create_open_slip, pay_slip
 from tests.support.commands import run_command

@@ -7,8 +7,8 @@ from cotalume.database.contracts import Contract
 from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time, get_today
 from cotalume.services import portfolio_import
+from cotalume.services.installments import fetch_installments
 from cotalume.services.reservations import expire_reservations
-from cotalume.services.statement import fetch_installments
 from tests.factories.contracts import GroupFactory, QuotaFactory, create_contract
 from tests.factories.reservations import create_reservation
 from tests.factories.slips import create_open_slip, pay_slip

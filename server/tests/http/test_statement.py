@@ -4,7 +4,8 @@ import pytest
 
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.quotas import QuotaStatus
-from tests.factories.contracts import create_contract, create_overdue_contract
+from tests.factories.assemblies import AssemblyFactory
+from tests.factories.contracts import GroupFactory, create_contract, create_overdue_contract
 from tests.factories.slips import create_anticipation_slip, create_balance_slip, pay_slip
 from tests.factories.users import MemberFactory
 from tests.support.client import create_client
@@ -113,6 +114,50 @@ def test_unapplied_payment_is_under_review(member, member_client):
     pay_slip(create_balance_slip(create_contract(member)), amount_cents=500_00)
 
     assert get_first_quota(member_client)["paymentUnderReview"] == 500_00
+
+
+def test_next_assembly_is_the_earliest_of_the_member_groups(member, member_client):
+    AssemblyFactory(group=create_contract(member).quota.group, date=datetime(2027, 2, 1, 22, tzinfo=UTC))
+    assembly = AssemblyFactory(group=create_contract(member).quota.group)
+
+    assert member_client.get("/quotas").json["nextAssembly"] == {
+        "id": str(assembly.id),
+        "groupCode": assembly.group.code,
+        "date": "2027-01-26T22:00:00+00:00",
+        "bidCutoff": "2027-01-25T21:00:00+00:00",
+    }
+
+
+def test_next_assembly_follows_the_clock_between_requests(member, member_client, clock):
+    AssemblyFactory(group=create_contract(member).quota.group)
+    member_client.get("/quotas")
+
+    clock.move_to(datetime(2027, 1, 27, tzinfo=UTC))
+
+    assert create_client(member).get("/quotas").json["nextAssembly"] is None
+
+
+def test_cancelled_quota_has_no_next_assembly(member, member_client):
+    AssemblyFactory(group=create_contract(member, status=QuotaStatus.CANCELLED).quota.group)
+
+    assert member_client.get("/quotas").json["nextAssembly"] is None
+
+
+@pytest.mark.parametrize("resource", QUOTA_RESOURCES)
+def test_statement_count_does_not_grow_with_the_term(member, member_client, resource):
+    short_path = f"/quotas/{create_contract(member).quota_id}/{resource}"
+    long_path = f"/quotas/{create_overdue_contract(member).quota_id}/{resource}"
+    expected_count = count_statements(lambda: member_client.get(short_path))
+
+    assert count_statements(lambda: member_client.get(long_path)) == expected_count
+
+
+def test_longest_term_lists_every_installment_in_order(member, member_client):
+    contract = create_contract(member, group=GroupFactory(term_months=360))
+
+    installments = member_client.get(f"/quotas/{contract.quota_id}/installments").json
+
+    assert [installment["seq"] for installment in installments] == list(range(1, 361))
 
 
 def test_statement_count_does_not_grow_with_the_quota_count(member, member_client):

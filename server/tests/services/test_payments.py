@@ -6,8 +6,8 @@ from cotalume.database.payments import Payment
 from cotalume.domain.clock import get_current_time, get_today
 from cotalume.domain.payments import DuplicatePaymentError, PaymentReport
 from cotalume.domain.quotas import QuotaStatus
+from cotalume.services.installments import fetch_installments
 from cotalume.services.payments import record_payment
-from cotalume.services.statement import fetch_installments
 from tests.factories.contracts import create_overdue_contract
 from tests.factories.slips import create_anticipation_slip, create_balance_slip, create_open_slip, pay_slip
 from tests.support.database import list_rows

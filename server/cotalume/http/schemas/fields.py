@@ -12,11 +12,39 @@ from marshmallow import ValidationError, fields, validate
 Choice = TypeVar("Choice", bound=StrEnum)
 
 
+class NativeFieldMixin:
+    """Dumps an attribute unchanged, because the JSON provider encodes its type.
+
+    marshmallow's own lookup and conversion take most of the time of a response with hundreds of values.
+    """
+
+    attribute: str | None
+
+    def serialize(self, attr: str, obj: object, accessor: object = None, **kwargs: object) -> object:
+        return getattr(obj, self.attribute or attr)
+
+
+class NativeInteger(NativeFieldMixin, fields.Integer):
+    pass
+
+
+class NativeDate(NativeFieldMixin, fields.Date):
+    pass
+
+
+class NativeUuid(NativeFieldMixin, fields.UUID):
+    pass
+
+
 class EnumValue(fields.Enum[Choice]):
     """An enum that travels as its lower-case value."""
 
     def __init__(self, enum: type[Choice], **kwargs: Any) -> None:
         super().__init__(enum, by_value=fields.String, **kwargs)
+
+
+class NativeEnum(NativeFieldMixin, EnumValue[Choice]):
+    pass
 
 
 class Percent(fields.Decimal):

@@ -3,21 +3,21 @@
 from marshmallow import fields
 
 from cotalume.http.schemas.base import ResponseSchema
-from cotalume.http.schemas.fields import Percent
+from cotalume.http.schemas.fields import NativeInteger, Percent
 
 
 class CompositionSchema(ResponseSchema):
-    amount_cents = fields.Integer()
-    common_fund_cents = fields.Integer()
-    admin_fee_cents = fields.Integer()
-    reserve_fund_cents = fields.Integer()
+    amount_cents = NativeInteger()
+    common_fund_cents = NativeInteger()
+    admin_fee_cents = NativeInteger()
+    reserve_fund_cents = NativeInteger()
 
 
 class PlanSchema(ResponseSchema):
-    credit_value_cents = fields.Integer()
-    term_months = fields.Integer()
+    credit_value_cents = NativeInteger()
+    term_months = NativeInteger()
     admin_fee_pct = Percent()
     reserve_fund_pct = Percent()
     total = fields.Nested(CompositionSchema)
     installment = fields.Nested(CompositionSchema)
-    last_installment_cents = fields.Integer()
+    last_installment_cents = NativeInteger()

@@ -9,7 +9,7 @@ from cotalume.domain.installments import MAX_TERM_MONTHS
 from cotalume.domain.slip_barcode import MAX_SLIP_AMOUNT_CENTS
 from cotalume.domain.slips import SlipCancelReason, SlipSelection, SlipStatus, SlipType
 from cotalume.http.schemas.base import PageQuerySchema, PageSchema, RequestSchema, ResponseSchema
-from cotalume.http.schemas.fields import EnumValue
+from cotalume.http.schemas.fields import EnumValue, NativeDate, NativeInteger, NativeUuid
 
 MEMBER_SLIP_TYPES = [SlipType.OPEN, SlipType.BALANCE, SlipType.ANTICIPATION]
 PAYABLE_ONLY_METADATA = {"type": ["string", "null"], "description": "Null unless the status is issued."}
@@ -57,14 +57,14 @@ class SlipQuerySchema(PageQuerySchema):
 
 
 class LineItemSchema(ResponseSchema):
-    installment_id = fields.UUID()
-    seq = fields.Integer()
-    due_date = fields.Date()
-    amount_cents = fields.Integer()
-    fee_cents = fields.Integer()
-    interest_cents = fields.Integer()
-    total_cents = fields.Integer()
-    days_overdue = fields.Integer()
+    installment_id = NativeUuid()
+    seq = NativeInteger()
+    due_date = NativeDate()
+    amount_cents = NativeInteger()
+    fee_cents = NativeInteger()
+    interest_cents = NativeInteger()
+    total_cents = NativeInteger()
+    days_overdue = NativeInteger()
 
 
 class SlipBreakdownSchema(ResponseSchema):

@@ -5,43 +5,43 @@ from marshmallow import fields
 from cotalume.domain.installments import InstallmentStatus
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.http.schemas.base import ResponseSchema
-from cotalume.http.schemas.fields import EnumValue, Percent
+from cotalume.http.schemas.fields import NativeDate, NativeEnum, NativeInteger, NativeUuid, Percent
 from cotalume.http.schemas.plans import PlanSchema
 from cotalume.http.schemas.slips import LineItemSchema
 
 
 class QuotaSchema(ResponseSchema):
-    id = fields.UUID()
-    group_id = fields.UUID()
+    id = NativeUuid()
+    group_id = NativeUuid()
     group_code = fields.String()
-    number = fields.Integer()
-    status = EnumValue(QuotaStatus)
-    contemplated_at = fields.Date(allow_none=True)
+    number = NativeInteger()
+    status = NativeEnum(QuotaStatus)
+    contemplated_at = NativeDate(allow_none=True)
     plan = fields.Nested(PlanSchema)
-    outstanding_balance_cents = fields.Integer()
-    paid_amount_cents = fields.Integer()
-    paid_count = fields.Integer()
+    outstanding_balance_cents = NativeInteger()
+    paid_amount_cents = NativeInteger()
+    paid_count = NativeInteger()
     percent_paid = Percent()
-    bid_credit_cents = fields.Integer(metadata={"description": "What a winning bid took off one installment."})
-    end_date = fields.Date(metadata={"description": "The last unpaid due date, or the payoff date."})
+    bid_credit_cents = NativeInteger(metadata={"description": "What a winning bid took off one installment."})
+    end_date = NativeDate(metadata={"description": "The last unpaid due date, or the payoff date."})
     next_installment = fields.Nested(LineItemSchema, allow_none=True)
-    overdue_count = fields.Integer()
-    overdue_total_cents = fields.Integer(metadata={"description": "Includes late charges up to today."})
+    overdue_count = NativeInteger()
+    overdue_total_cents = NativeInteger(metadata={"description": "Includes late charges up to today."})
     percent_overdue = Percent()
-    payment_under_review_cents = fields.Integer()
+    payment_under_review_cents = NativeInteger()
 
 
 class AccountPositionSchema(ResponseSchema):
-    quota_count = fields.Integer()
-    credit_value_cents = fields.Integer()
-    paid_amount_cents = fields.Integer()
-    outstanding_balance_cents = fields.Integer()
-    overdue_total_cents = fields.Integer()
+    quota_count = NativeInteger()
+    credit_value_cents = NativeInteger()
+    paid_amount_cents = NativeInteger()
+    outstanding_balance_cents = NativeInteger()
+    overdue_total_cents = NativeInteger()
 
 
 class NextAssemblySchema(ResponseSchema):
     id = fields.UUID()
-    group_code = fields.String(attribute="group.code")
+    group_code = fields.String()
     date = fields.AwareDateTime()
     bid_cutoff = fields.AwareDateTime()
 
@@ -54,17 +54,17 @@ class StatementSchema(ResponseSchema):
 
 
 class InstallmentSchema(ResponseSchema):
-    id = fields.UUID()
-    seq = fields.Integer()
-    due_date = fields.Date()
-    amount_cents = fields.Integer()
-    paid_at = fields.Date(allow_none=True)
-    status = EnumValue(InstallmentStatus)
+    id = NativeUuid()
+    seq = NativeInteger()
+    due_date = NativeDate()
+    amount_cents = NativeInteger()
+    paid_at = NativeDate(allow_none=True)
+    status = NativeEnum(InstallmentStatus)
 
 
 class BalancePointSchema(ResponseSchema):
-    date = fields.Date()
-    amount_cents = fields.Integer()
+    date = NativeDate()
+    amount_cents = NativeInteger()
 
 
 class BalanceHistorySchema(ResponseSchema):
