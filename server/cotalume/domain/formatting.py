@@ -19,7 +19,10 @@ def convert_to_ascii(text: str) -> str:
 
 
 def format_currency(cents: int) -> str:
-    return numbers.format_currency(Decimal(cents) / 100, "BRL", locale=LOCALE)
+    """Return the same text as Babel, whose locale lookups take a quarter of a statement PDF's rendering time."""
+    sign = "-" if cents < 0 else ""
+    reais, remaining_cents = divmod(abs(cents), 100)
+    return f"{sign}R$\N{NO-BREAK SPACE}{reais:_},{remaining_cents:02d}".replace("_", ".")
 
 
 def format_percent(percent: Decimal) -> str:

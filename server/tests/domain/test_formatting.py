@@ -1,4 +1,8 @@
+from decimal import Decimal
+
 import pytest
+from babel import numbers
+from hypothesis import given, strategies
 
 from cotalume.domain.formatting import format_currency, format_number_ranges
 
@@ -12,3 +16,8 @@ def test_currency_uses_brazilian_separators():
 )
 def test_consecutive_numbers_become_ranges(values, expected_text):
     assert format_number_ranges(values) == expected_text
+
+
+@given(strategies.integers(-(10**12), 10**12))
+def test_format_currency_matches_babel(cents):
+    assert format_currency(cents) == numbers.format_currency(Decimal(cents) / 100, "BRL", locale="pt_BR")
