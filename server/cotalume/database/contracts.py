@@ -18,7 +18,19 @@ class Contract(Entity):
     """member_id is empty until the sale is approved. A rejected sale sets voided_at and frees the quota."""
 
     __tablename__ = "contracts"
-    __table_args__ = (UniqueConstraint("quota_id", "current_marker"), Index(None, "seller_id", "member_id"))
+    __table_args__ = (
+        UniqueConstraint("quota_id", "current_marker"),
+        # Covers the columns that a portfolio's list reads from each of the seller's contracts.
+        Index(
+            "ix_contracts_portfolio",
+            "seller_id",
+            "member_id",
+            "voided_at",
+            "quota_id",
+            "oldest_unpaid_due_date",
+            "created_at",
+        ),
+    )
 
     quota_id: Mapped[UUID] = mapped_column(ForeignKey("quotas.id"))
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

@@ -7,7 +7,7 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, String, and_, bindparam, case, cast, distinct, func, or_, true
+from sqlalchemy import CTE, ColumnElement, Select, String, and_, bindparam, case, cast, func, or_, select, true
 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
@@ -27,7 +27,13 @@ from cotalume.domain.portfolio import (
 )
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaStatus
 from cotalume.domain.slips import SlipSelection, SlipType, build_line_item
-from cotalume.services.contracts import get_contract, list_contracts, lock_contract, select_approved_contracts
+from cotalume.services.contracts import (
+    get_contract,
+    list_contracts,
+    lock_contract,
+    match_approved_contracts,
+    select_approved_contracts,
+)
 from cotalume.services.emails import queue_email
 from cotalume.services.installments import select_overdue_installments
 from cotalume.services.slip_documents import build_slip_email
@@ -58,7 +64,11 @@ class SlipDelivery:
 
 def match_search_term(term: str) -> ColumnElement[bool]:
     """The collation makes the name match ignore case and accents."""
-    conditions = [User.name.contains(term, autoescape=True), Group.code == term, cast(Quota.number, String) == term]
+    # A subquery runs once, so a search by name reads only the quotas of the clients that it finds.
+    group_quota_ids = select(Quota.id).join(Quota.group).where(Group.code == term).correlate(None)
+    conditions = [User.name.contains(term, autoescape=True), Contract.quota_id.in_(group_quota_ids)]
+    if term.isdecimal():
+        conditions.append(cast(Quota.number, String) == term)
     digits = re.sub(r"[.-]", "", term)
     if digits.isdecimal() and len(term) >= MIN_CPF_SEARCH_LENGTH:
         conditions.append(User.cpf.contains(digits))
@@ -102,34 +112,51 @@ def fetch_client_quotas(seller_id: UUID, client_ids: list[UUID], today: date) ->
     return quotas_by_client
 
 
+def select_matching_clients(seller_id: UUID, search: str, today: date) -> CTE:
+    """Select one row per client, with a column named after each filter: 1 if the client passes it, or NULL."""
+    flags = [func.max(case((match_filter(option, today), 1))).label(option) for option in ClientFilter]
+    query = (
+        select(Contract.member_id, func.max(Contract.created_at).label("latest_contract_at"), *flags)
+        .join(Contract.quota)
+        .where(Contract.seller_id == seller_id, match_approved_contracts())
+        .group_by(Contract.member_id)
+    )
+    if search:
+        query = query.join(Contract.member).where(match_search(search))
+    return query.cte("clients")
+
+
 def list_clients(
     seller_id: UUID, search: str, client_filter: ClientFilter, sort: ClientSort, page_request: PageRequest
 ) -> ClientPage:
     today = get_today()
-    matching_contracts = (
-        select_approved_contracts().join(Contract.member).where(Contract.seller_id == seller_id, match_search(search))
-    )
-
-    count_columns = [func.count(distinct(case((match_filter(option, today), User.id)))) for option in ClientFilter]
-    count_row = db.session.execute(matching_contracts.with_only_columns(*count_columns)).one()
-    counts = dict(zip(ClientFilter, count_row, strict=True))
-
-    sort_columns = {
-        ClientSort.OVERDUE: func.max(case((match_filter(ClientFilter.OVERDUE, today), 1), else_=0)).desc(),
-        ClientSort.NAME: User.name.asc(),
-        ClientSort.NEWEST: func.max(Contract.created_at).desc(),
+    clients = select_matching_clients(seller_id, search, today)
+    sort_keys = {
+        ClientSort.OVERDUE: clients.c[ClientFilter.OVERDUE],
+        ClientSort.NAME: clients.c[ClientFilter.ALL],
+        ClientSort.NEWEST: clients.c.latest_contract_at,
     }
-    clients = db.session.execute(
-        matching_contracts.with_only_columns(User.id, User.name)
-        .where(match_filter(client_filter, today))
-        .group_by(User.id, User.name)
-        .order_by(sort_columns[sort], User.name, User.id)
+    page = (
+        select(User.id, User.name, sort_keys[sort].label("sort_key"))
+        .join_from(clients, User, User.id == clients.c.member_id)
+        .where(clients.c[client_filter].is_not(None))
+        .order_by(sort_keys[sort].desc(), User.name, User.id)
         .limit(page_request.page_size)
         .offset(page_request.offset)
+        .subquery()
+    )
+    totals = select(*(func.count(clients.c[option]).label(option) for option in ClientFilter)).subquery()
+    # One statement reads the portfolio once for the counts and the page. An empty page gives one row without an id.
+    rows = db.session.execute(
+        select(totals, page.c.id, page.c.name)
+        .outerjoin_from(totals, page, true())
+        .order_by(page.c.sort_key.desc(), page.c.name, page.c.id)
     ).all()
 
-    quotas_by_client = fetch_client_quotas(seller_id, [client.id for client in clients], today)
-    summaries = [ClientSummary(client.id, client.name, quotas_by_client[client.id]) for client in clients]
+    counts = {option: getattr(rows[0], option) for option in ClientFilter}
+    names_by_id = {row.id: row.name for row in rows if row.id is not None}
+    quotas_by_client = fetch_client_quotas(seller_id, list(names_by_id), today)
+    summaries = [ClientSummary(client_id, name, quotas_by_client[client_id]) for client_id, name in names_by_id.items()]
     return ClientPage(summaries, counts[client_filter], page_request, counts)
 
 

@@ -43,6 +43,12 @@ def test_search_matches_name_cpf_or_quota(seller_client, portfolio, search):
     assert list_client_names(seller_client, search=search) == ["João da Silva"]
 
 
+def test_search_matches_a_group_code_with_letters(seller, seller_client, portfolio):
+    create_contract(MemberFactory(name="Helena Prado"), seller, group=GroupFactory(code="AUTO-7"))
+
+    assert list_client_names(seller_client, search="auto-7") == ["Helena Prado"]
+
+
 def test_search_treats_wildcards_as_text(seller_client, portfolio):
     assert list_client_names(seller_client, search="%") == []
 
@@ -65,6 +71,12 @@ def test_clients_are_paged(seller_client, portfolio, page, expected_item_count, 
     body = seller_client.get(f"/portfolio?pageSize=2&page={page}").json
 
     assert (len(body["items"]), body["nextPage"]) == (expected_item_count, expected_next_page)
+
+
+def test_page_past_the_end_keeps_the_counts(seller_client, portfolio):
+    body = seller_client.get("/portfolio?page=2").json
+
+    assert (body["items"], body["counts"]["all"]) == ([], 3)
 
 
 def test_client_with_two_quotas_is_one_row_with_the_overdue_total(member, seller, seller_client):
