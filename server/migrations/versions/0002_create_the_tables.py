@@ -227,7 +227,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("quota_id", "current_marker", name=op.f("uq_contracts_quota_id_current_marker")),
     )
-    op.create_index(op.f("ix_contracts_seller_id_member_id"), "contracts", ["seller_id", "member_id"], unique=False)
+    op.create_index(
+        "ix_contracts_portfolio",
+        "contracts",
+        ["seller_id", "member_id", "voided_at", "quota_id", "oldest_unpaid_due_date", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "documents",
         sa.Column("id", mysql.BINARY(length=16), nullable=False),

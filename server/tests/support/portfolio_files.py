@@ -27,7 +27,7 @@ ROW = {
 }
 
 
-def build_csv(*overrides, delimiter=";"):
+def build_csv(*overrides: dict[str, str], delimiter: str = ";") -> str:
     """Return a file with one row for each dictionary of cells that differ from ROW, or with ROW alone."""
     file = StringIO()
     rows = [{**ROW, **cells}.values() for cells in overrides or [{}]]
