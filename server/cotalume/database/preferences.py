@@ -1,14 +1,17 @@
 """A contract's digital slip and direct debit preferences."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cotalume.database.base import Base
+from cotalume.database.columns import JsonSnapshot
 from cotalume.database.contracts import Contract
+from cotalume.domain.clock import get_current_time
 from cotalume.domain.contacts import MAX_EMAIL_LENGTH
-from cotalume.domain.preferences import DebitStatus
+from cotalume.domain.preferences import MAX_REFUSAL_REASON_LENGTH, BankAccount, DebitStatus
 
 
 class PaymentPreferences(Base):
@@ -18,9 +21,16 @@ class PaymentPreferences(Base):
     digital_slip: Mapped[bool] = mapped_column(default=False)
     slip_email: Mapped[str | None] = mapped_column(String(MAX_EMAIL_LENGTH))
     debit_status: Mapped[DebitStatus] = mapped_column(default=DebitStatus.NONE, index=True)
-    bank_code: Mapped[str | None] = mapped_column(String(3))
-    branch: Mapped[str | None] = mapped_column(String(4))
-    account: Mapped[str | None] = mapped_column(String(20))
-    account_digit: Mapped[str | None] = mapped_column(String(1))
+    # New for each request, so that the bank's reply about one account is never recorded on another.
+    debit_request_id: Mapped[UUID | None] = mapped_column(unique=True)
+    # Kept after a cancellation, which the back office passes on to the bank.
+    bank_account: Mapped[BankAccount | None] = mapped_column(JsonSnapshot(BankAccount))
+    debit_refusal_reason: Mapped[str | None] = mapped_column(String(MAX_REFUSAL_REASON_LENGTH))
+    debit_changed_at: Mapped[datetime | None]
 
     contract: Mapped[Contract] = relationship()
+
+    def set_debit_status(self, status: DebitStatus, refusal_reason: str | None = None) -> None:
+        self.debit_status = status
+        self.debit_refusal_reason = refusal_reason
+        self.debit_changed_at = get_current_time()

@@ -1,27 +1,18 @@
 """The back office restores access to an account whose e-mail address was mistyped or lost."""
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from cotalume.database.base import db
-from cotalume.database.contracts import Contract
 from cotalume.database.details import ProfileChange
-from cotalume.database.preferences import PaymentPreferences
 from cotalume.database.users import User
+from cotalume.domain.clock import get_current_time
 from cotalume.domain.details import ProfileChangeStatus
 from cotalume.services.emails import cancel_user_emails
+from cotalume.services.preferences import replace_slip_email
 from cotalume.services.sessions import cancel_sessions
 from cotalume.services.users import get_user_by_cpf, lock_user
 
 PROFILE_CHANGE_REJECT_REASON = "A administradora atualizou o seu e-mail. Confira os dados e envie de novo."
-
-
-def replace_slip_email(user: User, email: str) -> None:
-    contract_ids = select(Contract.id).where(Contract.member_id == user.id)
-    db.session.execute(
-        update(PaymentPreferences)
-        .where(PaymentPreferences.contract_id.in_(contract_ids), PaymentPreferences.slip_email == user.email)
-        .values(slip_email=email)
-    )
 
 
 def cancel_pending_profile_change(user: User) -> None:
@@ -29,7 +20,11 @@ def cancel_pending_profile_change(user: User) -> None:
     db.session.execute(
         update(ProfileChange)
         .where(ProfileChange.user_id == user.id, ProfileChange.status == ProfileChangeStatus.PENDING)
-        .values(status=ProfileChangeStatus.REJECTED, reject_reason=PROFILE_CHANGE_REJECT_REASON)
+        .values(
+            status=ProfileChangeStatus.REJECTED,
+            reject_reason=PROFILE_CHANGE_REJECT_REASON,
+            decided_at=get_current_time(),
+        )
     )
 
 

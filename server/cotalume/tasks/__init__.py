@@ -10,6 +10,7 @@ from cotalume.services.deletion import erase_retained_addresses
 from cotalume.services.documents import delete_unattached_documents
 from cotalume.services.emails import send_due_emails
 from cotalume.services.one_time_codes import delete_expired_codes
+from cotalume.services.reminder_emails import queue_reminder_emails
 from cotalume.services.reservations import expire_reservations
 
 INTERVALS_BY_TASK: dict[Callable[[], object], timedelta] = {
@@ -17,6 +18,7 @@ INTERVALS_BY_TASK: dict[Callable[[], object], timedelta] = {
     delete_unattached_documents: timedelta(hours=1),
     erase_retained_addresses: timedelta(hours=1),
     expire_reservations: timedelta(minutes=1),
+    queue_reminder_emails: timedelta(minutes=15),
     send_due_emails: timedelta(seconds=30),
 }
 

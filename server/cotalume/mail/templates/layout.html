@@ -32,7 +32,7 @@
             {% endfor %}
           </table>
           {% if card.copyable_line %}
-          <div style="margin-top:16px;padding:12px;background:#FFFFFF;border-radius:12px;font-size:14px;font-weight:600;text-align:center">{{ card.copyable_line }}</div>
+          <div style="margin-top:16px;padding:12px;background:#FFFFFF;border-radius:12px;font-size:14px;font-weight:600;text-align:center;word-break:break-word">{{ card.copyable_line }}</div>
           {% endif %}
         </div>
         {% endfor %}

@@ -20,6 +20,8 @@ export const errors: Record<ApiErrorCode, string> = {
   code_attempts_exceeded: "Este código foi bloqueado depois de 5 tentativas erradas. Peça um novo.",
   code_expired: "Este código expirou ou já foi usado. Peça um novo.",
   current_password_required: "Para criar outra senha, informe a atual ou entre com um novo código.",
+  details_unchanged: "Estes dados são iguais aos do seu cadastro.",
+  direct_debit_exists: "Esta cota já tem débito automático em outra conta. Cancele-o antes de trocar.",
   document_id_reused: "Um documento conflita com outro já enviado. Anexe-o de novo.",
   document_not_found: "Não encontramos este documento.",
   document_storage_full:
@@ -41,6 +43,7 @@ export const errors: Record<ApiErrorCode, string> = {
   nothing_to_pay: "Esta cota não tem parcelas para este tipo de boleto.",
   payload_too_large: "O envio é grande demais.",
   quota_not_found: "Não encontramos esta cota.",
+  quota_not_payable: "Esta cota não tem mais parcelas a pagar.",
   quotas_not_reserved: "Estas cotas não estão mais na reserva.",
   quotas_taken: "Algumas cotas não estão mais livres. Nada foi reservado.",
   rate_limited: "Muitas tentativas. Aguarde alguns minutos.",
