@@ -1,6 +1,6 @@
 import { App } from "@cotalume/mobile/src/App";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import type { Role } from "react-native";
+import { AppState, type AppStateStatus, type Role } from "react-native";
 
 import type { FakeDevice } from "./device";
 
@@ -30,6 +30,11 @@ export async function setOnline(device: FakeDevice, isOnline: boolean): Promise<
   await act(() => device.connectivity.setOnline(isOnline));
 }
 
+/** React Native's Jest setup replaces `AppState.addEventListener` with a mock, which records the listeners. */
+export async function setAppState(state: AppStateStatus): Promise<void> {
+  await act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+}
+
 /** Waits for an enabled control with that name and presses it. */
 export async function pressControl(name: string | RegExp, role: Role = "button"): Promise<void> {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
@@ -37,4 +42,8 @@ export async function pressControl(name: string | RegExp, role: Role = "button")
 
 export async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function setSwitch(label: string, value: boolean): Promise<void> {
+  await fireEvent(await screen.findByLabelText(label), "valueChange", value);
 }

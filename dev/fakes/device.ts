@@ -9,6 +9,7 @@ import { nodeCrypto } from "./crypto";
 import { setDefaultResponses } from "./fixtures";
 import { buildTokens } from "./fixtures/users";
 import { FakeLiveUpdates } from "./liveUpdates";
+import { FakeNotifications } from "./notifications";
 import { FakeStorage } from "./storage";
 
 /** A phone and its server, in memory. */
@@ -20,6 +21,7 @@ export class FakeDevice implements DeviceServices {
   readonly haptics = { playSuccess: jest.fn() };
   readonly links = { openUrl: jest.fn().mockResolvedValue(undefined) };
   readonly liveUpdates = new FakeLiveUpdates();
+  readonly notifications = new FakeNotifications();
   readonly pdfFiles = { sharePdf: jest.fn(), savePdf: jest.fn(), deleteAll: jest.fn() };
   readonly splashScreen = { hide: jest.fn() };
   secureStorage = new FakeStorage();

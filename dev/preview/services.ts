@@ -4,6 +4,7 @@ import type { DeviceServices } from "@cotalume/mobile/src/device/services";
 
 import { browserConnectivity } from "./connectivity";
 import { browserCrypto } from "./crypto";
+import { browserNotifications } from "./notifications";
 import { browserPdfFiles } from "./pdfFiles";
 import { createBrowserStorage } from "./storage";
 
@@ -19,6 +20,7 @@ export const browserServices: DeviceServices = {
   haptics: { playSuccess: () => undefined },
   links: { openUrl: async (url) => void window.open(url) },
   liveUpdates: createSocketLiveUpdates(baseUrl),
+  notifications: browserNotifications,
   pdfFiles: browserPdfFiles,
   secureStorage: createBrowserStorage("secure:"),
   server: { baseUrl },

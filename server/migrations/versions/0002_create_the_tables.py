@@ -150,6 +150,7 @@ def upgrade() -> None:
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("reject_reason", sa.String(length=255), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column(
             "pending_marker",
             sa.Boolean(),
@@ -281,14 +282,24 @@ def upgrade() -> None:
         sa.Column("digital_slip", sa.Boolean(), nullable=False),
         sa.Column("slip_email", sa.String(length=254), nullable=True),
         sa.Column("debit_status", sa.String(length=32), nullable=False),
-        sa.Column("bank_code", sa.String(length=3), nullable=True),
-        sa.Column("branch", sa.String(length=4), nullable=True),
-        sa.Column("account", sa.String(length=20), nullable=True),
-        sa.Column("account_digit", sa.String(length=1), nullable=True),
+        sa.Column("debit_request_id", mysql.BINARY(length=16), nullable=True),
+        sa.Column("bank_account", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("debit_refusal_reason", sa.String(length=255), nullable=True),
+        sa.Column("debit_changed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["contract_id"], ["contracts.id"], name=op.f("fk_payment_preferences_contract_id")),
         sa.PrimaryKeyConstraint("contract_id"),
+        sa.UniqueConstraint("debit_request_id", name=op.f("uq_payment_preferences_debit_request_id")),
     )
     op.create_index(op.f("ix_payment_preferences_debit_status"), "payment_preferences", ["debit_status"], unique=False)
+    op.create_table(
+        "sent_reminders",
+        sa.Column("contract_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("fire_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["contract_id"], ["contracts.id"], name=op.f("fk_sent_reminders_contract_id")),
+        sa.PrimaryKeyConstraint("contract_id", "kind", "fire_at"),
+    )
     op.create_table(
         "slips",
         sa.Column("id", mysql.BINARY(length=16), nullable=False),

@@ -4,9 +4,12 @@ export const addTagTypes = [
   "assemblies",
   "bids",
   "deletion",
+  "details",
   "documents",
   "health",
   "portfolio",
+  "preferences",
+  "reminders",
   "reservations",
   "sales",
   "sessions",
@@ -59,6 +62,18 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/deletion`, method: "POST" }),
         invalidatesTags: ["deletion"],
       }),
+      getDetails: build.query<GetDetailsApiResponse, GetDetailsApiArg>({
+        query: () => ({ url: `/me/details` }),
+        providesTags: ["details"],
+      }),
+      requestProfileChange: build.mutation<RequestProfileChangeApiResponse, RequestProfileChangeApiArg>({
+        query: (queryArg) => ({ url: `/me/details`, method: "PUT", body: queryArg }),
+        invalidatesTags: ["details"],
+      }),
+      cancelProfileChange: build.mutation<CancelProfileChangeApiResponse, CancelProfileChangeApiArg>({
+        query: () => ({ url: `/me/details/pending-change`, method: "DELETE" }),
+        invalidatesTags: ["details"],
+      }),
       uploadDocument: build.mutation<UploadDocumentApiResponse, UploadDocumentApiArg>({
         query: (queryArg) => ({ url: `/documents`, method: "POST", body: queryArg }),
         invalidatesTags: ["documents"],
@@ -95,6 +110,38 @@ const injectedRtkApi = api
       sendClientSlip: build.mutation<SendClientSlipApiResponse, SendClientSlipApiArg>({
         query: (queryArg) => ({ url: `/portfolio/quotas/${queryArg}/send-slip`, method: "POST" }),
         invalidatesTags: ["portfolio"],
+      }),
+      listPaymentPreferences: build.query<ListPaymentPreferencesApiResponse, ListPaymentPreferencesApiArg>({
+        query: () => ({ url: `/payment-prefs` }),
+        providesTags: ["preferences"],
+      }),
+      enableDigitalSlip: build.mutation<EnableDigitalSlipApiResponse, EnableDigitalSlipApiArg>({
+        query: (queryArg) => ({
+          url: `/payment-prefs/${queryArg.quotaId}/digital-slip`,
+          method: "PUT",
+          body: queryArg.digitalSlipRequest,
+        }),
+        invalidatesTags: ["preferences"],
+      }),
+      disableDigitalSlip: build.mutation<DisableDigitalSlipApiResponse, DisableDigitalSlipApiArg>({
+        query: (queryArg) => ({ url: `/payment-prefs/${queryArg}/digital-slip`, method: "DELETE" }),
+        invalidatesTags: ["preferences"],
+      }),
+      requestDirectDebit: build.mutation<RequestDirectDebitApiResponse, RequestDirectDebitApiArg>({
+        query: (queryArg) => ({
+          url: `/payment-prefs/${queryArg.quotaId}/direct-debit`,
+          method: "PUT",
+          body: queryArg.bankAccount,
+        }),
+        invalidatesTags: ["preferences"],
+      }),
+      cancelDirectDebit: build.mutation<CancelDirectDebitApiResponse, CancelDirectDebitApiArg>({
+        query: (queryArg) => ({ url: `/payment-prefs/${queryArg}/direct-debit`, method: "DELETE" }),
+        invalidatesTags: ["preferences"],
+      }),
+      listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>({
+        query: () => ({ url: `/reminders` }),
+        providesTags: ["reminders"],
       }),
       listOpenGroups: build.query<ListOpenGroupsApiResponse, ListOpenGroupsApiArg>({
         query: (queryArg) => ({
@@ -276,6 +323,12 @@ export type GetDeletionStateApiResponse = /** status 200 OK */ DeletionState;
 export type GetDeletionStateApiArg = void;
 export type RequestDeletionApiResponse = /** status 202 Accepted */ DeletionRequest;
 export type RequestDeletionApiArg = void;
+export type GetDetailsApiResponse = /** status 200 OK */ MemberDetails;
+export type GetDetailsApiArg = void;
+export type RequestProfileChangeApiResponse = /** status 200 OK */ MemberDetails;
+export type RequestProfileChangeApiArg = ProfileChangeRequest;
+export type CancelProfileChangeApiResponse = /** status 200 OK */ MemberDetails;
+export type CancelProfileChangeApiArg = void;
 export type UploadDocumentApiResponse = /** status 201 Created */ Document;
 export type UploadDocumentApiArg = DocumentUpload;
 export type DownloadDocumentApiResponse = /** status 200 OK */ Blob;
@@ -296,6 +349,24 @@ export type GetClientStatementApiResponse = /** status 200 OK */ ClientStatement
 export type GetClientStatementApiArg = string;
 export type SendClientSlipApiResponse = /** status 202 Accepted */ SlipDelivery;
 export type SendClientSlipApiArg = string;
+export type ListPaymentPreferencesApiResponse = /** status 200 OK */ PaymentPreferences[];
+export type ListPaymentPreferencesApiArg = void;
+export type EnableDigitalSlipApiResponse = /** status 200 OK */ PaymentPreferences;
+export type EnableDigitalSlipApiArg = {
+  quotaId: string;
+  digitalSlipRequest: DigitalSlipRequest;
+};
+export type DisableDigitalSlipApiResponse = /** status 200 OK */ PaymentPreferences;
+export type DisableDigitalSlipApiArg = string;
+export type RequestDirectDebitApiResponse = /** status 200 OK */ PaymentPreferences;
+export type RequestDirectDebitApiArg = {
+  quotaId: string;
+  bankAccount: BankAccount;
+};
+export type CancelDirectDebitApiResponse = /** status 200 OK */ PaymentPreferences;
+export type CancelDirectDebitApiArg = string;
+export type ListRemindersApiResponse = /** status 200 OK */ Reminders;
+export type ListRemindersApiArg = void;
 export type ListOpenGroupsApiResponse = /** status 200 OK */ GroupPage;
 export type ListOpenGroupsApiArg = {
   page?: number;
@@ -408,6 +479,8 @@ export type Error = {
     | "code_attempts_exceeded"
     | "code_expired"
     | "current_password_required"
+    | "details_unchanged"
+    | "direct_debit_exists"
     | "document_id_reused"
     | "document_not_found"
     | "document_storage_full"
@@ -427,6 +500,7 @@ export type Error = {
     | "nothing_to_pay"
     | "payload_too_large"
     | "quota_not_found"
+    | "quota_not_payable"
     | "quotas_not_reserved"
     | "quotas_taken"
     | "rate_limited"
@@ -548,6 +622,47 @@ export type DeletionRequest = {
 };
 export type DeletionState = {
   openRequest: DeletionRequest | null;
+};
+export type Address = {
+  cep: string;
+  street: string;
+  number: string;
+  complement: string;
+  district: string;
+  city: string;
+  uf: string;
+};
+export type ContactDetails = {
+  email: string;
+  phone: string;
+  maritalStatus:
+    | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null)
+    | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null);
+  address: Address;
+};
+export type ProfileChange = {
+  id: string;
+  status: "pending" | "applied" | "rejected";
+  payload: ContactDetails;
+  rejectReason: string | null;
+  createdAt: string;
+  decidedAt: string | null;
+};
+export type MemberDetails = {
+  name: string;
+  cpf: string;
+  email: string;
+  phone: string;
+  maritalStatus:
+    | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null)
+    | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null);
+  address: Address | null;
+  latestChange: ProfileChange | null;
+};
+export type ProfileChangeRequest = {
+  payload: ContactDetails;
+  /** Required to change the e-mail. */
+  password?: string;
 };
 export type Document = {
   id: string;
@@ -678,6 +793,55 @@ export type SlipDelivery = {
   recipient: string;
   slips: SlipSummary[];
 };
+export type BankAccount = {
+  bankCode: string;
+  branch: string;
+  account: string;
+  accountDigit: string;
+};
+export type PaymentPreferences = {
+  quotaId: string;
+  groupCode: string;
+  quotaNumber: number;
+  digitalSlip: boolean;
+  slipEmail: string | null;
+  debitStatus: "none" | "requested" | "active" | "refused";
+  bankAccount: BankAccount | null;
+  debitRefusalReason: string | null;
+  debitChangedAt: string | null;
+};
+export type DigitalSlipRequest = {
+  slipEmail: string;
+};
+export type DueReminder = {
+  /** The same in every response, even if the event is rescheduled. */
+  id: string;
+  /** Can be in the past. */
+  fireAt: string;
+  /** The end of the due date, or the bid cutoff. */
+  expiresAt: string;
+  groupCode: string;
+  quotaId: string;
+  quotaNumber: number;
+  dueDate: string;
+  isDirectDebitActive: boolean;
+};
+export type AssemblyReminder = {
+  /** The same in every response, even if the event is rescheduled. */
+  id: string;
+  /** Can be in the past. */
+  fireAt: string;
+  /** The end of the due date, or the bid cutoff. */
+  expiresAt: string;
+  groupCode: string;
+  assemblyId: string;
+  date: string;
+  bidCutoff: string;
+};
+export type Reminders = {
+  due: DueReminder[];
+  assembly: AssemblyReminder[];
+};
 export type Group = {
   id: string;
   code: string;
@@ -729,15 +893,6 @@ export type ReservationPage = {
   totalCount: number;
   nextPage: number | null;
   items: Reservation[];
-};
-export type Address = {
-  cep: string;
-  street: string;
-  number: string;
-  complement: string;
-  district: string;
-  city: string;
-  uf: string;
 };
 export type SaleClient = {
   name: string;
@@ -953,6 +1108,9 @@ export const {
   useCancelBidMutation,
   useGetDeletionStateQuery,
   useRequestDeletionMutation,
+  useGetDetailsQuery,
+  useRequestProfileChangeMutation,
+  useCancelProfileChangeMutation,
   useUploadDocumentMutation,
   useDownloadDocumentQuery,
   useCheckHealthQuery,
@@ -960,6 +1118,12 @@ export const {
   useListClientsQuery,
   useGetClientStatementQuery,
   useSendClientSlipMutation,
+  useListPaymentPreferencesQuery,
+  useEnableDigitalSlipMutation,
+  useDisableDigitalSlipMutation,
+  useRequestDirectDebitMutation,
+  useCancelDirectDebitMutation,
+  useListRemindersQuery,
   useListOpenGroupsQuery,
   useListAvailableQuotasQuery,
   useReserveQuotasMutation,

@@ -10,6 +10,8 @@ export interface ListRowProps extends Pick<AccessibilityProps, "role" | "aria-ch
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Shown under the title and the subtitle. */
+  footer?: ReactNode;
   leading?: ReactNode;
   /** A pressable row has a chevron by default. */
   trailing?: ReactNode;
@@ -21,6 +23,7 @@ export function ListRow({
   title,
   subtitle,
   subtitleColor = "textSecondary",
+  footer,
   leading,
   onPress,
   trailing = onPress && <Icon name="chevron-right" />,
@@ -36,6 +39,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {footer}
       </View>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </>

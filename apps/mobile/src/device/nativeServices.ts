@@ -5,6 +5,7 @@ import { getNativeDeviceInfo } from "./deviceInfo";
 import { nativeHaptics } from "./haptics";
 import { nativeLinks } from "./links";
 import { createSocketLiveUpdates } from "./liveUpdates";
+import { createNativeNotifications } from "./notifications";
 import { nativePdfFiles } from "./pdfFiles";
 import { getApiBaseUrl } from "./server";
 import type { DeviceServices } from "./services";
@@ -21,6 +22,7 @@ export function createNativeServices(): DeviceServices {
     haptics: nativeHaptics,
     links: nativeLinks,
     liveUpdates: createSocketLiveUpdates(baseUrl),
+    notifications: createNativeNotifications(),
     pdfFiles: nativePdfFiles,
     secureStorage: nativeSecureStorage,
     server: { baseUrl },

@@ -7,6 +7,7 @@ import type { DeviceInfo } from "./deviceInfo";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
 import type { LiveUpdates } from "./liveUpdates";
+import type { Notifications } from "./notifications";
 import type { PdfFiles } from "./pdfFiles";
 import type { ServerConnection } from "./server";
 import type { SplashScreen } from "./splashScreen";
@@ -21,6 +22,7 @@ export interface DeviceServices {
   haptics: Haptics;
   links: Links;
   liveUpdates: LiveUpdates;
+  notifications: Notifications;
   pdfFiles: PdfFiles;
   secureStorage: SecureStorage;
   server: ServerConnection;

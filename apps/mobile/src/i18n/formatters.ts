@@ -9,7 +9,7 @@ import type { ptBR } from "./locales/pt-BR";
 
 type DateStyle = keyof typeof ptBR.formats.dates;
 
-interface Formatters {
+export interface Formatters {
   formatCurrency(cents: number): string;
   formatPercent(percent: string): string;
   /** The styles are the patterns under `formats.dates` in the translations. Instants are shown in Brasília time. */

@@ -9,6 +9,10 @@ function buildMask(pattern: string): (string | RegExp)[] {
 const CPF_MASK = buildMask("999.999.999-99");
 const CNPJ_MASK = buildMask("AA.AAA.AAA/AAAA-99");
 const CEP_MASK = buildMask("99999-999");
+const BANK_CODE_MASK = buildMask("999");
+const BRANCH_MASK = buildMask("9999");
+const ACCOUNT_MASK = buildMask("9".repeat(20));
+const ACCOUNT_DIGIT_MASK = [/[\dXP]/];
 const LANDLINE_MASK = buildMask("(99) 9999-9999");
 const MOBILE_PHONE_MASK = buildMask("(99) 99999-9999");
 const TYPEABLE_LINE_MASK = buildMask("99999.99999 99999.999999\n99999.999999 9 99999999999999");
@@ -37,6 +41,27 @@ export function formatCep(text: string): string {
 export function formatPhone(text: string): string {
   const digits = extractDigits(text.trim().replace(/^\+\s*55|^55(?=(\D*\d){10})/, "")).replace(/^0+/, "");
   return applyMask(digits, digits.length > 10 ? MOBILE_PHONE_MASK : LANDLINE_MASK);
+}
+
+export function formatBankCode(text: string): string {
+  return applyMask(text, BANK_CODE_MASK);
+}
+
+/** In a pasted "45871-3", the check digit must not become part of the number. */
+function removeCheckDigit(text: string): string {
+  return text.replace(/-\w?\s*$/, "");
+}
+
+export function formatBranch(text: string): string {
+  return applyMask(removeCheckDigit(text), BRANCH_MASK);
+}
+
+export function formatAccount(text: string): string {
+  return applyMask(removeCheckDigit(text), ACCOUNT_MASK);
+}
+
+export function formatAccountDigit(text: string): string {
+  return applyMask(text.toUpperCase(), ACCOUNT_DIGIT_MASK);
 }
 
 /** Returns the 47 digits in their printed groups, on two lines. */

@@ -6,9 +6,13 @@ import { ACCOUNT_SCREENS } from "./accountScreens";
 import { SCREEN_OPTIONS, Stack } from "./stack";
 import { buildTabOptions, renderTabBar } from "./TabBar";
 import type { MemberTabParamList } from "./types";
+import { useReminderNavigation } from "./useReminderNavigation";
 import { AccountScreen } from "../screens/account/AccountScreen";
 import { AssembliesScreen } from "../screens/assemblies/AssembliesScreen";
 import { BidOfferScreen } from "../screens/bids/BidOfferScreen";
+import { DetailsScreen } from "../screens/details/DetailsScreen";
+import { DirectDebitScreen } from "../screens/preferences/DirectDebitScreen";
+import { PaymentPreferencesScreen } from "../screens/preferences/PaymentPreferencesScreen";
 import { GenerateSlipScreen } from "../screens/slips/GenerateSlipScreen";
 import { SlipDetailScreen } from "../screens/slips/SlipDetailScreen";
 import { SlipListScreen } from "../screens/slips/SlipListScreen";
@@ -19,6 +23,8 @@ const Tabs = createBottomTabNavigator<MemberTabParamList>();
 
 function MemberTabs(): ReactNode {
   const { t } = useTranslation();
+  useReminderNavigation();
+
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
       <Tabs.Screen
@@ -50,6 +56,9 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="GenerateSlip" component={GenerateSlipScreen} />
       <Stack.Screen name="SlipDetail" component={SlipDetailScreen} />
       <Stack.Screen name="BidOffer" component={BidOfferScreen} />
+      <Stack.Screen name="Details" component={DetailsScreen} />
+      <Stack.Screen name="PaymentPreferences" component={PaymentPreferencesScreen} />
+      <Stack.Screen name="DirectDebit" component={DirectDebitScreen} />
     </Stack.Navigator>
   );
 }

@@ -33,6 +33,9 @@ export type StackParamList = {
   GenerateSlip: { quotaId: string; type: SlipSelection["type"] };
   SlipDetail: { slipId: string };
   BidOffer: { quotaId: string };
+  Details: undefined;
+  PaymentPreferences: undefined;
+  DirectDebit: { quotaId: string };
 
   SellerTabs: NavigatorScreenParams<SellerTabParamList> | undefined;
   ClientStatement: { clientId: string };

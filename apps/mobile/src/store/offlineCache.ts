@@ -10,11 +10,14 @@ const PERSISTED_ENDPOINTS = new Set<string>([
   "getBalanceHistory",
   "getBidOffer",
   "getClientStatement",
+  "getDetails",
   "getSlip",
   "getStatement",
   "listAssemblyPages",
   "listClientPages",
   "listInstallments",
+  "listPaymentPreferences",
+  "listReminders",
   "listSlipPages",
 ] satisfies (keyof typeof api.endpoints)[]);
 

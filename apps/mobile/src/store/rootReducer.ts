@@ -5,6 +5,7 @@ import { api } from "../api";
 import { connectivitySlice } from "./connectivitySlice";
 import { createEncryptedStorage, createKeyLoader } from "./encryptedStorage";
 import { selectPersistedEntries } from "./offlineCache";
+import { remindersSlice } from "./remindersSlice";
 import { sessionSlice } from "./sessionSlice";
 import { settingsSlice } from "./settingsSlice";
 import { snackbarSlice } from "./snackbarSlice";
@@ -43,6 +44,10 @@ export function createRootReducer(services: DeviceServices) {
     ),
     session: persistReducer({ ...options, key: "session", version: 1, blacklist: ["endReason"] }, sessionSlice.reducer),
     settings: persistReducer({ ...options, key: "settings", version: 1 }, settingsSlice.reducer),
+    reminders: persistReducer(
+      { ...options, key: "reminders", version: 1, whitelist: ["records"] },
+      remindersSlice.reducer,
+    ),
     connectivity: connectivitySlice.reducer,
     snackbar: snackbarSlice.reducer,
   });

@@ -20,7 +20,7 @@ export function endSession(reason: SessionEndReason): AppThunk {
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     services.pdfFiles.deleteAll();
-    await Promise.all([tokenRemoval, flushState()]);
+    await Promise.all([tokenRemoval, services.notifications.deleteAll(), flushState()]);
   };
 }
 

@@ -6,9 +6,18 @@ import type { Language } from "../lib/language";
 export interface Settings {
   theme: "system" | "light" | "dark";
   language: "system" | Language;
+  hasDueReminders: boolean;
+  hasAssemblyReminders: boolean;
+  isReminderPromptAnswered: boolean;
 }
 
-const initialState: Settings = { theme: "system", language: "system" };
+const initialState: Settings = {
+  theme: "system",
+  language: "system",
+  hasDueReminders: true,
+  hasAssemblyReminders: true,
+  isReminderPromptAnswered: false,
+};
 
 export const settingsSlice = createSlice({
   name: "settings",

@@ -5,12 +5,15 @@ import {
   useGetAdministratorQuery,
   useGetBalanceHistoryQuery,
   useGetBidOfferQuery,
+  useGetDetailsQuery,
   useGetSlipQuery,
   useGetStatementQuery,
   useGetUserQuery,
   useListAssemblyPagesInfiniteQuery,
   useListClientPagesInfiniteQuery,
   useListInstallmentsQuery,
+  useListPaymentPreferencesQuery,
+  useListRemindersQuery,
   useListSlipPagesInfiniteQuery,
 } from "../api";
 
@@ -36,6 +39,9 @@ function MemberQueries(): ReactNode {
   const issuedSlips = useListSlipPagesInfiniteQuery({ status: "issued" }, SYNC_OPTIONS).data?.pages[0]?.items;
   useListSlipPagesInfiniteQuery({}, SYNC_OPTIONS);
   useListAssemblyPagesInfiniteQuery(undefined, SYNC_OPTIONS);
+  useGetDetailsQuery(undefined, SYNC_OPTIONS);
+  useListPaymentPreferencesQuery(undefined, SYNC_OPTIONS);
+  useListRemindersQuery(undefined, SYNC_OPTIONS);
 
   return (
     <>

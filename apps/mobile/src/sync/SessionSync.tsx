@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import type { User } from "../api";
 import { connectLiveUpdates } from "./liveUpdates";
 import { OfflineQueries } from "./OfflineQueries";
+import { ReminderSync } from "./ReminderSync";
 import { useAppDispatch } from "../store/hooks";
 
 /** The background work of a session. It renders nothing, and stops when it unmounts. */
@@ -10,5 +11,10 @@ export function SessionSync({ user }: { user: User }): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(connectLiveUpdates()), [dispatch]);
 
-  return <OfflineQueries user={user} />;
+  return (
+    <>
+      <OfflineQueries user={user} />
+      {user.roles.includes("member") && <ReminderSync userId={user.id} />}
+    </>
+  );
 }

@@ -21,6 +21,7 @@ import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { useDialog } from "../../hooks/useDialog";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useFormatters } from "../../i18n/formatters";
+import { ReminderPrompt } from "../reminders/ReminderPrompt";
 
 function NoQuotas(): ReactNode {
   const { t } = useTranslation();
@@ -110,6 +111,7 @@ export function StatementScreen(): ReactNode {
               <MemberQuotaCard key={quota.id} quota={quota} />
             ))}
             {nextAssembly && <NextAssemblyCard assembly={nextAssembly} onPress={() => openAssembly(nextAssembly.id)} />}
+            {position.quotaCount > 0 && <ReminderPrompt />}
           </ScrollContent>
         )}
       </QueryContent>

@@ -4,10 +4,13 @@ import { assemblies } from "./assemblies";
 import { auth } from "./auth";
 import { bids } from "./bids";
 import { common } from "./common";
+import { details } from "./details";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { formats } from "./formats";
 import { portfolio } from "./portfolio";
+import { preferences } from "./preferences";
+import { reminders } from "./reminders";
 import { slips } from "./slips";
 import { statement } from "./statement";
 import { validation } from "./validation";
@@ -18,10 +21,13 @@ export const en: Translations = {
   auth,
   bids,
   common,
+  details,
   errors,
   fields,
   formats,
   portfolio,
+  preferences,
+  reminders,
   slips,
   statement,
   validation,

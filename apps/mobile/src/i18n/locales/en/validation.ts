@@ -5,6 +5,8 @@ export const validation: Translations["validation"] = {
   tooLong: "This is too long.",
   cpf: "Invalid CPF. Check the 11 digits.",
   cep: "A CEP has 8 digits.",
+  bankCode: "A bank code has 3 digits.",
+  accountDigit: "0 to 9, X or P.",
   email: "Enter a valid e-mail address.",
   phone: "Enter the area code and the number.",
   passwordTooShort: "Use at least 8 characters.",

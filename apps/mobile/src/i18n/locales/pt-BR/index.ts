@@ -3,10 +3,13 @@ import { assemblies } from "./assemblies";
 import { auth } from "./auth";
 import { bids } from "./bids";
 import { common } from "./common";
+import { details } from "./details";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { formats } from "./formats";
 import { portfolio } from "./portfolio";
+import { preferences } from "./preferences";
+import { reminders } from "./reminders";
 import { slips } from "./slips";
 import { statement } from "./statement";
 import { validation } from "./validation";
@@ -17,10 +20,13 @@ export const ptBR = {
   auth,
   bids,
   common,
+  details,
   errors,
   fields,
   formats,
   portfolio,
+  preferences,
+  reminders,
   slips,
   statement,
   validation,
