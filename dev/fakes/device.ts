@@ -1,9 +1,11 @@
 import { TOKENS_STORAGE_KEY } from "@cotalume/mobile/src/api/client";
 import type { User } from "@cotalume/mobile/src/api/generated";
 import type { DeviceServices } from "@cotalume/mobile/src/device/services";
-import { INSTALLATION_MARKER_KEY } from "@cotalume/mobile/src/store/sessionThunks";
+import { INSTALLATION_MARKER_KEY } from "@cotalume/mobile/src/store/createStore";
+import { SESSION_USER_ID_KEY } from "@cotalume/mobile/src/store/sessionThunks";
 
 import { FakeApi } from "./api";
+import { FakeBiometrics } from "./biometrics";
 import { FakeConnectivity } from "./connectivity";
 import { nodeCrypto } from "./crypto";
 import { setDefaultResponses } from "./fixtures";
@@ -14,6 +16,7 @@ import { FakeStorage } from "./storage";
 
 /** A phone and its server, in memory. */
 export class FakeDevice implements DeviceServices {
+  readonly biometrics = new FakeBiometrics();
   readonly clipboard = { copyText: jest.fn().mockResolvedValue(undefined) };
   readonly connectivity = new FakeConnectivity();
   readonly crypto = nodeCrypto;
@@ -36,6 +39,7 @@ export class FakeDevice implements DeviceServices {
     if (signedInUser) {
       this.api.setResponse("getUser", signedInUser);
       this.storage.values.set(INSTALLATION_MARKER_KEY, "true");
+      this.secureStorage.values.set(SESSION_USER_ID_KEY, signedInUser.id);
       this.secureStorage.values.set(TOKENS_STORAGE_KEY, JSON.stringify(buildTokens(signedInUser)));
     }
   }

@@ -2,6 +2,7 @@ import appConfig from "@cotalume/mobile/app.json";
 import { createSocketLiveUpdates } from "@cotalume/mobile/src/device/liveUpdates";
 import type { DeviceServices } from "@cotalume/mobile/src/device/services";
 
+import { browserBiometrics } from "./biometrics";
 import { browserConnectivity } from "./connectivity";
 import { browserCrypto } from "./crypto";
 import { browserNotifications } from "./notifications";
@@ -13,6 +14,7 @@ const apiPort = new URLSearchParams(location.search).get("apiPort") ?? process.e
 const baseUrl = `http://${location.hostname}:${apiPort}`;
 
 export const browserServices: DeviceServices = {
+  biometrics: browserBiometrics,
   clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
   connectivity: browserConnectivity,
   crypto: browserCrypto,

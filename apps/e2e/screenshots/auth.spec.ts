@@ -57,3 +57,33 @@ test("new password", async ({ app, t }) => {
   await app.saveNewPassword("a new password");
   await app.captureScreen("auth-new-password-expired", app.getText(t("auth.newPassword.expired")));
 });
+
+test("biometric unlock", async ({ app, t }) => {
+  app.biometricAvailability = "available";
+  await app.signIn("member");
+  await app.captureScreen("lock-offer", app.getText(t("lock.offer.title")));
+  app.acceptNextBiometricPrompt();
+  await app.pressControl(t("lock.offer.accept"));
+  await app.pressControl(t("account.tab"), "tab");
+  await app.captureScreen("lock-setting", app.getText(t("lock.availability.available")));
+
+  await app.pressControl(t("account.signOut.action"));
+  await app.backgroundApp(10 * 60_000);
+  await app.captureScreen("lock-cancelled", app.getText(t("lock.failures.cancelled")));
+  await app.pressControl(t("lock.usePassword"));
+  await app.captureScreen("lock-sign-in", app.getControl(t("common.back")));
+
+  app.biometricAvailability = "noHardware";
+  await app.openApp();
+  await app.captureScreen("lock-no-screen-lock", app.getText(t("lock.failures.noScreenLock")));
+});
+
+test("start-up error", async ({ app, page, t }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error("storage is unavailable");
+    };
+  });
+  await app.openApp();
+  await app.captureScreen("auth-startup-error", app.getText(t("auth.startupError.title")));
+});

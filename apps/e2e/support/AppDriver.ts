@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Error as ErrorResponse } from "@cotalume/mobile/src/api/generated";
+import type { BiometricAvailability } from "@cotalume/mobile/src/device/biometrics";
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import path from "node:path";
@@ -15,6 +16,9 @@ const BROWSER_ONLY_RULES = ["scrollable-region-focusable", "aria-hidden-focus", 
 
 /** Uses the app as a person does. Earlier screens stay in the page, so every query is limited to what is visible. */
 export class AppDriver {
+  /** Applies from the next `openApp`. With "available", a first sign-in is followed by the offer of the lock. */
+  biometricAvailability: BiometricAvailability = "notEnrolled";
+
   constructor(
     private readonly page: Page,
     private readonly t: TFunction,
@@ -40,7 +44,18 @@ export class AppDriver {
   }
 
   async openApp(): Promise<void> {
-    await this.page.goto(PREVIEW_URL);
+    await this.page.goto(`${PREVIEW_URL}&biometrics=${this.biometricAvailability}`);
+  }
+
+  /** Without this call, a biometric prompt is cancelled. */
+  acceptNextBiometricPrompt(): void {
+    this.page.once("dialog", (dialog) => dialog.accept());
+  }
+
+  async backgroundApp(durationMs: number): Promise<void> {
+    await this.setPageVisibility("hidden");
+    await this.page.clock.setSystemTime(Date.now() + durationMs);
+    await this.setPageVisibility("visible");
   }
 
   async signIn(login: keyof typeof credentials.logins, password = credentials.password): Promise<void> {
@@ -106,6 +121,13 @@ export class AppDriver {
       .analyze();
     const findings = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
     expect.soft(findings, `accessibility of screen=${name}`).toEqual([]);
+  }
+
+  private async setPageVisibility(visibilityState: DocumentVisibilityState): Promise<void> {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }, visibilityState);
   }
 
   /** Two identical pictures in a row mean that transitions have ended. A spinner never ends, so attempts are bounded. */

@@ -2,7 +2,9 @@ import { pressControl, renderApp } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
 import { buildStatement } from "@cotalume/fakes/fixtures/statement";
 import { member } from "@cotalume/fakes/fixtures/users";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+
+import { TOKENS_STORAGE_KEY } from "./api/client";
 
 test("a new installation ignores tokens left in the keychain", async () => {
   const device = new FakeDevice(member);
@@ -36,4 +38,36 @@ test("the app recovers from a rendering error", async () => {
   await pressControl("Voltar ao início");
 
   expect(await screen.findByText("Minhas cotas")).toBeOnTheScreen();
+});
+
+test("an open app leaves the session when a live update reveals its revocation", async () => {
+  const device = new FakeDevice(member);
+  await renderApp(device);
+  await screen.findByText("Minhas cotas");
+  device.api.setError("getUser", 401, "invalid_session");
+  device.api.setError("refreshSession", 401, "invalid_session");
+
+  await act(() => device.liveUpdates.handlers.onInvalidate(["sessions", "users"]));
+
+  expect(await screen.findByRole("button", { name: "Entrar" })).toBeOnTheScreen();
+});
+
+test("a failure of secure storage at start-up can be retried without losing the session", async () => {
+  const device = new FakeDevice(member);
+  jest.spyOn(device.secureStorage, "getItem").mockRejectedValueOnce(new Error("keystore unavailable"));
+  await renderApp(device);
+
+  await pressControl("Tentar novamente");
+
+  expect(await screen.findByText("Minhas cotas")).toBeOnTheScreen();
+});
+
+test("an unreadable session can be discarded at start-up", async () => {
+  const device = new FakeDevice(member);
+  await device.secureStorage.setItem(TOKENS_STORAGE_KEY, "not JSON");
+  await renderApp(device);
+
+  await pressControl("Sair e entrar de novo");
+
+  expect(await screen.findByRole("button", { name: "Entrar" })).toBeOnTheScreen();
 });

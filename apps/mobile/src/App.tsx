@@ -1,6 +1,6 @@
 import type { Store } from "@reduxjs/toolkit";
 import { useFonts } from "expo-font";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
@@ -11,18 +11,30 @@ import { ErrorBoundary } from "./components/ErrorBoundary";
 import { SnackbarHost } from "./components/SnackbarHost";
 import { type DeviceServices, ServicesContext } from "./device/services";
 import { RootNavigator } from "./navigation/RootNavigator";
-import { createAppStore } from "./store/createStore";
+import { StartupErrorScreen } from "./screens/auth/StartupErrorScreen";
+import { createAppStore, discardStoredSession } from "./store/createStore";
+import { useAppDispatch, useAppSelector } from "./store/hooks";
+import { selectSettings } from "./store/settingsSlice";
 import { FONT_FILES } from "./theme/typography";
 
-/** Returns null, with the splash screen still showing, until the stored state and the fonts are loaded. */
-function useStartup(services: DeviceServices): Store | null {
-  const [store, setStore] = useState<Store | null>(null);
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const isReady = store !== null && (areFontsLoaded || fontError !== null);
+interface Startup {
+  /** "loading", with the splash screen still showing, until the stored state and the fonts are loaded. */
+  result: Store | "loading" | "failed";
+  retry(prerequisite?: Promise<void>): void;
+}
 
-  useEffect(() => {
-    void createAppStore(services).then(setStore);
-  }, [services]);
+function useStartup(services: DeviceServices): Startup {
+  const [result, setResult] = useState<Startup["result"]>("loading");
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = result !== "loading" && (areFontsLoaded || fontError !== null);
+
+  const loadStore = useCallback(
+    (prerequisite = Promise.resolve()) => {
+      prerequisite.then(() => createAppStore(services)).then(setResult, () => setResult("failed"));
+    },
+    [services],
+  );
+  useEffect(() => loadStore(), [loadStore]);
 
   useEffect(() => {
     if (isReady) {
@@ -30,30 +42,54 @@ function useStartup(services: DeviceServices): Store | null {
     }
   }, [isReady, services]);
 
-  return isReady ? store : null;
+  return {
+    result: isReady ? result : "loading",
+    retry(prerequisite) {
+      setResult("loading");
+      loadStore(prerequisite);
+    },
+  };
+}
+
+function AppContent(): ReactNode {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+
+  return (
+    <AppearanceProvider settings={settings}>
+      {/* Cached data that a screen cannot render would fail again, so a restart discards it. */}
+      <ErrorBoundary onRestart={() => dispatch(api.util.resetApiState())}>
+        <RootNavigator />
+        <SnackbarHost />
+      </ErrorBoundary>
+    </AppearanceProvider>
+  );
 }
 
 export function App({ services }: { services: DeviceServices }): ReactNode {
-  const store = useStartup(services);
-  if (store === null) {
+  const { result, retry } = useStartup(services);
+  if (result === "loading") {
     return null;
   }
 
   return (
     <ServicesContext value={services}>
-      <StoreProvider store={store}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <AppearanceProvider>
-              {/* Cached data that a screen cannot render would fail again, so a restart discards it. */}
-              <ErrorBoundary onRestart={() => store.dispatch(api.util.resetApiState())}>
-                <RootNavigator />
-                <SnackbarHost />
-              </ErrorBoundary>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {result === "failed" ? (
+            <AppearanceProvider settings={{ theme: "system", language: "system" }}>
+              <StartupErrorScreen
+                onRetry={() => retry()}
+                onDiscardSession={() => retry(discardStoredSession(services))}
+              />
             </AppearanceProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </StoreProvider>
+          ) : (
+            <StoreProvider store={result}>
+              <AppContent />
+            </StoreProvider>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </ServicesContext>
   );
 }

@@ -1,16 +1,14 @@
 import { type AxiosInstance, type AxiosRequestConfig, create, isAxiosError } from "axios";
 
-import type { RefreshRequest, SessionTokens } from "./generated";
+import type { RefreshRequest, SessionTokens, User } from "./generated";
 import type { ServerConnection } from "../device/server";
 import type { SecureStorage } from "../device/storage";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 export const TOKENS_STORAGE_KEY = "session.tokens";
 
-type Tokens = Pick<SessionTokens, "accessToken" | "refreshToken">;
-
 interface Session {
-  tokens: Tokens;
+  tokens: SessionTokens;
   pendingRefresh?: Promise<void>;
 }
 
@@ -55,14 +53,14 @@ export class ApiClient {
     return this.session?.tokens.accessToken;
   }
 
-  /** Loads the stored tokens. Returns whether there were any. */
-  async restoreSession(): Promise<boolean> {
+  /** Loads the stored tokens. Returns their user, or null if there are none. */
+  async restoreSession(): Promise<User | null> {
     const storedTokens = await this.secureStorage.getItem(TOKENS_STORAGE_KEY);
     this.session = storedTokens === null ? null : { tokens: JSON.parse(storedTokens) };
-    return this.session !== null;
+    return this.session?.tokens.user ?? null;
   }
 
-  async startSession(tokens: Tokens): Promise<void> {
+  async startSession(tokens: SessionTokens): Promise<void> {
     await this.storeTokens(tokens);
     this.session = { tokens };
   }
@@ -82,7 +80,9 @@ export class ApiClient {
     try {
       return await this.sendInSession(session, config);
     } catch (error) {
-      if (session === null || session !== this.session || !isInvalidSessionResponse(error)) {
+      // A 401 from /auth/ refuses the credentials in the body, and repeating them would spend a second attempt.
+      const usesAccessToken = session !== null && !config.url?.startsWith("/auth/");
+      if (!usesAccessToken || session !== this.session || !isInvalidSessionResponse(error)) {
         throw error;
       }
       await this.refreshTokens();
@@ -129,7 +129,7 @@ export class ApiClient {
     }
   }
 
-  private storeTokens({ accessToken, refreshToken }: Tokens): Promise<void> {
-    return this.secureStorage.setItem(TOKENS_STORAGE_KEY, JSON.stringify({ accessToken, refreshToken }));
+  private storeTokens(tokens: SessionTokens): Promise<void> {
+    return this.secureStorage.setItem(TOKENS_STORAGE_KEY, JSON.stringify(tokens));
   }
 }

@@ -7,13 +7,16 @@ import { useServices } from "../device/services";
 import { createI18n } from "../i18n";
 import { PAPER_ICON_SETTINGS } from "./Icon";
 import { resolveLanguage } from "../lib/language";
-import { useAppSelector } from "../store/hooks";
-import { selectSettings } from "../store/settingsSlice";
+import type { Settings } from "../store/settingsSlice";
 import { darkPaperTheme, lightPaperTheme } from "../theme/paperTheme";
 
+interface AppearanceProviderProps {
+  settings: Pick<Settings, "theme" | "language">;
+  children: ReactNode;
+}
+
 /** Applies the theme and the language of the settings, or the device's. */
-export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
-  const settings = useAppSelector(selectSettings);
+export function AppearanceProvider({ settings, children }: AppearanceProviderProps): ReactNode {
   const { deviceInfo } = useServices();
   const systemTheme = useColorScheme();
 

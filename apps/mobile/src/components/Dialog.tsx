@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, spacing, useColors } from "../theme";
+import { LockContext } from "./LockableContent";
 import { Text } from "./Text";
 
 export interface DialogProps {
@@ -18,11 +19,12 @@ export function Dialog({ title, isVisible, onDismiss, children }: DialogProps & 
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isLocked, isHidden } = use(LockContext);
 
   return (
     <Modal
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && !isLocked}
       onRequestClose={onDismiss}
       animationType="fade"
       transparent
@@ -31,7 +33,13 @@ export function Dialog({ title, isVisible, onDismiss, children }: DialogProps & 
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: colors.backdrop }]}>
         <Pressable role="button" aria-label={t("common.close")} onPress={onDismiss} style={styles.backdrop} />
-        <View style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+            isHidden && styles.hidden,
+          ]}
+        >
           <Text variant="title" role="heading" style={styles.title}>
             {title}
           </Text>
@@ -48,6 +56,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   backdrop: { flexGrow: 1, minHeight: "12%" },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.header, borderTopRightRadius: radius.header },
+  hidden: { opacity: 0 },
   title: { padding: spacing.xl, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
 });

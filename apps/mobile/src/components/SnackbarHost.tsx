@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { selectIsLocked } from "../store/lockSlice";
 import { selectSnackbar, snackbarDismissed } from "../store/snackbarSlice";
 import { radius, spacing } from "../theme";
 import { Icon } from "./Icon";
@@ -14,6 +15,10 @@ const BOTTOM_OFFSET = 76;
 export function SnackbarHost(): ReactNode {
   const dispatch = useAppDispatch();
   const { text, kind, messageCount, isVisible } = useAppSelector(selectSnackbar);
+  const isLocked = useAppSelector(selectIsLocked);
+  if (isLocked) {
+    return null;
+  }
 
   return (
     <Snackbar

@@ -11,7 +11,8 @@ export interface DeviceInfo {
 
 export function getNativeDeviceInfo(): DeviceInfo {
   return {
-    name: modelName ?? Platform.OS,
+    // The server refuses a sign-in whose device name is empty.
+    name: modelName?.trim() || Platform.OS,
     appVersion: nativeApplicationVersion ?? "",
     languageTag: getLocales()[0].languageTag,
   };

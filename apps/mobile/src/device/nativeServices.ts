@@ -1,3 +1,4 @@
+import { nativeBiometrics } from "./biometrics";
 import { nativeClipboard } from "./clipboard";
 import { createNativeConnectivity } from "./connectivity";
 import { nativeCrypto } from "./crypto";
@@ -15,6 +16,7 @@ import { nativeSecureStorage, nativeStorage } from "./storage";
 export function createNativeServices(): DeviceServices {
   const baseUrl = getApiBaseUrl();
   return {
+    biometrics: nativeBiometrics,
     clipboard: nativeClipboard,
     connectivity: createNativeConnectivity(baseUrl),
     crypto: nativeCrypto,

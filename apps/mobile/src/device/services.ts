@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 
+import type { Biometrics } from "./biometrics";
 import type { Clipboard } from "./clipboard";
 import type { Connectivity } from "./connectivity";
 import type { CryptoService } from "./crypto";
@@ -15,6 +16,7 @@ import type { KeyValueStorage, SecureStorage } from "./storage";
 
 /** Everything that the app needs from the phone. Each entry point passes its own implementation to `<App>`. */
 export interface DeviceServices {
+  biometrics: Biometrics;
   clipboard: Clipboard;
   connectivity: Connectivity;
   crypto: CryptoService;

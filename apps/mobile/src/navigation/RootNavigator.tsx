@@ -1,13 +1,17 @@
 import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AuthNavigator } from "./AuthNavigator";
 import { MemberNavigator } from "./MemberNavigator";
 import { NavigationRoot } from "./NavigationRoot";
 import { SellerNavigator } from "./SellerNavigator";
+import { LockableContent } from "../components/LockableContent";
 import { UserContext } from "../hooks/useUser";
+import { LockOfferScreen } from "../screens/auth/LockOfferScreen";
 import { NewPasswordScreen } from "../screens/auth/NewPasswordScreen";
 import { ProfileChoiceScreen } from "../screens/auth/ProfileChoiceScreen";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { selectIsLocked, selectLock } from "../store/lockSlice";
 import { selectActiveProfile, selectIsPasswordPending, selectUser } from "../store/sessionSlice";
 import { watchDeviceState } from "../sync/deviceState";
 import { SessionSync } from "../sync/SessionSync";
@@ -15,10 +19,14 @@ import { SessionSync } from "../sync/SessionSync";
 /** The steps that follow a sign-in, and then the active profile's screens. */
 function SessionScreens(): ReactNode {
   const isPasswordPending = useAppSelector(selectIsPasswordPending);
+  const isLockOfferPending = useAppSelector((state) => selectLock(state).isOfferPending);
   const profile = useAppSelector(selectActiveProfile);
 
   if (isPasswordPending) {
     return <NewPasswordScreen />;
+  }
+  if (isLockOfferPending) {
+    return <LockOfferScreen />;
   }
   if (profile === null) {
     return <ProfileChoiceScreen />;
@@ -29,21 +37,30 @@ function SessionScreens(): ReactNode {
 }
 
 export function RootNavigator(): ReactNode {
-  const user = useAppSelector(selectUser);
   const dispatch = useAppDispatch();
-  useEffect(() => dispatch(watchDeviceState()), [dispatch]);
+  const user = useAppSelector(selectUser);
+  const isLocked = useAppSelector(selectIsLocked);
+  const isLockedAtStart = useAppSelector((state) => selectLock(state).status === "lockedAtStart");
+  // Watching connectivity sends requests to the API, so it too waits for the first unlock.
+  useEffect(() => (isLockedAtStart ? undefined : dispatch(watchDeviceState())), [dispatch, isLockedAtStart]);
 
-  if (user === null) {
-    return (
-      <NavigationRoot>
-        <AuthNavigator />
-      </NavigationRoot>
-    );
-  }
   return (
-    <UserContext key={user.id} value={user}>
-      <SessionSync user={user} />
-      <SessionScreens />
-    </UserContext>
+    <>
+      {user !== null && !isLockedAtStart && (
+        <UserContext key={user.id} value={user}>
+          <SessionSync user={user} />
+          <LockableContent>
+            <SessionScreens />
+          </LockableContent>
+        </UserContext>
+      )}
+      {(user === null || isLocked) && (
+        <View style={StyleSheet.absoluteFill}>
+          <NavigationRoot>
+            <AuthNavigator isLocked={isLocked} />
+          </NavigationRoot>
+        </View>
+      )}
+    </>
   );
 }

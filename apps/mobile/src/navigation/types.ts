@@ -19,6 +19,7 @@ export type SellerTabParamList = {
 type CodeParams = { identifier: string; purpose: "signIn" | "setPassword" };
 
 export type StackParamList = {
+  Lock: undefined;
   SignIn: undefined;
   CodeRequest: CodeParams;
   CodeEntry: CodeParams;

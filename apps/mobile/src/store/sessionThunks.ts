@@ -1,13 +1,27 @@
 import { api, type SessionTokens } from "../api";
 import type { AppThunk } from "./hooks";
+import { readLockChoice } from "./lockChoices";
+import { appUnlocked, lockConfigured, lockedAtStart, selectIsLocked, selectLock } from "./lockSlice";
 import { selectUser, sessionEnded, type SessionEndReason, sessionStarted } from "./sessionSlice";
 
-export const INSTALLATION_MARKER_KEY = "installed";
+/** Names the stored session's user, whose lock choice decides whether the tokens may be read. */
+export const SESSION_USER_ID_KEY = "session.userId";
 
 export function startSession(tokens: SessionTokens, { isPasswordPending = false } = {}): AppThunk {
-  return async (dispatch, _getState, { client, flushState }) => {
+  return async (dispatch, getState, { client, services, flushState }) => {
+    if (selectIsLocked(getState())) {
+      // The locked session's tokens are loaded only to revoke them.
+      await client.restoreSession();
+      await dispatch(endSession("signedOut"));
+    }
+
+    const lockChoice = await readLockChoice(services.secureStorage, tokens.user.id);
+    const isOfferPending = lockChoice === undefined && (await services.biometrics.getAvailability()) === "available";
     await client.startSession(tokens);
+    await services.secureStorage.setItem(SESSION_USER_ID_KEY, tokens.user.id);
+
     dispatch(api.util.resetApiState());
+    dispatch(lockConfigured({ isEnabled: lockChoice === true, isOfferPending }));
     dispatch(sessionStarted({ user: tokens.user, isPasswordPending }));
     await flushState();
   };
@@ -17,28 +31,46 @@ export function startSession(tokens: SessionTokens, { isPasswordPending = false 
 export function endSession(reason: SessionEndReason): AppThunk {
   return async (dispatch, _getState, { client, services, flushState }) => {
     const tokenRemoval = client.endSession();
+    const userIdRemoval = services.secureStorage.removeItem(SESSION_USER_ID_KEY);
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     services.pdfFiles.deleteAll();
-    await Promise.all([tokenRemoval, services.notifications.deleteAll(), flushState()]);
+    await Promise.all([tokenRemoval, userIdRemoval, services.notifications.deleteAll(), flushState()]);
+  };
+}
+
+function loadStoredSession(): AppThunk {
+  return async (dispatch, getState, { client }) => {
+    const user = await client.restoreSession();
+    if (user === null) {
+      await dispatch(endSession("revoked"));
+    } else if (user.id !== selectUser(getState())?.id) {
+      // The cache was discarded, and the user with it.
+      dispatch(api.util.resetApiState());
+      dispatch(sessionStarted({ user, isPasswordPending: false }));
+    }
   };
 }
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, getState, { client, services }) => {
-    // The iOS keychain survives an uninstall, so a new installation could find the previous one's tokens.
-    if ((await services.storage.getItem(INSTALLATION_MARKER_KEY)) === null) {
-      await client.endSession();
-      await services.storage.setItem(INSTALLATION_MARKER_KEY, "true");
+  return async (dispatch, getState, { services }) => {
+    const userId = await services.secureStorage.getItem(SESSION_USER_ID_KEY);
+    if (userId === null) {
+      // A session that was lost or discarded leaves its cache, PDFs and reminders behind.
+      await dispatch(endSession(selectUser(getState()) === null ? "signedOut" : "revoked"));
+    } else if (await readLockChoice(services.secureStorage, userId)) {
+      dispatch(lockedAtStart());
+    } else {
+      await dispatch(loadStoredSession());
     }
+  };
+}
 
-    const hasTokens = await client.restoreSession();
-    const hasUser = selectUser(getState()) !== null;
-    if (hasUser && !hasTokens) {
-      await dispatch(endSession("revoked"));
-    } else if (hasTokens && !hasUser) {
-      // The cache was discarded, and the user with it.
-      await dispatch(api.endpoints.getUser.initiate(undefined, { subscribe: false }));
+export function unlockSession(): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectLock(getState()).status === "lockedAtStart") {
+      await dispatch(loadStoredSession());
     }
+    dispatch(appUnlocked());
   };
 }

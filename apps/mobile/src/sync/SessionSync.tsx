@@ -4,12 +4,14 @@ import type { User } from "../api";
 import { connectLiveUpdates } from "./liveUpdates";
 import { OfflineQueries } from "./OfflineQueries";
 import { ReminderSync } from "./ReminderSync";
+import { useLockChoiceSync } from "./useLockChoiceSync";
 import { useAppDispatch } from "../store/hooks";
 
 /** The background work of a session. It renders nothing, and stops when it unmounts. */
 export function SessionSync({ user }: { user: User }): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(connectLiveUpdates()), [dispatch]);
+  useLockChoiceSync();
 
   return (
     <>

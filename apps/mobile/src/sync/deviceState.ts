@@ -3,12 +3,18 @@ import { AppState } from "react-native";
 
 import { connectivityChanged, selectIsOnline } from "../store/connectivitySlice";
 import type { AppThunk } from "../store/hooks";
+import { appBackgrounded, appForegrounded } from "../store/lockSlice";
 
-/** Refetches on reconnecting and on returning to the foreground. Returns the function that stops watching. */
+/** Tells the cache and the lock about connectivity and foreground changes. Returns the function that stops watching. */
 export function watchDeviceState(): AppThunk<() => void> {
   return (dispatch, getState, { services }) =>
     setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
       const appStateSubscription = AppState.addEventListener("change", (state) => {
+        if (state === "background") {
+          dispatch(appBackgrounded(Date.now()));
+        } else if (state === "active") {
+          dispatch(appForegrounded(Date.now()));
+        }
         dispatch(state === "active" ? onFocus() : onFocusLost());
       });
       const unsubscribeFromConnectivity = services.connectivity.subscribe((isOnline) => {

@@ -1,9 +1,8 @@
-import { flushTimers, pressControl, renderApp, restartApp, setOnline } from "@cotalume/fakes/app";
+import { flushTimers, pressControl, renderApp, restartApp, setAppState, setOnline } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
 import { buildStatement } from "@cotalume/fakes/fixtures/statement";
 import { buildTokens, member } from "@cotalume/fakes/fixtures/users";
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 async function syncMember() {
   const device = new FakeDevice(member);
@@ -72,6 +71,15 @@ describe("the stored cache", () => {
     expect(await screen.findByText("Minhas cotas")).toBeOnTheScreen();
   });
 
+  test("does not end the session when it is discarded offline", async () => {
+    const device = await syncMember();
+    await device.secureStorage.removeItem("cache.key");
+
+    await restartOffline(device);
+
+    expect(await screen.findByRole("tab", { name: "Cotas" })).toBeOnTheScreen();
+  });
+
   test("holds nothing of the user after sign-out", async () => {
     const device = await syncMember();
 
@@ -92,10 +100,7 @@ describe("the statement is fetched again", () => {
     ["on a live update", (device) => act(() => device.liveUpdates.handlers.onInvalidate(["statement"]))],
     ["when the socket reconnects", (device) => act(() => device.liveUpdates.handlers.onReconnect())],
     ["when the phone reconnects", (device) => setOnline(device, false).then(() => setOnline(device, true))],
-    [
-      "on returning to the foreground",
-      () => act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active"))),
-    ],
+    ["on returning to the foreground", () => setAppState("active")],
   ])("%s", async (_name, triggerEvent) => {
     const device = await syncMember();
     device.api.setResponse("getStatement", buildStatement({ outstandingBalance: 1_00 }));

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LockRow } from "./LockRow";
 import { DividedCard } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
@@ -17,6 +18,7 @@ export function SecuritySection(): ReactNode {
     <>
       <SectionHeader title={t("account.security")} />
       <DividedCard>
+        <LockRow />
         <ListRow
           leading={<IconTile icon="lock-outline" />}
           title={t(hasPassword ? "account.password.change" : "account.password.create")}

@@ -14,7 +14,7 @@ import { radius, spacing, useColors } from "../../theme";
 const COMPACT_WINDOW_HEIGHT = 700;
 
 interface AuthLayoutProps {
-  headline: string;
+  headline?: string;
   /** Replaces the logo with a back button, and leaves more room for the keyboard. */
   onBack?(): void;
   children: ReactNode;
@@ -48,9 +48,11 @@ export function AuthLayout({ headline, onBack, children }: AuthLayoutProps): Rea
           ) : (
             <Logo />
           )}
-          <Text variant={isCompact ? "title" : "display"} color="onHeader">
-            {headline}
-          </Text>
+          {headline !== undefined && (
+            <Text variant={isCompact ? "title" : "display"} color="onHeader">
+              {headline}
+            </Text>
+          )}
         </View>
         <View style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: spacing.md + insets.bottom }]}>
           {children}

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { AuthLayout } from "./AuthLayout";
@@ -14,6 +15,7 @@ import { Text } from "../../components/Text";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { identifierSchema } from "../../lib/validation";
 import type { ScreenProps } from "../../navigation/types";
+import { spacing } from "../../theme";
 
 const codeRequestSchema = z.object({ identifier: identifierSchema });
 
@@ -50,7 +52,12 @@ export function CodeRequestScreen({ navigation, route }: ScreenProps<"CodeReques
         {...IDENTIFIER_INPUT_PROPS}
       />
       <ErrorNotice error={submission.error} />
-      <Button label={t("auth.codeRequest.send")} isLoading={submission.isRunning} onPress={submission.run} />
+      <Button
+        label={t("auth.codeRequest.send")}
+        isLoading={submission.isRunning}
+        onPress={submission.run}
+        style={styles.submit}
+      />
       <Button
         label={t("auth.codeRequest.hasCode")}
         variant="text"
@@ -60,3 +67,7 @@ export function CodeRequestScreen({ navigation, route }: ScreenProps<"CodeReques
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  submit: { marginTop: spacing.sm },
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AuthLayout } from "./AuthLayout";
 import { Button } from "../../components/Button";
@@ -15,6 +16,7 @@ import { getFirstName } from "../../lib/names";
 import { useAppDispatch } from "../../store/hooks";
 import { passwordStepFinished } from "../../store/sessionSlice";
 import { endSession } from "../../store/sessionThunks";
+import { spacing } from "../../theme";
 
 /** The last step of a first access or a password reset. */
 export function NewPasswordScreen(): ReactNode {
@@ -50,8 +52,17 @@ export function NewPasswordScreen(): ReactNode {
       ) : (
         <ErrorNotice error={submission.error} />
       )}
-      <Button label={t("auth.newPassword.save")} isLoading={submission.isRunning} onPress={submission.run} />
+      <Button
+        label={t("auth.newPassword.save")}
+        isLoading={submission.isRunning}
+        onPress={submission.run}
+        style={styles.submit}
+      />
       <Button label={t("auth.skip")} variant="text" size="small" onPress={() => dispatch(passwordStepFinished())} />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  submit: { marginTop: spacing.sm },
+});

@@ -22,6 +22,7 @@ import { useDialog } from "../../hooks/useDialog";
 import { identifierSchema } from "../../lib/validation";
 import type { ScreenProps, StackParamList } from "../../navigation/types";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectIsLocked } from "../../store/lockSlice";
 import { selectSessionEndReason } from "../../store/sessionSlice";
 import { startSession } from "../../store/sessionThunks";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme";
@@ -33,6 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   const dispatch = useAppDispatch();
   const { deviceInfo } = useServices();
   const wasRevoked = useAppSelector(selectSessionEndReason) === "revoked";
+  const isLocked = useAppSelector(selectIsLocked);
   const contactDialog = useDialog();
   const [signIn] = useSignInMutation();
 
@@ -53,7 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   }
 
   return (
-    <AuthLayout headline={t("auth.tagline")}>
+    <AuthLayout headline={t("auth.tagline")} onBack={isLocked ? () => navigation.goBack() : undefined}>
       <Text variant="title" role="heading">
         {t("auth.signIn")}
       </Text>

@@ -37,7 +37,7 @@ export const account: Translations["account"] = {
     revoke: "Sign device out",
     revokeDevice: "Sign out {{name}}",
     revokeMessage:
-      "The device loses access to your account. Its offline data is erased as soon as the app opens with a connection.",
+      "The device loses access to your account. Its offline data is erased as soon as the app is used with a connection.",
     revoked: "Device signed out",
     emptyTitle: "No other devices",
     emptyMessage: "If you sign in on another phone, it appears here and you can sign it out.",

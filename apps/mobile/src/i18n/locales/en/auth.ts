@@ -52,6 +52,11 @@ export const auth: Translations["auth"] = {
     expired: "The time to create a password with that code is over.",
     restart: "Go back and get a new code",
   },
+  startupError: {
+    title: "We could not open your data",
+    message: "The phone's storage did not respond. If this continues, sign in again. Unsent sales are kept.",
+    discardSession: "Sign out and in again",
+  },
   profileChoice: {
     title: "Which profile do you want?",
     hint: "You can switch profiles at any time.",

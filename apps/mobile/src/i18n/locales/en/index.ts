@@ -8,6 +8,7 @@ import { details } from "./details";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { formats } from "./formats";
+import { lock } from "./lock";
 import { portfolio } from "./portfolio";
 import { preferences } from "./preferences";
 import { reminders } from "./reminders";
@@ -25,6 +26,7 @@ export const en: Translations = {
   errors,
   fields,
   formats,
+  lock,
   portfolio,
   preferences,
   reminders,

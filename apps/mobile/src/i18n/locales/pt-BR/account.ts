@@ -35,7 +35,7 @@ export const account = {
     revoke: "Desconectar",
     revokeDevice: "Desconectar {{name}}",
     revokeMessage:
-      "O aparelho perde o acesso à sua conta. Os dados de consulta são apagados dele assim que o aplicativo abrir com internet.",
+      "O aparelho perde o acesso à sua conta. Os dados de consulta são apagados dele assim que o aplicativo for usado com internet.",
     revoked: "Aparelho desconectado",
     emptyTitle: "Nenhum outro aparelho",
     emptyMessage: "Se você entrar em outro celular, ele aparece aqui e pode ser desconectado.",

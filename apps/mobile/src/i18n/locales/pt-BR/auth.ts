@@ -50,6 +50,12 @@ export const auth = {
     expired: "O prazo para criar a senha com esse código acabou.",
     restart: "Voltar e pedir outro código",
   },
+  startupError: {
+    title: "Não foi possível abrir seus dados",
+    message:
+      "O armazenamento do aparelho não respondeu. Se o erro continuar, entre de novo. Vendas não enviadas são mantidas.",
+    discardSession: "Sair e entrar de novo",
+  },
   profileChoice: {
     title: "Como você quer entrar?",
     hint: "Você pode trocar de perfil quando quiser.",

@@ -7,6 +7,7 @@ import { details } from "./details";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { formats } from "./formats";
+import { lock } from "./lock";
 import { portfolio } from "./portfolio";
 import { preferences } from "./preferences";
 import { reminders } from "./reminders";
@@ -24,6 +25,7 @@ export const ptBR = {
   errors,
   fields,
   formats,
+  lock,
   portfolio,
   preferences,
   reminders,

@@ -1,0 +1,47 @@
+import { createContext, type ReactNode, useEffect, useMemo } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { Logo } from "./Logo";
+import { useAppSelector } from "../store/hooks";
+import { selectIsLocked, selectLock } from "../store/lockSlice";
+import { useColors } from "../theme";
+
+/** For dialogs, whose native windows lie above the lock screen and must hide themselves. */
+export const LockContext = createContext({ isLocked: false, isHidden: false });
+
+/**
+ * Hides its children while the app is locked, and keeps them mounted so that their state survives.
+ * They are also hidden in the background, or their last frame would show until the lock screen renders.
+ */
+export function LockableContent({ children }: { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const isLocked = useAppSelector(selectIsLocked);
+  const isHidden = useAppSelector(selectLock).backgroundedAt !== null || isLocked;
+  const lockState = useMemo(() => ({ isLocked, isHidden }), [isLocked, isHidden]);
+
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+    }
+  }, [isLocked]);
+
+  return (
+    <LockContext value={lockState}>
+      {/* A collapsable view would be created on hiding, which would move the native screens to a new parent. */}
+      <View collapsable={false} aria-hidden={isHidden} style={[styles.content, isHidden && styles.hidden]}>
+        {children}
+      </View>
+      {isHidden && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.header }]}>
+          <Logo />
+        </View>
+      )}
+    </LockContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: "none" },
+  overlay: { alignItems: "center", justifyContent: "center" },
+});

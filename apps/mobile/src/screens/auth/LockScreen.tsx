@@ -1,0 +1,60 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler } from "react-native";
+
+import { AuthLayout } from "./AuthLayout";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/states/EmptyState";
+import { ErrorNotice } from "../../components/states/ErrorNotice";
+import type { AuthenticationResult } from "../../device/biometrics";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useAuthenticationPrompt } from "../../hooks/useAuthenticationPrompt";
+import type { ScreenProps } from "../../navigation/types";
+import { useAppDispatch } from "../../store/hooks";
+import { unlockSession } from "../../store/sessionThunks";
+
+/** Android's back button would otherwise reach the navigator that is hidden under the lock. */
+function exitOnBackPress(): () => void {
+  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export function LockScreen({ navigation }: ScreenProps<"Lock">): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requestAuthentication = useAuthenticationPrompt();
+  const [failure, setFailure] = useState<Exclude<AuthenticationResult, "success"> | null>(null);
+
+  const unlock = useAsyncAction(async () => {
+    setFailure(null);
+    const result = await requestAuthentication();
+    if (result === "success") {
+      await dispatch(unlockSession());
+    } else {
+      setFailure(result);
+    }
+  }, "inline");
+
+  const showInitialPrompt = useEffectEvent(unlock.run);
+  useEffect(() => showInitialPrompt(), []);
+  useFocusEffect(exitOnBackPress);
+
+  const nextStep = t(failure === "noScreenLock" ? "lock.passwordMessage" : "lock.message");
+  return (
+    <AuthLayout>
+      <EmptyState
+        icon="lock-outline"
+        tone={failure === null || failure === "cancelled" ? "primary" : "warning"}
+        title={t("lock.title")}
+        message={failure === null ? nextStep : `${t(`lock.failures.${failure}`)} ${nextStep}`}
+      />
+      <ErrorNotice error={unlock.error} />
+      <Button label={t("lock.unlock")} icon="fingerprint" isLoading={unlock.isRunning} onPress={unlock.run} />
+      <Button label={t("lock.usePassword")} variant="tonal" onPress={() => navigation.navigate("SignIn")} />
+    </AuthLayout>
+  );
+}
