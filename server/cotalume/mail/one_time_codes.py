@@ -20,6 +20,6 @@ def build_code_content(user_name: str, code: str) -> EmailContent:
         cards=[EmailCard("Código", code)],
         notes=[
             "Não informe o código a ninguém. A administradora e os vendedores nunca o pedem.",
-            "Se você não pediu este código, ignore este e-mail. Nada muda na sua conta.",
+            "Se você não pediu este código, ignore esta mensagem. Nada muda na sua conta.",
         ],
     )

@@ -43,7 +43,7 @@
     </tr>
     <tr>
       <td align="center" style="padding:20px 28px;color:#566661;font-size:12px;line-height:18px">
-        {{ administrator.name }} · CNPJ {{ administrator.cnpj | format_cnpj }}<br>
+        {{ administrator.name }} · <span style="white-space:nowrap">CNPJ {{ administrator.cnpj | format_cnpj }}</span><br>
         {{ administrator.phone }} · {{ administrator.email }}
       </td>
     </tr>
