@@ -20,8 +20,7 @@ SEND_TASK_NAME = "send_due_emails"
 logger = logging.getLogger(__name__)
 
 
-def queue_email(recipient: str, content: EmailContent, *, recipient_cpf: str | None = None) -> OutgoingEmail:
-    """recipient_cpf is None only for mail to the back office."""
+def queue_email(recipient: str, content: EmailContent, *, recipient_cpf: str) -> OutgoingEmail:
     settings = get_settings()
     message = build_message(content, recipient, settings.smtp_sender, settings.administrator)
     email = OutgoingEmail(

@@ -14,7 +14,7 @@ CONTENT = EmailContent(subject="Olá", heading="D'Ávila & <Filhos>", paragraphs
 
 @pytest.fixture
 def email(smtp_sink):
-    queued_email = queue_email("marina@example.com", CONTENT)
+    queued_email = queue_email("marina@example.com", CONTENT, recipient_cpf="01234567890")
     db.session.commit()
     return queued_email
 
@@ -38,7 +38,7 @@ def test_sent_message_is_erased(email):
 
 
 def test_rollback_sends_nothing(smtp_sink):
-    queue_email("marina@example.com", CONTENT)
+    queue_email("marina@example.com", CONTENT, recipient_cpf="01234567890")
 
     db.session.rollback()
 
