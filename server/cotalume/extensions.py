@@ -22,7 +22,9 @@ def init_database(app: Flask, settings: Settings) -> None:
         "hide_parameters": True,
         "isolation_level": "READ COMMITTED",
         "pool_pre_ping": True,
-        "pool_size": 20,
+        "pool_size": 30,
+        # An overflow connection is closed after each use, and opening one stalls the worker while TLS is set up.
+        "max_overflow": 0,
     }
     import_models()
     db.init_app(app)
@@ -32,6 +34,8 @@ def init_database(app: Flask, settings: Settings) -> None:
 
 def init_jwt(app: Flask, settings: Settings) -> None:
     app.config["JWT_SECRET_KEY"] = jwt.Key.from_secret(settings.secret_key.get_secret_value(), "HS256")
+    # Tokens never travel in a cookie, so they need no CSRF claim.
+    app.config["JWT_COOKIE_CSRF_PROTECT"] = False
     JWTManager(app)
 
 
