@@ -30,7 +30,7 @@ from cotalume.domain.clock import get_current_time, get_today
 from cotalume.domain.errors import ConflictError
 from cotalume.domain.events import Topic
 from cotalume.domain.pagination import MAX_PAGE_SIZE
-from cotalume.services.contracts import get_member_contract, lock_contract
+from cotalume.services.contracts import get_member_contract, lock_contract, lock_member_contract
 from cotalume.services.events import publish_invalidation
 from cotalume.services.statement import build_quota_statements
 
@@ -135,7 +135,7 @@ def add_bid(contract: Contract, assembly_id: UUID, percent: Decimal, idempotency
 
 def submit_bid(member_id: UUID, quota_id: UUID, assembly_id: UUID, percent: Decimal, idempotency_key: UUID) -> Bid:
     """Idempotency is checked first, so the retry of an accepted bid succeeds even after the cutoff."""
-    contract = lock_contract(get_member_contract(member_id, quota_id))
+    contract = lock_member_contract(member_id, quota_id)
 
     existing_bid = db.session.scalar(
         select(Bid).where(Bid.contract_id == contract.id, Bid.idempotency_key == idempotency_key)

@@ -4,7 +4,7 @@ from datetime import date
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Select, and_, insert, or_, select
+from sqlalchemy import BindParameter, ColumnElement, Select, and_, exists, insert, or_, select
 from sqlalchemy.orm import contains_eager
 
 from cotalume.database.base import db
@@ -66,6 +66,14 @@ def lock_contract(contract: Contract) -> Contract:
     lock_quotas([contract.quota_id])
     db.session.refresh(contract)
     return contract
+
+
+def lock_member_contract(member_id: UUID, quota_id: UUID) -> Contract:
+    """Lock the quota if the member holds it. Loading the contract afterwards saves the reload of lock_contract."""
+    is_held = exists().where(Contract.quota_id == Quota.id, Contract.member_id == member_id)
+    db.session.execute(select(Quota.id).where(Quota.id == quota_id, is_held).with_for_update())
+    db.session.expire_all()
+    return get_member_contract(member_id, quota_id)
 
 
 def list_unpaid_installments(contract: Contract) -> list[Installment]:

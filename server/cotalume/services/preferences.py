@@ -19,7 +19,7 @@ from cotalume.domain.preferences import (
     QuotaNotPayableError,
 )
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES
-from cotalume.services.contracts import get_member_contract, lock_contract, select_approved_contracts
+from cotalume.services.contracts import lock_contract, lock_member_contract, select_approved_contracts
 from cotalume.services.events import publish_invalidation
 
 
@@ -46,7 +46,7 @@ def list_preferences(member_id: UUID) -> list[PaymentPreferences]:
 
 
 def lock_preferences(member_id: UUID, quota_id: UUID) -> PaymentPreferences:
-    contract = lock_contract(get_member_contract(member_id, quota_id))
+    contract = lock_member_contract(member_id, quota_id)
     if contract.quota.status not in PAYABLE_QUOTA_STATUSES:
         raise QuotaNotPayableError(status=contract.quota.status)
     preferences = db.session.get(PaymentPreferences, contract.id) or build_default_preferences(contract)

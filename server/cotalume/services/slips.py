@@ -22,7 +22,7 @@ from cotalume.domain.slips import (
     SlipSelection,
     SlipStatus,
 )
-from cotalume.services.contracts import get_member_contract, lock_contract
+from cotalume.services.contracts import get_member_contract, lock_member_contract
 from cotalume.services.pagination import fetch_page
 from cotalume.services.preferences import is_direct_debit_active
 from cotalume.services.slip_documents import build_slip_pdf
@@ -53,7 +53,7 @@ def issue_slip(
     member_id: UUID, quota_id: UUID, selection: SlipSelection, expected_amount_cents: int, idempotency_key: UUID
 ) -> Slip:
     """expected_amount_cents is the total that the member saw in the preview."""
-    contract = lock_contract(get_member_contract(member_id, quota_id))
+    contract = lock_member_contract(member_id, quota_id)
 
     existing_slip = db.session.scalar(
         select(Slip).where(Slip.contract_id == contract.id, Slip.idempotency_key == idempotency_key)
