@@ -14,7 +14,7 @@ from cotalume.config import get_settings
 from cotalume.database.assemblies import Assembly, match_upcoming_assemblies
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract, Installment, match_ended_contracts
-from cotalume.database.packed_rows import pack_row
+from cotalume.database.packed_rows import pack_row, pack_rows
 from cotalume.database.payments import Payment, PaymentException
 from cotalume.database.quotas import Group, Quota
 from cotalume.domain.clock import get_current_time, get_today
@@ -68,6 +68,14 @@ class PlanTerms(NamedTuple):
     admin_fee_rate: Decimal
     reserve_fund_rate: Decimal
     term_months: int
+
+
+class BalanceRow(NamedTuple):
+    due_date: date
+    amount_cents: int
+    paid_at: date | None
+    bid_credit_cents: int
+    bid_credited_at: date | None
 
 
 StatementQuery = Select[
@@ -162,9 +170,10 @@ def get_member_statement(member_id: UUID) -> Statement:
 
 def get_balance_history(user_id: UUID, quota_id: UUID) -> BalanceHistory:
     contract = get_visible_contract(user_id, quota_id)
+    rows = pack_rows(list[BalanceRow], *(getattr(Installment, name) for name in BalanceRow._fields))
     paid: list[DatedAmount] = []
     unpaid: list[DatedAmount] = []
-    for installment in db.session.scalars(select(Installment).where(Installment.contract_id == contract.id)):
+    for installment in db.session.scalars(select(rows).where(Installment.contract_id == contract.id)).one():
         if installment.bid_credited_at is not None:
             paid.append(DatedAmount(installment.bid_credited_at, installment.bid_credit_cents))
         if installment.paid_at is None:
