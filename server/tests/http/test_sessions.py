@@ -5,6 +5,7 @@ import pytest
 from cotalume.services.password_hashes import hash_password
 from tests.factories.users import MemberFactory
 from tests.support.client import create_client, create_session_tokens
+from tests.support.database import count_statements
 
 PASSWORD = "correct password"
 
@@ -140,6 +141,14 @@ def test_list_omits_a_revoked_session(member, member_client):
     member_client.delete(f"/me/sessions/{get_session_id(create_client(member))}")
 
     assert list_session_ids(member_client) == [get_session_id(member_client)]
+
+
+def test_statement_count_does_not_grow_with_the_session_count(member, member_client):
+    expected_count = count_statements(lambda: member_client.get("/me/sessions"))
+    for _ in range(3):
+        create_client(member)
+
+    assert count_statements(lambda: member_client.get("/me/sessions")) == expected_count
 
 
 def test_revoked_device_gets_401(member, member_client):
