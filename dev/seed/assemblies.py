@@ -57,7 +57,7 @@ def record_result(assembly: Assembly, drawn_numbers: list[int], winning_bid: Bid
 
 
 def pay_bid(bid: Bid) -> None:
-    record_bid_payment(bid.protocol, get_business_date(bid.assembly.date) + timedelta(days=2))
+    record_bid_payment(bid.protocol_number, get_business_date(bid.assembly.date) + timedelta(days=2))
 
 
 def seed_other_holders() -> None:

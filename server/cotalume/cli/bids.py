@@ -17,7 +17,7 @@ commands = CommandGroup("bids", help="List bids and record the payment of winnin
 
 def build_bid_row(bid: Bid) -> list[object]:
     return [
-        bid.protocol,
+        bid.protocol_number,
         bid.assembly.group.code,
         bid.contract.quota.number,
         format_datetime(bid.assembly.date),
@@ -42,11 +42,11 @@ def list_bids(group_code: str | None, includes_closed: bool) -> None:
 
 
 @commands.command("record-payment")
-@click.argument("protocol")
+@click.argument("protocol_number")
 @click.option("--date", "paid_at", type=DATE, default=get_today, help="The bank's payment date.  [default: today]")
-def record_payment(protocol: str, paid_at: date) -> None:
-    """Record the payment of the winning bid with PROTOCOL: its value, capped at the outstanding balance."""
-    settlement = bid_management.record_bid_payment(protocol, paid_at)
+def record_payment(protocol_number: str, paid_at: date) -> None:
+    """Record the payment of the winning bid with PROTOCOL_NUMBER: its value, capped at the outstanding balance."""
+    settlement = bid_management.record_bid_payment(protocol_number, paid_at)
 
     allocation = settlement.allocation
     click.echo(f"Recorded {format_currency(allocation.amount_cents)}, paid on {format_date(paid_at)}.")

@@ -26,7 +26,7 @@ class Bid(Entity):
 
     contract_id: Mapped[UUID] = mapped_column(ForeignKey("contracts.id"))
     assembly_id: Mapped[UUID] = mapped_column(ForeignKey("assemblies.id"))
-    protocol: Mapped[str] = mapped_column(String(32), unique=True)
+    protocol_number: Mapped[str] = mapped_column(String(32), unique=True)
     percent: Mapped[Decimal] = mapped_column(Numeric(5, 2))
     value_cents: Mapped[int]
     status: Mapped[BidStatus] = mapped_column(default=BidStatus.SUBMITTED, index=True)

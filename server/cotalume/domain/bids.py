@@ -159,7 +159,7 @@ def validate_bid_percent(percent: Decimal, max_percent: Decimal) -> None:
         raise BidPercentTooHighError(percent=percent, max_percent=max_percent)
 
 
-def build_bid_protocol(group_code: str, quota_number: int, ordinal: int) -> str:
+def build_protocol_number(group_code: str, quota_number: int, ordinal: int) -> str:
     """ordinal counts the quota's own bids, so a protocol number reveals nothing about competing ones."""
     return f"{group_code}-{quota_number}-{ordinal:04d}"
 

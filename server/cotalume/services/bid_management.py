@@ -60,10 +60,10 @@ def list_bids(group_code: str | None, *, includes_closed: bool) -> Sequence[Bid]
     return db.session.scalars(query).all()
 
 
-def get_bid_by_protocol(protocol: str) -> Bid:
-    bid = db.session.scalar(select(Bid).where(Bid.protocol == protocol))
+def get_bid_by_protocol_number(protocol_number: str) -> Bid:
+    bid = db.session.scalar(select(Bid).where(Bid.protocol_number == protocol_number))
     if bid is None:
-        raise BidNotFoundError(bid=protocol)
+        raise BidNotFoundError(bid=protocol_number)
     return bid
 
 
@@ -87,8 +87,8 @@ def add_bid_credit(contract: Contract, installment: Installment, credit_cents: i
     cancel_overlapping_slips(contract, [installment.id], SlipCancelReason.INSTALLMENTS_CHANGED)
 
 
-def record_bid_payment(protocol: str, paid_at: date) -> BidSettlement:
-    bid = lock_bid(get_bid_by_protocol(protocol))
+def record_bid_payment(protocol_number: str, paid_at: date) -> BidSettlement:
+    bid = lock_bid(get_bid_by_protocol_number(protocol_number))
     validate_bid_payment(bid, paid_at)
 
     contract = bid.contract
@@ -100,7 +100,11 @@ def record_bid_payment(protocol: str, paid_at: date) -> BidSettlement:
     settle_installments(contract, installments[remaining_count:], paid_at, is_anticipated=True)
 
     bid.payment = Payment(
-        provider_ref=bid.protocol, paid_at=paid_at, amount_cents=allocation.amount_cents, ordinal=1, contract=contract
+        provider_ref=bid.protocol_number,
+        paid_at=paid_at,
+        amount_cents=allocation.amount_cents,
+        ordinal=1,
+        contract=contract,
     )
     publish_contract_change(contract)
     db.session.commit()

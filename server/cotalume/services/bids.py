@@ -20,7 +20,7 @@ from cotalume.domain.bids import (
     BidKeyReusedError,
     BidNotFoundError,
     BidStatus,
-    build_bid_protocol,
+    build_protocol_number,
     calculate_bid_value,
     calculate_max_percent,
     find_blocking_error,
@@ -124,7 +124,7 @@ def add_bid(contract: Contract, assembly_id: UUID, percent: Decimal, idempotency
     bid = Bid(
         contract=contract,
         assembly=terms.assembly,
-        protocol=build_bid_protocol(quota.group.code, quota.number, bid_count + 1),
+        protocol_number=build_protocol_number(quota.group.code, quota.number, bid_count + 1),
         percent=percent,
         value_cents=calculate_bid_value(quota.group.credit_value_cents, percent),
         idempotency_key=idempotency_key,

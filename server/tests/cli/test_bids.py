@@ -25,7 +25,7 @@ def contract(member):
 
 
 def run_record_payment(bid, *options):
-    return run_command("bids", "record-payment", bid.protocol, *options)
+    return run_command("bids", "record-payment", bid.protocol_number, *options)
 
 
 def get_balance(contract):
@@ -38,7 +38,7 @@ def test_list_ranks_an_assemblys_bids_by_percent(app):
 
     rows = run_command("bids", "list").output.splitlines()[2:]
 
-    assert [row.split()[0] for row in rows] == [bids[1].protocol, bids[0].protocol]
+    assert [row.split()[0] for row in rows] == [bids[1].protocol_number, bids[0].protocol_number]
 
 
 def test_list_filters_by_group(contract):
@@ -48,7 +48,7 @@ def test_list_filters_by_group(contract):
 
 
 def test_list_shows_an_unpaid_winning_bid(contract):
-    assert create_winning_bid(contract).protocol in run_command("bids", "list").output
+    assert create_winning_bid(contract).protocol_number in run_command("bids", "list").output
 
 
 @pytest.mark.parametrize(("options", "is_listed"), [([], False), (["--all"], True)])
@@ -56,7 +56,7 @@ def test_list_shows_paid_bids_on_request(contract, options, is_listed):
     bid = create_winning_bid(contract)
     run_record_payment(bid)
 
-    assert (bid.protocol in run_command("bids", "list", *options).output) is is_listed
+    assert (bid.protocol_number in run_command("bids", "list", *options).output) is is_listed
 
 
 def test_winning_bid_is_pending_work_while_its_quota_has_a_balance(contract):
@@ -132,13 +132,13 @@ def test_payment_notifies_the_member(contract, member_client, published_events):
 
 
 def test_simultaneous_payments_record_one(contract):
-    def record_payment(protocol):
+    def record_payment(protocol_number):
         try:
-            return record_bid_payment(protocol, date(2027, 1, 8)).allocation.amount_cents
+            return record_bid_payment(protocol_number, date(2027, 1, 8)).allocation.amount_cents
         except BidAlreadyPaidError:
             return 0
 
-    amounts_cents = run_concurrently([partial(record_payment, create_winning_bid(contract).protocol)] * 2)
+    amounts_cents = run_concurrently([partial(record_payment, create_winning_bid(contract).protocol_number)] * 2)
 
     assert sorted(amounts_cents) == [0, 25_000_00]
 

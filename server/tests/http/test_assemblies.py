@@ -61,7 +61,7 @@ def test_result_has_only_quota_numbers_and_percents(member_client, group):
     assert item["awards"] == [{"quotaNumber": 58, "bidPercent": None}, {"quotaNumber": 211, "bidPercent": "43.50"}]
 
 
-def test_statement_count_does_not_grow_with_the_groups(member_client, member, group):
+def test_sql_statement_count_does_not_grow_with_the_groups(member_client, member, group):
     AssemblyFactory(group=group)
     expected_count = count_statements(lambda: list_assemblies(member_client))
     for _ in range(3):

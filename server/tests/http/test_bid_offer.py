@@ -89,7 +89,7 @@ def test_another_members_offer_is_not_found(member_client):
     assert get_offer(member_client, create_contract())["code"] == "quota_not_found"
 
 
-def test_statement_count_does_not_grow_with_the_bids(member_client, contract):
+def test_sql_statement_count_does_not_grow_with_the_bids(member_client, contract):
     path = f"/bids?quotaId={contract.quota_id}"
     assembly = create_bid(contract).assembly
     expected_count = count_statements(lambda: member_client.get(path))

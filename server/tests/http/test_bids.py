@@ -45,7 +45,7 @@ def test_receipt_has_the_value_protocol_and_server_time(member_client, contract,
     bid = post_bid(member_client, contract, assembly).json
 
     assert (bid["status"], bid["valueCents"]) == ("submitted", 25_000_00)
-    assert (bid["protocol"], bid["createdAt"]) == ("1042-117-0001", "2027-01-08T15:00:00+00:00")
+    assert (bid["protocolNumber"], bid["createdAt"]) == ("1042-117-0001", "2027-01-08T15:00:00+00:00")
 
 
 @pytest.mark.parametrize("percent", ["12,5", "12.5"])
@@ -220,7 +220,7 @@ def test_another_members_bid_cannot_be_cancelled(member_client):
 def test_cancelled_bid_is_replaced_under_a_new_protocol(member_client, contract, assembly):
     member_client.post(f"/bids/{create_bid(contract, assembly).id}/cancel")
 
-    assert post_bid(member_client, contract, assembly).json["protocol"] == "1042-117-0002"
+    assert post_bid(member_client, contract, assembly).json["protocolNumber"] == "1042-117-0002"
 
 
 def test_payoff_cancels_the_submitted_bid(contract):

@@ -24,7 +24,7 @@ class BidSchema(ResponseSchema):
     quota_id = fields.UUID(attribute="contract.quota_id")
     assembly_id = fields.UUID()
     assembly_date = fields.AwareDateTime(attribute="assembly.date")
-    protocol = fields.String()
+    protocol_number = fields.String()
     percent = Percent()
     value_cents = fields.Integer(data_key="valueCents")
     status = EnumValue(BidStatus)

@@ -34,7 +34,7 @@ export function BidReceipt({ quota, bid }: { quota: Quota; bid: Bid }): ReactNod
       </View>
       {isAwaitingPayment && <Notice tone="success" icon="trophy-outline" text={t("bids.receipt.awaitingPayment")} />}
       <Divider bold />
-      <DetailRow label={t("bids.details.protocol")} value={bid.protocol} />
+      <DetailRow label={t("bids.details.protocol")} value={bid.protocolNumber} />
       <DetailRow
         label={t("bids.details.quota")}
         value={t("common.quotaLabel", { group: quota.groupCode, number: quota.number })}
