@@ -16,6 +16,7 @@ test("bid form, receipt and cancellation", async ({ app, t }) => {
   const field = app.getField(t("bids.form.label"));
   await app.captureScreen("bid-form-empty", field);
   await field.fill("75");
+  await field.blur();
   await app.captureScreen("bid-form-error", field);
   await app.pressControl("25%", "radio");
   await app.captureScreen("bid-form", field);
@@ -28,9 +29,7 @@ test("bid form, receipt and cancellation", async ({ app, t }) => {
   await app.captureScreen("bid-cancellation", app.getControl(t("bids.cancellation.keep")));
   await expireBidCutoff("1042");
   await app.pressControl(t("bids.cancellation.confirm"));
-  await app.captureScreen("bid-cancellation-refused", app.getText(t("errors.bid_cutoff_passed")));
-  await app.pressControl(t("bids.cancellation.keep"));
-  await app.captureScreen("bid-receipt-after-cutoff", app.getText(t("bids.receipt.cutoffPassed")));
+  await app.captureScreen("bid-cancellation-refused", app.getText(t("bids.receipt.cutoffPassed")));
   await app.pressControl(new RegExp(t("bids.status.cancelled")));
   await app.captureScreen("bid-receipt-cancelled", app.getText(t("bids.receipt.title")));
 });

@@ -5,7 +5,7 @@ import { expect, test } from "../support/fixtures";
 import { runBackOffice } from "../support/server";
 
 // The seed gives the quota two earlier bids.
-const PROTOCOL = "1042-117-0003";
+const PROTOCOL_NUMBER = "1042-117-0003";
 
 async function submitBid(app: AppDriver): Promise<void> {
   await app.signIn("member");
@@ -14,11 +14,11 @@ async function submitBid(app: AppDriver): Promise<void> {
   await app.getField("Percentual do lance").fill("32,5");
   await app.pressControl("Revisar lance");
   await app.pressControl("Ofertar lance de 32,50%");
-  await app.getText(PROTOCOL).waitFor();
+  await app.getText(PROTOCOL_NUMBER).waitFor();
 }
 
 function listBidRows(): Promise<unknown[]> {
-  return executeSql("SELECT status FROM bids WHERE protocol = ?", [PROTOCOL]);
+  return executeSql("SELECT status FROM bids WHERE protocol_number = ?", [PROTOCOL_NUMBER]);
 }
 
 test.describe("in English", () => {
@@ -44,7 +44,7 @@ test("acceptance 5: a cancellation after the cutoff is refused and the bid stays
 
   await app.pressControl("Sim, cancelar");
 
-  await expect(app.getText("O limite para ofertar ou cancelar lances nesta assembleia já passou.")).toBeVisible();
+  await expect(app.getText("O limite para cancelar já passou. Seu lance concorre nesta assembleia.")).toBeVisible();
   expect(await listBidRows()).toEqual([{ status: "submitted" }]);
 });
 
@@ -68,6 +68,6 @@ test("a winning bid's award and payment reach the open statement", async ({ app 
   await runBackOffice("assemblies", "record-result", "1042", await startAssembly("1042"), "--bid", "117", "--yes");
   await expect(app.getText("Parabéns, sua cota foi contemplada!")).toBeVisible();
 
-  await runBackOffice("bids", "record-payment", PROTOCOL);
+  await runBackOffice("bids", "record-payment", PROTOCOL_NUMBER);
   await expect(app.getText("34 de 60 parcelas")).toBeVisible();
 });

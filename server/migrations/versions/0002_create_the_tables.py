@@ -372,7 +372,7 @@ def upgrade() -> None:
         sa.Column("id", mysql.BINARY(length=16), nullable=False),
         sa.Column("contract_id", mysql.BINARY(length=16), nullable=False),
         sa.Column("assembly_id", mysql.BINARY(length=16), nullable=False),
-        sa.Column("protocol", sa.String(length=32), nullable=False),
+        sa.Column("protocol_number", sa.String(length=32), nullable=False),
         sa.Column("percent", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("value_cents", sa.BigInteger(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
@@ -397,7 +397,7 @@ def upgrade() -> None:
             name=op.f("uq_bids_contract_id_assembly_id_submitted_marker"),
         ),
         sa.UniqueConstraint("contract_id", "idempotency_key", name=op.f("uq_bids_contract_id_idempotency_key")),
-        sa.UniqueConstraint("protocol", name=op.f("uq_bids_protocol")),
+        sa.UniqueConstraint("protocol_number", name=op.f("uq_bids_protocol_number")),
     )
     op.create_index(op.f("ix_bids_status"), "bids", ["status"], unique=False)
     op.create_table(

@@ -561,7 +561,7 @@ export type Bid = {
   quotaId: string;
   assemblyId: string;
   assemblyDate: string;
-  protocol: string;
+  protocolNumber: string;
   percent: string;
   valueCents: number;
   status: "submitted" | "cancelled" | "winner" | "lost";

@@ -219,6 +219,18 @@ describe("a submitted bid", () => {
     expect(await screen.findByRole("alert", { name: /limite para ofertar ou cancelar/ })).toBeOnTheScreen();
   });
 
+  test("closes the confirmation once the server reports the cutoff", async () => {
+    const device = await openOffer(submittedOffer);
+    device.api.setError("cancelBid", 409, "bid_cutoff_passed");
+    device.api.setResponse("getBidOffer", buildBidOffer({ submittedBid: { ...submittedBid, isCancellable: false } }));
+
+    await pressControl("Cancelar lance");
+    await pressControl("Sim, cancelar");
+
+    expect(await screen.findByRole("alert", { name: /Seu lance concorre/ })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Sim, cancelar" })).toBeNull();
+  });
+
   test("offers no cancellation after the cutoff", async () => {
     await openOffer(buildBidOffer({ submittedBid: { ...submittedBid, isCancellable: false } }));
 

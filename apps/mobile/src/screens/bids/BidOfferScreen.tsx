@@ -20,6 +20,8 @@ export function BidOfferScreen({ route }: ScreenProps<"BidOffer">): ReactNode {
   const quotaQuery = useQuota(quotaId);
   // The cutoff passes without a live update.
   const offerQuery = useGetBidOfferQuery(quotaId, { refetchOnMountOrArgChange: true });
+  const { terms, bids = [] } = offerQuery.currentData ?? {};
+  const hasReceipt = Boolean(terms?.submittedBid) || bids.some(({ status }) => status === "winner");
   const skeleton = <Skeleton heights={[64, 250, 240]} />;
 
   function renderOffer(quota: Quota, offer: BidOffer): ReactNode {
@@ -43,7 +45,7 @@ export function BidOfferScreen({ route }: ScreenProps<"BidOffer">): ReactNode {
 
   return (
     <Screen>
-      <TopBar title={t(offerQuery.currentData?.terms.submittedBid ? "bids.submittedTitle" : "bids.title")} />
+      <TopBar title={t(hasReceipt ? "bids.submittedTitle" : "bids.title")} />
       <QueryContent query={quotaQuery} skeleton={skeleton}>
         {({ quota }) => (
           <QueryContent query={offerQuery} skeleton={skeleton}>

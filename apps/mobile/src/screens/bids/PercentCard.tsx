@@ -10,13 +10,10 @@ import { Card } from "../../components/Card";
 import { Chip } from "../../components/Chip";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
-import { spacing, typography, useColors } from "../../theme";
+import { radius, spacing, typography, useColors } from "../../theme";
 
 const QUICK_PERCENTS = [10, 25, 50];
-const MAX_TEXT_LENGTH = "100,00%".length;
-const INPUT_FONT_SIZE = 48;
-// The width of a tabular digit of Inter Bold, as a fraction of the font size.
-const DIGIT_WIDTH_RATIO = 0.65;
+const MAX_TEXT_LENGTH = "100,00".length;
 
 interface PercentCardProps {
   control: Control<BidValues>;
@@ -35,8 +32,6 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
 
   const percent = parsePercent(value);
   const formatInput = (inputPercent: string): string => formatPercent(inputPercent).replace("%", "");
-  const placeholder = formatInput("0");
-  const inputWidth = Math.max(2, (value || placeholder).length) * INPUT_FONT_SIZE * DIGIT_WIDTH_RATIO;
   const limits = { min: formatPercent(terms.minPercent), max: formatPercent(terms.maxPercent) };
   const rangeText = t("bids.form.range", limits);
   const quickChoices = [
@@ -57,7 +52,7 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
           {t("bids.form.creditValue", { amount: formatCurrency(quota.plan.creditValue) })}
         </Text>
       </View>
-      <View style={[styles.field, { borderBottomColor: error ? colors.error : colors.outline }]}>
+      <View style={[styles.field, { borderColor: error ? colors.error : colors.outline }]}>
         <TextInput
           ref={ref}
           aria-label={t("bids.form.label")}
@@ -66,12 +61,12 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
           onBlur={onBlur}
           inputMode="decimal"
           maxLength={MAX_TEXT_LENGTH}
-          placeholder={placeholder}
+          placeholder={formatInput("0")}
           placeholderTextColor={colors.outline}
           cursorColor={colors.primary}
           allowFontScaling={false}
           selectTextOnFocus
-          style={[styles.input, { width: inputWidth, color: error ? colors.error : colors.text }]}
+          style={[styles.input, { color: error ? colors.error : colors.text }]}
         />
         <Text variant="display" color="textSecondary" allowFontScaling={false} aria-hidden>
           %
@@ -108,13 +103,20 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.md },
-  field: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm, borderBottomWidth: 1 },
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: spacing.xs,
+    paddingRight: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
   input: {
-    height: 60,
+    width: 184,
+    height: 68,
     padding: 0,
     fontFamily: typography.display.fontFamily,
-    fontSize: INPUT_FONT_SIZE,
-    fontVariant: ["tabular-nums"],
+    fontSize: 48,
     textAlign: "center",
     includeFontPadding: false,
   },

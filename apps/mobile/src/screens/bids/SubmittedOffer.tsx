@@ -42,7 +42,13 @@ export function SubmittedOffer({ quota, offer, header, bid, onRefresh }: Submitt
     <>
       <ScrollContent onRefresh={onRefresh}>
         {header}
-        {!bid.isCancellable && <Notice icon="lock-clock" text={t("bids.receipt.cutoffPassed")} />}
+        {!bid.isCancellable && (
+          <Notice
+            tone={cancellation.error ? "error" : "info"}
+            icon="lock-clock"
+            text={t("bids.receipt.cutoffPassed")}
+          />
+        )}
         <Card>
           <BidReceipt quota={quota} bid={bid} />
         </Card>
@@ -68,7 +74,8 @@ export function SubmittedOffer({ quota, offer, header, bid, onRefresh }: Submitt
         isLoading={cancellation.isRunning}
         error={cancellation.error}
         onConfirm={cancellation.run}
-        {...cancellationDialog.props}
+        isVisible={cancellationDialog.props.isVisible && bid.isCancellable}
+        onDismiss={cancellationDialog.close}
       />
     </>
   );

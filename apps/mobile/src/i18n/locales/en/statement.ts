@@ -45,9 +45,8 @@ export const statement: Translations["statement"] = {
     paymentUnderReview: "Payment under review: {{amount}}",
   },
   award: {
-    title: "Congratulations, your quota was awarded!",
-    message: "Group {{group}}, quota {{number}}, at the assembly of {{date}}.",
-    viewQuota: "View the quota",
+    title: "Your quota was awarded!",
+    message: "Group {{group}}, quota {{number}}, on {{date}}",
   },
   actions: {
     pay: "Pay",

@@ -44,8 +44,7 @@ export const statement = {
   },
   award: {
     title: "Parabéns, sua cota foi contemplada!",
-    message: "Grupo {{group}}, cota {{number}}, na assembleia de {{date}}.",
-    viewQuota: "Ver a cota",
+    message: "Grupo {{group}}, cota {{number}}, em {{date}}",
   },
   actions: {
     pay: "Pagar",
