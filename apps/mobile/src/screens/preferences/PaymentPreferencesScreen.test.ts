@@ -51,6 +51,14 @@ test("a member with nothing to pay sees the empty state", async () => {
   expect(await screen.findByText("Nenhuma cota a pagar")).toBeOnTheScreen();
 });
 
+test("the empty state leads to the statement", async () => {
+  await openPreferences([]);
+
+  await pressControl("Ver minhas cotas");
+
+  expect(await screen.findByRole("tab", { name: "Cotas" })).toBeSelected();
+});
+
 test("preferences open from the cache offline and cannot be changed", async () => {
   const device = await openPreferences([digitalPreferences]);
   await flushTimers();

@@ -10,8 +10,9 @@ import { EmptyState } from "../../components/states/EmptyState";
 import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
+import type { ScreenProps } from "../../navigation/types";
 
-export function PaymentPreferencesScreen(): ReactNode {
+export function PaymentPreferencesScreen({ navigation }: ScreenProps<"PaymentPreferences">): ReactNode {
   const { t } = useTranslation();
   const query = useListPaymentPreferencesQuery();
 
@@ -27,6 +28,10 @@ export function PaymentPreferencesScreen(): ReactNode {
                 icon="bank-outline"
                 title={t("preferences.empty.title")}
                 message={t("preferences.empty.message")}
+                action={{
+                  label: t("preferences.empty.viewQuotas"),
+                  onPress: () => navigation.popTo("MemberTabs", { screen: "Statement" }),
+                }}
               />
             )}
             {items.map((preferences) => (

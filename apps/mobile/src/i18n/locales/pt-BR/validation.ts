@@ -4,7 +4,7 @@ export const validation = {
   cpf: "CPF inválido. Confira os 11 dígitos.",
   cep: "O CEP tem 8 dígitos.",
   bankCode: "O código do banco tem 3 dígitos.",
-  accountDigit: "0 a 9, X ou P.",
+  accountDigit: "0 a 9, X\u00A0ou\u00A0P.",
   email: "Digite um e-mail válido.",
   phone: "Digite o DDD e o número.",
   passwordTooShort: "Use pelo menos 8 caracteres.",
