@@ -1,10 +1,12 @@
-import { flushTimers, pressControl, renderApp, restartApp, setOnline } from "@cotalume/fakes/app";
+import { flushTimers, pressControl, renderApp, restartApp, setAppState, setOnline } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
 import { onlineAssembly } from "@cotalume/fakes/fixtures/assemblies";
 import { buildPage } from "@cotalume/fakes/fixtures/pagination";
 import { assemblyReminder, dueReminder } from "@cotalume/fakes/fixtures/reminders";
 import { member, seller, userWithBothProfiles } from "@cotalume/fakes/fixtures/users";
 import { act, screen } from "@testing-library/react-native";
+
+import { writeLockChoice } from "../store/lockChoices";
 
 const QUOTA_TARGET = { quotaId: dueReminder.quotaId };
 
@@ -197,5 +199,44 @@ describe("a tap", () => {
     await act(() => device.notifications.tapNotification({ url: "https://example.com" }));
 
     expect(screen.getByText("Minhas cotas")).toBeOnTheScreen();
+  });
+});
+
+describe("a tap behind the biometric lock opens the quota after the unlock", () => {
+  let device;
+
+  beforeEach(async () => {
+    device = new FakeDevice(member);
+    await writeLockChoice(device.secureStorage, member.id, true);
+  });
+
+  async function unlockApp() {
+    device.biometrics.result = "success";
+    await pressControl("Desbloquear");
+    await flushTimers();
+  }
+
+  test("at a cold start", async () => {
+    device.biometrics.result = "cancelled";
+    device.notifications.tapNotification(QUOTA_TARGET);
+    await launchApp(device);
+
+    await unlockApp();
+
+    expect(await findQuotaTitle()).toBeOnTheScreen();
+  });
+
+  test("on returning from the background", async () => {
+    await launchApp(device);
+    device.biometrics.result = "cancelled";
+    await setAppState("background");
+    jest.setSystemTime(Date.parse(dueReminder.fireAt));
+    await act(() => device.notifications.tapNotification(QUOTA_TARGET));
+    await setAppState("active");
+    await flushTimers();
+
+    await unlockApp();
+
+    expect(await findQuotaTitle()).toBeOnTheScreen();
   });
 });
