@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
 import type { SlipSummary } from "../../api";
 import { Amount } from "../../components/Amount";
@@ -10,6 +9,7 @@ import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { StatusLabel } from "../../components/StatusBadge";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 
 const TYPE_ICONS: Record<SlipSummary["type"], IconName> = {
   open: "barcode",
