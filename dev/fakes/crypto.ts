@@ -21,6 +21,8 @@ function decryptBytes(ciphertext: Uint8Array, key: string): Buffer<ArrayBuffer> 
 export const nodeCrypto: CryptoService = {
   generateId: () => randomUUID(),
   generateKey: async () => randomBytes(32).toString("base64"),
+  encryptBytes: async (bytes, key) => Uint8Array.from(encryptBytes(bytes, key)),
+  decryptBytes: async (ciphertext, key) => Uint8Array.from(decryptBytes(ciphertext, key)),
   encryptText: async (text, key) => encryptBytes(Buffer.from(text), key).toString("base64"),
   decryptText: async (ciphertext, key) => decryptBytes(Buffer.from(ciphertext, "base64"), key).toString(),
 };

@@ -29,6 +29,8 @@ async function decryptBytes(ciphertext: Uint8Array<ArrayBuffer>, key: string): P
 export const browserCrypto: CryptoService = {
   generateId: () => crypto.randomUUID(),
   generateKey: async () => encodeBase64(crypto.getRandomValues(new Uint8Array(32))),
+  encryptBytes,
+  decryptBytes,
   encryptText: async (text, key) => encodeBase64(await encryptBytes(new TextEncoder().encode(text), key)),
   decryptText: async (ciphertext, key) => new TextDecoder().decode(await decryptBytes(decodeBase64(ciphertext), key)),
 };

@@ -5,9 +5,14 @@ import type { DeviceServices } from "@cotalume/mobile/src/device/services";
 import { browserBiometrics } from "./biometrics";
 import { browserConnectivity } from "./connectivity";
 import { browserCrypto } from "./crypto";
+import { browserDatePicker } from "./datePicker";
+import { browserDocumentPicker } from "./documentPicker";
+import { browserFileStorage } from "./fileStorage";
 import { browserNotifications } from "./notifications";
 import { browserPdfFiles } from "./pdfFiles";
 import { createBrowserStorage } from "./storage";
+import { browserTemporaryFiles } from "./temporaryFiles";
+import { browserUploads } from "./uploads";
 
 // The end-to-end tests run their own API and name its port in the page's address.
 const apiPort = new URLSearchParams(location.search).get("apiPort") ?? process.env.EXPO_PUBLIC_API_PORT;
@@ -18,7 +23,10 @@ export const browserServices: DeviceServices = {
   clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
   connectivity: browserConnectivity,
   crypto: browserCrypto,
+  datePicker: browserDatePicker,
   deviceInfo: { name: "Navegador", appVersion: appConfig.expo.version, languageTag: navigator.language },
+  documentPicker: browserDocumentPicker,
+  fileStorage: browserFileStorage,
   haptics: { playSuccess: () => undefined },
   links: { openUrl: async (url) => void window.open(url) },
   liveUpdates: createSocketLiveUpdates(baseUrl),
@@ -28,4 +36,6 @@ export const browserServices: DeviceServices = {
   server: { baseUrl },
   splashScreen: { hide: () => undefined },
   storage: createBrowserStorage("storage:"),
+  temporaryFiles: browserTemporaryFiles,
+  uploads: browserUploads,
 };

@@ -10,6 +10,9 @@ test("portfolio", async ({ app, t }) => {
 
   await app.pressControl(/Marina Albuquerque/);
   await app.captureScreen("portfolio-client", app.getText(t("portfolio.soldQuotas")));
+  await app.pressControl(t("portfolio.sendSlip.action"));
+  await app.captureScreen("portfolio-send-slip", app.getText(t("portfolio.sendSlip.title")));
+  await app.pressControl(t("common.cancel"));
   await app.openQuota("2087");
   await app.captureScreen("portfolio-client-quota", app.getControl(t("statement.installments.filters.all"), "radio"));
   await app.pressControl(t("common.back"));

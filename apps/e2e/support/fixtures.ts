@@ -6,6 +6,7 @@ import path from "node:path";
 
 import { AppDriver } from "./AppDriver";
 import { ROOT_DIRECTORY } from "./environment";
+import { SaleDriver } from "./SaleDriver";
 import { resetServer } from "./server";
 
 export { expect } from "@playwright/test";
@@ -13,7 +14,7 @@ export { default as credentials } from "../../../dev/seed/logins.json";
 
 const SAFE_AREA_INSETS = { top: 28, bottom: 16 };
 
-export const test = baseTest.extend<{ t: TFunction; app: AppDriver }>({
+export const test = baseTest.extend<{ t: TFunction; app: AppDriver; seller: SaleDriver }>({
   /** The app's translations in the project's language. */
   t: ({ locale }, provide) => provide(createI18n(resolveLanguage(locale ?? "")).t),
 
@@ -25,4 +26,6 @@ export const test = baseTest.extend<{ t: TFunction; app: AppDriver }>({
     const variant = project.name.replace("screenshots-", "");
     await provide(new AppDriver(page, t, path.join(ROOT_DIRECTORY, "screenshots", variant)));
   },
+
+  seller: ({ app, page, t }, provide) => provide(new SaleDriver(app, page, t)),
 });

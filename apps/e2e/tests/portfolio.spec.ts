@@ -2,6 +2,7 @@ import type { APIRequestContext } from "@playwright/test";
 
 import { API_URL } from "../support/environment";
 import { credentials, expect, test } from "../support/fixtures";
+import { waitForEmail } from "../support/mail";
 
 async function getAuthorizationHeader(request: APIRequestContext, cpf: string): Promise<Record<string, string>> {
   const data = { identifier: cpf, password: credentials.password, deviceName: "Test" };
@@ -26,4 +27,16 @@ test("a search without accents finds a client", async ({ app }) => {
   await app.getField("Nome, CPF ou cota").fill("tomas sa");
 
   await expect(app.getText("Tomás Sá")).toBeVisible();
+});
+
+test("a slip sent from the portfolio reaches the client's registered address", async ({ app }) => {
+  await app.signIn("seller");
+  await app.pressControl("Carteira", "tab");
+  await app.pressControl(/Marina Albuquerque/);
+
+  await app.pressControl("Enviar boleto");
+  await app.pressControl("Enviar por e-mail");
+
+  const email = await waitForEmail(credentials.logins.member.email, /boleto/i);
+  expect(email.attachmentNames).toHaveLength(1);
 });

@@ -12,6 +12,8 @@ interface Session {
   pendingRefresh?: Promise<void>;
 }
 
+export type SendRequest = <Data>(config: AxiosRequestConfig) => Promise<Data>;
+
 /** A response arrived after its session ended, and was discarded. */
 export class SessionEndedError extends Error {}
 
@@ -88,6 +90,15 @@ export class ApiClient {
       await this.refreshTokens();
       return this.sendInSession(session, config);
     }
+  }
+
+  /** For work that spans several requests: none of them is sent once the current session has ended. */
+  bindToSession(): SendRequest {
+    const session = this.session;
+    return async (config) => {
+      this.assertCurrentSession(session);
+      return this.sendRequest(config);
+    };
   }
 
   /** Concurrent callers share one request, because the server revokes a session that reuses an old refresh token. */

@@ -33,6 +33,11 @@ export function Chip({ label, isSelected, trailingIcon, ...props }: ChipProps): 
   );
 }
 
+/** A few chips, which wrap. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
 /** A row of chips that scrolls to the edges of the screen. */
 export function FilterChips<Value extends string>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
   return (
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.chip,
   },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, marginVertical: -spacing.xs },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,34 +1,26 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { mergePages, type Page } from "../api/pagination";
-import type { QueryResult } from "../api/queryResult";
-import { spacing, useColors } from "../theme";
+import { mergePages } from "../api/pagination";
+import type { PagedQueryResult } from "../api/queryResult";
+import { spacing } from "../theme";
 import { CardList, type CardListProps } from "./CardList";
 import { QueryContent } from "./states/QueryContent";
 import { ListSkeleton } from "./states/Skeleton";
+import { Spinner } from "./states/Spinner";
 
 interface PagedListProps<Item> extends Pick<CardListProps<Item>, "renderRow" | "emptyContent"> {
-  query: QueryResult<{ pages: Page<Item>[] }> & {
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage(): unknown;
-  };
+  query: PagedQueryResult<Item>;
 }
 
 /** A `<CardList>` over an infinite query, with its loading and error states. */
 export function PagedList<Item extends { id: string }>({ query, ...listProps }: PagedListProps<Item>): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const spinner = <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} style={styles.spinner} />;
-
   return (
     <QueryContent query={query} skeleton={<ListSkeleton />}>
       {({ pages }) => (
         <CardList
           items={mergePages(pages)}
-          footer={query.isFetchingNextPage ? spinner : undefined}
+          footer={query.isFetchingNextPage ? <Spinner style={styles.spinner} /> : undefined}
           onRefresh={query.refetch}
           onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
           {...listProps}

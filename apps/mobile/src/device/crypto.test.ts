@@ -1,4 +1,5 @@
 import { nodeCrypto } from "@cotalume/fakes/crypto";
+import { photoBytes } from "@cotalume/fakes/fixtures/sales";
 
 import { nativeCrypto } from "./crypto";
 
@@ -52,4 +53,16 @@ test("rejects a ciphertext of another key", async () => {
   const ciphertext = await nativeCrypto.encryptText(TEXT, await nativeCrypto.generateKey());
 
   await expect(nativeCrypto.decryptText(ciphertext, await nativeCrypto.generateKey())).rejects.toThrow();
+});
+
+test("encrypts bytes as standard AES-GCM", async () => {
+  const key = await nativeCrypto.generateKey();
+
+  expect(await nodeCrypto.decryptBytes(await nativeCrypto.encryptBytes(photoBytes, key), key)).toEqual(photoBytes);
+});
+
+test("decrypts standard AES-GCM to bytes", async () => {
+  const key = await nativeCrypto.generateKey();
+
+  expect(await nativeCrypto.decryptBytes(await nodeCrypto.encryptBytes(photoBytes, key), key)).toEqual(photoBytes);
 });

@@ -1,5 +1,7 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from "expo-crypto";
 
+import type { Bytes } from "../lib/documents";
+
 /** AES-256-GCM. Keys are base64; a ciphertext is the nonce, the encrypted bytes and the tag. */
 export interface CryptoService {
   generateId(): string;
@@ -8,6 +10,9 @@ export interface CryptoService {
   encryptText(text: string, key: string): Promise<string>;
   /** Rejects if `ciphertext` was altered or encrypted with another key. */
   decryptText(ciphertext: string, key: string): Promise<string>;
+  encryptBytes(bytes: Bytes, key: string): Promise<Bytes>;
+  /** Rejects as `decryptText` does. */
+  decryptBytes(ciphertext: Bytes, key: string): Promise<Bytes>;
 }
 
 function importKey(key: string): Promise<AESEncryptionKey> {
@@ -30,5 +35,14 @@ export const nativeCrypto: CryptoService = {
   async decryptText(ciphertext, key) {
     const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), await importKey(key));
     return new TextDecoder().decode(bytes);
+  },
+
+  async encryptBytes(bytes, key) {
+    const sealedData = await aesEncryptAsync(bytes, await importKey(key));
+    return new Uint8Array(await sealedData.combined());
+  },
+
+  async decryptBytes(ciphertext, key) {
+    return new Uint8Array(await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), await importKey(key)));
   },
 };

@@ -2,7 +2,10 @@ import { nativeBiometrics } from "./biometrics";
 import { nativeClipboard } from "./clipboard";
 import { createNativeConnectivity } from "./connectivity";
 import { nativeCrypto } from "./crypto";
+import { nativeDatePicker } from "./datePicker";
 import { getNativeDeviceInfo } from "./deviceInfo";
+import { nativeDocumentPicker } from "./documentPicker";
+import { nativeFileStorage } from "./fileStorage";
 import { nativeHaptics } from "./haptics";
 import { nativeLinks } from "./links";
 import { createSocketLiveUpdates } from "./liveUpdates";
@@ -12,6 +15,8 @@ import { getApiBaseUrl } from "./server";
 import type { DeviceServices } from "./services";
 import { nativeSplashScreen } from "./splashScreen";
 import { nativeSecureStorage, nativeStorage } from "./storage";
+import { nativeTemporaryFiles } from "./temporaryFiles";
+import { nativeUploads } from "./uploads";
 
 export function createNativeServices(): DeviceServices {
   const baseUrl = getApiBaseUrl();
@@ -20,7 +25,10 @@ export function createNativeServices(): DeviceServices {
     clipboard: nativeClipboard,
     connectivity: createNativeConnectivity(baseUrl),
     crypto: nativeCrypto,
+    datePicker: nativeDatePicker,
     deviceInfo: getNativeDeviceInfo(),
+    documentPicker: nativeDocumentPicker,
+    fileStorage: nativeFileStorage,
     haptics: nativeHaptics,
     links: nativeLinks,
     liveUpdates: createSocketLiveUpdates(baseUrl),
@@ -30,5 +38,7 @@ export function createNativeServices(): DeviceServices {
     server: { baseUrl },
     splashScreen: nativeSplashScreen,
     storage: nativeStorage,
+    temporaryFiles: nativeTemporaryFiles,
+    uploads: nativeUploads,
   };
 }

@@ -4,7 +4,10 @@ import type { Biometrics } from "./biometrics";
 import type { Clipboard } from "./clipboard";
 import type { Connectivity } from "./connectivity";
 import type { CryptoService } from "./crypto";
+import type { DatePicker } from "./datePicker";
 import type { DeviceInfo } from "./deviceInfo";
+import type { DocumentPicker } from "./documentPicker";
+import type { FileStorage } from "./fileStorage";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
 import type { LiveUpdates } from "./liveUpdates";
@@ -13,6 +16,8 @@ import type { PdfFiles } from "./pdfFiles";
 import type { ServerConnection } from "./server";
 import type { SplashScreen } from "./splashScreen";
 import type { KeyValueStorage, SecureStorage } from "./storage";
+import type { TemporaryFiles } from "./temporaryFiles";
+import type { Uploads } from "./uploads";
 
 /** Everything that the app needs from the phone. Each entry point passes its own implementation to `<App>`. */
 export interface DeviceServices {
@@ -20,7 +25,10 @@ export interface DeviceServices {
   clipboard: Clipboard;
   connectivity: Connectivity;
   crypto: CryptoService;
+  datePicker: DatePicker;
   deviceInfo: DeviceInfo;
+  documentPicker: DocumentPicker;
+  fileStorage: FileStorage;
   haptics: Haptics;
   links: Links;
   liveUpdates: LiveUpdates;
@@ -30,6 +38,8 @@ export interface DeviceServices {
   server: ServerConnection;
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
+  temporaryFiles: TemporaryFiles;
+  uploads: Uploads;
 }
 
 export const ServicesContext = createContext<DeviceServices | null>(null);

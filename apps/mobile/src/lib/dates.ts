@@ -6,6 +6,12 @@ const BRASILIA_ZONE = "UTC-3";
 /** A calendar day ("2027-01-15"), an ISO instant, or milliseconds since the epoch. */
 export type DateValue = string | number;
 
+/** Two calendar days, both included. */
+export interface Period {
+  startDate: string;
+  endDate: string;
+}
+
 /** An instant is converted to Brasília time; a calendar day keeps its date in every device time zone. */
 export function parseDateTime(value: DateValue): DateTime {
   return typeof value === "number"
@@ -29,4 +35,9 @@ export function getToday(): string {
 /** Returns the first calendar day of the month that is `monthOffset` months after that of `value`. */
 export function getMonthStart(value: DateValue, monthOffset = 0): string {
   return getCalendarDay(parseDateTime(value).startOf("month").plus({ months: monthOffset }).toMillis());
+}
+
+/** Returns a calendar day. */
+export function addDays(value: DateValue, days: number): string {
+  return getCalendarDay(parseDateTime(value).plus({ days }).toMillis());
 }

@@ -23,7 +23,7 @@ function isValidCpf(digits: string): boolean {
   return digits.slice(9) === checkDigits && new Set(digits).size > 1;
 }
 
-export function buildTextSchema(maxLength: number): z.ZodString {
+function buildTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1, "required").max(maxLength, "tooLong");
 }
 
@@ -84,3 +84,5 @@ export const contactSchema = z.object({
 });
 
 export type ContactValues = z.infer<typeof contactSchema>;
+
+export const saleClientSchema = z.object({ name: buildTextSchema(120), cpf: cpfSchema, ...contactSchema.shape });

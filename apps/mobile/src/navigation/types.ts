@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { SlipSelection } from "../api";
+import type { Period } from "../lib/dates";
+import type { SaleDocument, SaleStatus } from "../store/localSale";
 
 export type MemberTabParamList = {
   Statement: undefined;
@@ -12,6 +14,8 @@ export type MemberTabParamList = {
 };
 
 export type SellerTabParamList = {
+  Home: undefined;
+  Sales: { status?: SaleStatus; period?: Period } | undefined;
   Portfolio: undefined;
   Account: undefined;
 };
@@ -40,6 +44,14 @@ export type StackParamList = {
 
   SellerTabs: NavigatorScreenParams<SellerTabParamList> | undefined;
   ClientStatement: { clientId: string };
+  ReservationList: undefined;
+  ReservationDetail: { reservationId: string };
+  /** With `saleId`, the new reservation leads back into that sale's wizard. */
+  NewReservation: { saleId: string } | undefined;
+  /** Without `saleId`, it starts a new sale. `reservationId` is selected in the first step. */
+  SaleWizard: { saleId?: string; reservationId?: string } | undefined;
+  SaleDetail: { saleId: string };
+  DocumentPreview: { document: SaleDocument };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;

@@ -6,6 +6,7 @@ import { createKeyLoader } from "./encryptedStorage";
 import type { ThunkDependencies } from "./hooks";
 import { LOCK_CHOICES_KEY } from "./lockChoices";
 import { createRootReducer } from "./rootReducer";
+import { SaleRepository } from "./saleRepository";
 import { endSession, restoreSession, SESSION_USER_ID_KEY } from "./sessionThunks";
 import { ApiClient, TOKENS_STORAGE_KEY } from "../api/client";
 import type { DeviceServices } from "../device/services";
@@ -38,6 +39,7 @@ export async function createAppStore(services: DeviceServices): Promise<Store> {
   const dependencies: ThunkDependencies = {
     services,
     client: new ApiClient(services.server, services.secureStorage, () => void store.dispatch(endSession("revoked"))),
+    saleRepository: new SaleRepository(services),
     flushState: () => persistor.flush(),
   };
 

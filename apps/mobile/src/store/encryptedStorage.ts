@@ -1,5 +1,6 @@
 import type { DeviceServices } from "../device/services";
 import type { SecureStorage } from "../device/storage";
+import { createSerialQueue } from "../lib/serialQueue";
 
 type StorageServices = Pick<DeviceServices, "crypto" | "secureStorage" | "storage">;
 
@@ -29,14 +30,8 @@ export function createEncryptedStorage(
   { crypto, storage }: StorageServices,
   loadKey: () => Promise<string>,
 ): SecureStorage {
-  let lastWrite: Promise<unknown> = Promise.resolve();
-
   // Encrypting a large value takes longer than a small one, so without a queue an older write could finish last.
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = lastWrite.then(write, write);
-    lastWrite = result;
-    return result;
-  }
+  const enqueueWrite = createSerialQueue();
 
   return {
     async getItem(key) {

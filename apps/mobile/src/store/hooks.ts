@@ -2,11 +2,13 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit
 import { useDispatch, useSelector } from "react-redux";
 
 import type { createRootReducer } from "./rootReducer";
+import type { SaleRepository } from "./saleRepository";
 import type { ApiClient } from "../api/client";
 import type { DeviceServices } from "../device/services";
 
 export interface ThunkDependencies {
   client: ApiClient;
+  saleRepository: SaleRepository;
   services: DeviceServices;
   /** Resolves when every pending state change is in storage. */
   flushState(): Promise<void>;

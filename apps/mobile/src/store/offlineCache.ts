@@ -11,6 +11,8 @@ const PERSISTED_ENDPOINTS = new Set<string>([
   "getBidOffer",
   "getClientStatement",
   "getDetails",
+  "getSale",
+  "getSellerSummary",
   "getSlip",
   "getStatement",
   "listAssemblyPages",
@@ -18,6 +20,8 @@ const PERSISTED_ENDPOINTS = new Set<string>([
   "listInstallments",
   "listPaymentPreferences",
   "listReminders",
+  "listReservationPages",
+  "listSalePages",
   "listSlipPages",
 ] satisfies (keyof typeof api.endpoints)[]);
 

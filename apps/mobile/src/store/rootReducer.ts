@@ -4,8 +4,10 @@ import { createTransform, persistReducer, type Storage } from "redux-persist";
 import { api } from "../api";
 import { connectivitySlice } from "./connectivitySlice";
 import { createEncryptedStorage } from "./encryptedStorage";
+import { localSalesSlice } from "./localSalesSlice";
 import { lockSlice } from "./lockSlice";
 import { selectPersistedEntries } from "./offlineCache";
+import { outboxSlice } from "./outboxSlice";
 import { remindersSlice } from "./remindersSlice";
 import { sessionSlice } from "./sessionSlice";
 import { settingsSlice } from "./settingsSlice";
@@ -50,6 +52,8 @@ export function createRootReducer(services: DeviceServices, cacheKey: string) {
       remindersSlice.reducer,
     ),
     connectivity: connectivitySlice.reducer,
+    localSales: localSalesSlice.reducer,
+    outbox: outboxSlice.reducer,
     snackbar: snackbarSlice.reducer,
   });
 }

@@ -35,6 +35,7 @@ export function endSession(reason: SessionEndReason): AppThunk {
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     services.pdfFiles.deleteAll();
+    services.temporaryFiles.deleteAll();
     await Promise.all([tokenRemoval, userIdRemoval, services.notifications.deleteAll(), flushState()]);
   };
 }

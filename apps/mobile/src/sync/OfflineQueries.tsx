@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 
 import {
   type User,
@@ -6,6 +6,7 @@ import {
   useGetBalanceHistoryQuery,
   useGetBidOfferQuery,
   useGetDetailsQuery,
+  useGetSellerSummaryQuery,
   useGetSlipQuery,
   useGetStatementQuery,
   useGetUserQuery,
@@ -14,8 +15,11 @@ import {
   useListInstallmentsQuery,
   useListPaymentPreferencesQuery,
   useListRemindersQuery,
+  useListReservationPagesInfiniteQuery,
+  useListSalePagesInfiniteQuery,
   useListSlipPagesInfiniteQuery,
 } from "../api";
+import { ACTIVE_RESERVATION_LIST } from "../store/sellerCache";
 
 export const DEFAULT_CLIENT_LIST = { search: "", filter: "all", sort: "overdue" } as const;
 
@@ -57,6 +61,20 @@ function MemberQueries(): ReactNode {
 
 function SellerQueries(): ReactNode {
   useListClientPagesInfiniteQuery(DEFAULT_CLIENT_LIST, SYNC_OPTIONS);
+  useGetSellerSummaryQuery(undefined, SYNC_OPTIONS);
+  useListSalePagesInfiniteQuery({}, SYNC_OPTIONS);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = useListReservationPagesInfiniteQuery(
+    ACTIVE_RESERVATION_LIST,
+    SYNC_OPTIONS,
+  );
+
+  // An offline sale can use any active reservation, so every page is fetched.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) {
+      void fetchNextPage();
+    }
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+
   return null;
 }
 

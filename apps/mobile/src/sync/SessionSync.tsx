@@ -4,6 +4,7 @@ import type { User } from "../api";
 import { connectLiveUpdates } from "./liveUpdates";
 import { OfflineQueries } from "./OfflineQueries";
 import { ReminderSync } from "./ReminderSync";
+import { SaleOutbox } from "./SaleOutbox";
 import { useLockChoiceSync } from "./useLockChoiceSync";
 import { useAppDispatch } from "../store/hooks";
 
@@ -17,6 +18,7 @@ export function SessionSync({ user }: { user: User }): ReactNode {
     <>
       <OfflineQueries user={user} />
       {user.roles.includes("member") && <ReminderSync userId={user.id} />}
+      {user.roles.includes("seller") && <SaleOutbox sellerId={user.id} />}
     </>
   );
 }

@@ -68,12 +68,20 @@ export function ListSkeleton(): ReactNode {
   );
 }
 
-/** The placeholder for the figures of a `<BrandHeader>`. */
-export function HeaderSkeleton(): ReactNode {
+export function HeaderFigureSkeleton(): ReactNode {
   return (
     <>
       <Shape width="45%" height={14} color="headerContainer" />
       <Shape width="70%" height={32} color="headerContainer" />
+    </>
+  );
+}
+
+/** The placeholder for the figures of a `<BrandHeader>`. */
+export function HeaderSkeleton(): ReactNode {
+  return (
+    <>
+      <HeaderFigureSkeleton />
       <Shape width="90%" height={32} color="headerContainer" />
     </>
   );

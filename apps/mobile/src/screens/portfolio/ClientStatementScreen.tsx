@@ -2,12 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { type Client, useGetClientStatementQuery } from "../../api";
+import { SendSlipButton } from "./SendSlipButton";
+import { type Client, type Quota, useGetClientStatementQuery } from "../../api";
 import { Avatar } from "../../components/Avatar";
+import { IconButton } from "../../components/IconButton";
 import { BrandHeader } from "../../components/layout/BrandHeader";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TopBar } from "../../components/layout/TopBar";
+import { Notice } from "../../components/Notice";
 import { SectionHeader } from "../../components/SectionHeader";
 import { PositionFigures } from "../../components/statement/PositionFigures";
 import { QuotaCard } from "../../components/statement/QuotaCard";
@@ -15,8 +18,9 @@ import { StatementSkeleton } from "../../components/statement/StatementSkeleton"
 import { QueryContent } from "../../components/states/QueryContent";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { Text } from "../../components/Text";
+import { useOpenUrl } from "../../hooks/useOpenUrl";
 import { formatCpf } from "../../lib/masks";
-import { getInitials } from "../../lib/names";
+import { getFirstName, getInitials } from "../../lib/names";
 import type { ScreenProps } from "../../navigation/types";
 import { spacing } from "../../theme";
 
@@ -34,6 +38,21 @@ function ClientIdentity({ client }: { client: Client }): ReactNode {
   );
 }
 
+function CallButton({ client: { name, phone } }: { client: Client }): ReactNode {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const label = t("portfolio.call", { name: getFirstName(name) });
+  return (
+    phone !== null && (
+      <IconButton icon="phone-outline" label={label} color="onHeader" onPress={() => openUrl(`tel:+55${phone}`)} />
+    )
+  );
+}
+
+function hasPayableInstallments(quota: Quota): boolean {
+  return quota.overdueCount > 0 || quota.nextInstallment !== null;
+}
+
 export function ClientStatementScreen({ navigation, route }: ScreenProps<"ClientStatement">): ReactNode {
   const { t } = useTranslation();
   const { clientId } = route.params;
@@ -41,7 +60,11 @@ export function ClientStatementScreen({ navigation, route }: ScreenProps<"Client
 
   return (
     <Screen tone="brand">
-      <TopBar tone="brand" title={t("portfolio.clientStatement")} />
+      <TopBar
+        tone="brand"
+        title={t("portfolio.clientStatement")}
+        trailing={query.currentData && <CallButton client={query.currentData.client} />}
+      />
       <QueryContent query={query} skeleton={<StatementSkeleton />}>
         {({ client, statement }) => (
           <ScrollContent
@@ -53,12 +76,17 @@ export function ClientStatementScreen({ navigation, route }: ScreenProps<"Client
               </BrandHeader>
             }
           >
-            <StaleDataNotice query={query} />
+            <StaleDataNotice query={query} offlineReason={t("portfolio.offlineReason")} />
+            {client.email === null && <Notice icon="email-off-outline" text={t("errors.client_email_missing")} />}
             <SectionHeader title={t("portfolio.soldQuotas")} />
             {statement.quotas.map((quota) => (
               <QuotaCard
                 key={quota.id}
                 quota={quota}
+                action={
+                  client.email !== null &&
+                  hasPayableInstallments(quota) && <SendSlipButton quota={quota} clientEmail={client.email} />
+                }
                 onPress={() => navigation.navigate("QuotaDetail", { quotaId: quota.id, clientId })}
               />
             ))}

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { PaymentCard } from "./PaymentCard";
 import { SlipBreakdown } from "./SlipBreakdown";
-import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
 import { SlipStatusNotice } from "./SlipStatusNotice";
 import { type Slip, useGetSlipQuery } from "../../api";
 import { HeadlineAmount } from "../../components/Amount";
@@ -12,32 +10,33 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { DetailRow } from "../../components/DetailRow";
 import { ActionBar } from "../../components/layout/ActionBar";
+import { Headline } from "../../components/layout/Headline";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TopBar } from "../../components/layout/TopBar";
 import { Notice } from "../../components/Notice";
+import { SLIP_APPEARANCES, useSlipDateText } from "../../components/slipStatus";
 import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { StatusBadge } from "../../components/StatusBadge";
-import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
 import { formatCnpj } from "../../lib/masks";
 import type { ScreenProps } from "../../navigation/types";
-import { spacing } from "../../theme";
 
 function SlipHeadline({ slip }: { slip: Slip }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const dateText = useSlipDateText(slip);
   return (
-    <View accessible style={styles.headline}>
-      <StatusBadge label={t(`slips.status.${slip.status}`)} {...SLIP_APPEARANCES[slip.status]} />
+    <Headline
+      badge={<StatusBadge label={t(`slips.status.${slip.status}`)} {...SLIP_APPEARANCES[slip.status]} />}
+      caption={
+        slip.status === "issued" ? t("slips.detail.due", { date: formatDate(slip.dueDate, "weekday") }) : dateText
+      }
+    >
       <HeadlineAmount cents={slip.amount} align="center" />
-      <Text color="textSecondary" align="center">
-        {slip.status === "issued" ? t("slips.detail.due", { date: formatDate(slip.dueDate, "weekday") }) : dateText}
-      </Text>
-    </View>
+    </Headline>
   );
 }
 
@@ -111,7 +110,3 @@ export function SlipDetailScreen({ navigation, route }: ScreenProps<"SlipDetail"
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { alignItems: "center", gap: spacing.xs, paddingBottom: spacing.sm },
-});

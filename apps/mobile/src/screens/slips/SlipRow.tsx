@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SLIP_APPEARANCES, useSlipDateText } from "./slipStatus";
 import type { SlipSummary } from "../../api";
 import { Amount } from "../../components/Amount";
 import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
+import { SLIP_APPEARANCES, useSlipDateText } from "../../components/slipStatus";
 import { StatusLabel } from "../../components/StatusBadge";
 import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useRef } from "react";
 
 import { type SlipPreview, type SlipSelection, useIssueSlipMutation, usePreviewSlipQuery } from "../../api";
 import { useServices } from "../../device/services";
 import { type AsyncAction, useAsyncAction } from "../../hooks/useAsyncAction";
+import { useIdempotencyKey } from "../../hooks/useIdempotencyKey";
 
 export interface SlipDraft {
   /** The total on screen. The server refuses to issue a slip for any other amount. */
@@ -21,25 +21,17 @@ export interface SlipDraft {
 /** Previews `selection`, issues its slip and opens it. `selection` is null while nothing is selected. */
 export function useSlipDraft(quotaId: string, selection: SlipSelection | null, totalCents: number): SlipDraft {
   const navigation = useNavigation();
-  const { crypto, haptics } = useServices();
+  const { haptics } = useServices();
   const previewQuery = usePreviewSlipQuery(selection ? { quotaId, selection } : skipToken);
   const [issueSlip] = useIssueSlipMutation();
-  const lastAttempt = useRef({ request: "", idempotencyKey: "" });
-
-  /** A retry of the same request reuses its key, so a lost response cannot issue a second slip. */
-  function getIdempotencyKey(request: string): string {
-    if (lastAttempt.current.request !== request) {
-      lastAttempt.current = { request, idempotencyKey: crypto.generateId() };
-    }
-    return lastAttempt.current.idempotencyKey;
-  }
+  const getIdempotencyKey = useIdempotencyKey();
 
   const submission = useAsyncAction(async () => {
     if (selection === null) {
       return;
     }
     const request = { quotaId, selection, expectedAmount: totalCents };
-    const slip = await issueSlip({ ...request, idempotencyKey: getIdempotencyKey(JSON.stringify(request)) }).unwrap();
+    const slip = await issueSlip({ ...request, idempotencyKey: getIdempotencyKey(request) }).unwrap();
     haptics.playSuccess();
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace("SlipDetail", { slipId: slip.id }));

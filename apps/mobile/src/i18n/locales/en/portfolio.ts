@@ -17,6 +17,18 @@ export const portfolio: Translations["portfolio"] = {
   overdueAmount: "{{amount}} overdue",
   clientStatement: "Client's statement",
   soldQuotas: "Quotas that you sold",
+  call: "Call {{name}}",
+  offlineReason: "Sending slips needs a connection.",
+  sendSlip: {
+    action: "Send slip",
+    title: "Send the slip?",
+    coversNext: "The slip for the next installment goes to the client's registered e-mail.",
+    coversOverdue: "The slip for the overdue installments and the next one goes to the client's registered e-mail.",
+    reusesSlip: "If one is already awaiting payment, that one is sent.",
+    confirm: "Send by e-mail",
+    done_one: "Slip on its way to {{recipient}}",
+    done_other: "{{count}} slips on their way to {{recipient}}",
+  },
   empty: {
     all: {
       title: "Your portfolio is empty",

@@ -7,10 +7,13 @@ import { details } from "./details";
 import { errors } from "./errors";
 import { fields } from "./fields";
 import { formats } from "./formats";
+import { home } from "./home";
 import { lock } from "./lock";
 import { portfolio } from "./portfolio";
 import { preferences } from "./preferences";
 import { reminders } from "./reminders";
+import { reservations } from "./reservations";
+import { sales } from "./sales";
 import { slips } from "./slips";
 import { statement } from "./statement";
 import { validation } from "./validation";
@@ -25,10 +28,13 @@ export const ptBR = {
   errors,
   fields,
   formats,
+  home,
   lock,
   portfolio,
   preferences,
   reminders,
+  reservations,
+  sales,
   slips,
   statement,
   validation,

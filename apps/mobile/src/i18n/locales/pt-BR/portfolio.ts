@@ -15,6 +15,18 @@ export const portfolio = {
   overdueAmount: "{{amount}} em atraso",
   clientStatement: "Extrato do cliente",
   soldQuotas: "Cotas que você vendeu",
+  call: "Ligar para {{name}}",
+  offlineReason: "Enviar boletos precisa de internet.",
+  sendSlip: {
+    action: "Enviar boleto",
+    title: "Enviar o boleto?",
+    coversNext: "O cliente recebe, no e-mail cadastrado, o boleto da próxima parcela.",
+    coversOverdue: "O cliente recebe, no e-mail cadastrado, o boleto das parcelas em atraso e da próxima.",
+    reusesSlip: "Se já houver um aguardando pagamento, enviamos o mesmo.",
+    confirm: "Enviar por e-mail",
+    done_one: "Boleto a caminho de {{recipient}}",
+    done_other: "{{count}} boletos a caminho de {{recipient}}",
+  },
   empty: {
     all: {
       title: "Sua carteira está vazia",

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Address, SaleClient } from "../../api";
+import { DetailRow } from "../../components/DetailRow";
+import { PlanFacts } from "../../components/reservations/PlanFacts";
+import { useQuotaLabels } from "../../components/reservations/useQuotaLabels";
+import { formatCep, formatCpf, formatPhone } from "../../lib/masks";
+import type { QuotaSelection } from "../../store/localSale";
+
+function formatAddress({ street, number, complement, district, city, uf, cep }: Address): string {
+  const streetLine = [street, number, complement].filter(Boolean).join(", ");
+  const localityLine = [district, [city, uf].filter(Boolean).join("/")].filter(Boolean).join(", ");
+  return [streetLine, localityLine, formatCep(cep)].filter(Boolean).join("\n");
+}
+
+/** Rows for a `<Card>`. A field that a draft still lacks shows a dash. */
+export function ClientFacts({ client }: { client: SaleClient }): ReactNode {
+  const { t } = useTranslation();
+  const facts = [
+    { label: t("sales.client.name"), value: client.name },
+    { label: t("sales.client.cpf"), value: formatCpf(client.cpf) },
+    { label: t("fields.email"), value: client.email },
+    { label: t("fields.phone"), value: formatPhone(client.phone) },
+    {
+      label: t("fields.maritalStatus"),
+      value: client.maritalStatus && t(`fields.maritalStatuses.${client.maritalStatus}`),
+    },
+    { label: t("sales.client.address"), value: formatAddress(client.address) },
+  ];
+  return facts.map(({ label, value }) => <DetailRow key={label} label={label} value={value || "–"} />);
+}
+
+/** Rows for a `<Card>`. */
+export function QuotaFacts({ group, quotas }: Pick<QuotaSelection, "group" | "quotas">): ReactNode {
+  const { t } = useTranslation();
+  const { formatQuotas } = useQuotaLabels();
+  return (
+    <>
+      <DetailRow label={t("sales.review.group", { group: group.code })} value={formatQuotas(quotas)} />
+      <PlanFacts plan={group.plan} />
+    </>
+  );
+}
