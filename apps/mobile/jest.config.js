@@ -24,4 +24,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  testTimeout: 60_000,
+  // On a loaded machine, a worker with no open handle takes longer than the default 500 ms to terminate.
+  workerGracefulExitTimeout: 5_000,
+};
