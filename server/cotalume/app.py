@@ -5,7 +5,7 @@ import logging
 from flask import Flask
 
 from cotalume.config import Settings, load_settings
-from cotalume.database.schema import verify_schema_revision
+from cotalume.database.schema import check_schema_revision
 from cotalume.extensions import init_celery, init_database, init_jwt, init_socketio
 from cotalume.http import init_http
 from cotalume.http.request_ids import build_log_handler
@@ -28,5 +28,5 @@ def create_verified_app() -> Flask:
     logging.basicConfig(handlers=[build_log_handler()])
     app = create_app()
     with app.app_context():
-        verify_schema_revision()
+        check_schema_revision()
     return app

@@ -66,7 +66,7 @@ class Record:
             raise self.build_error(f"{name}={digits!r} at positions {start}-{end} is not a date") from error
 
 
-def verify_record_count(file_trailer: Record, actual_count: int) -> None:
+def validate_record_count(file_trailer: Record, actual_count: int) -> None:
     record_count = int(file_trailer.read_field("record_count", 24, 29))
     if record_count != actual_count:
         raise file_trailer.build_error(f"record_count={record_count} differs from actual_count={actual_count}")
@@ -115,7 +115,7 @@ class ReturnFileParser:
             raise self.records[0].build_error("a record follows the file trailer")
         # A file without entries changes nothing, whatever its trailer says.
         if entries:
-            verify_record_count(trailer, record_count)
+            validate_record_count(trailer, record_count)
         return entries
 
     def read_batch(self) -> Iterator[ReturnEntry]:

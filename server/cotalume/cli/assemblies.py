@@ -27,7 +27,7 @@ def print_schedule(assembly: Assembly) -> None:
             "Group": assembly.group.code,
             "Assembly": f"{format_datetime(assembly.date)}, Brasília time",
             "Bid cutoff": f"{format_datetime(assembly.bid_cutoff)}, Brasília time",
-            "Link" if assembly.online_url else "Place": assembly.location,
+            "Link" if assembly.online_url else "Address": assembly.location,
         }
     )
 

@@ -3,20 +3,20 @@
 import click
 from sqlalchemy.exc import OperationalError
 
-from cotalume.database.schema import verify_schema_revision
+from cotalume.database.schema import check_schema_revision
 from cotalume.domain.errors import ApplicationError
 
 
 class AppCommand(click.Command):
     """Runs in the context of the application that the factory in ctx.obj creates. `--help` needs no settings."""
 
-    def verify_prerequisites(self) -> None:
+    def check_prerequisites(self) -> None:
         pass
 
     def invoke(self, ctx: click.Context) -> object:
         try:
             with ctx.obj().app_context():
-                self.verify_prerequisites()
+                self.check_prerequisites()
                 return super().invoke(ctx)
         except ApplicationError as error:
             raise click.ClickException(str(error)) from error
@@ -25,8 +25,8 @@ class AppCommand(click.Command):
 
 
 class DataCommand(AppCommand):
-    def verify_prerequisites(self) -> None:
-        verify_schema_revision()
+    def check_prerequisites(self) -> None:
+        check_schema_revision()
 
 
 class CommandGroup(click.Group):

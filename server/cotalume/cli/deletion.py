@@ -7,7 +7,7 @@ import click
 from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_table
 from cotalume.domain.deletion import DeletionStatus
-from cotalume.domain.formatting import format_cpf, format_datetime, format_quota_label
+from cotalume.domain.formatting import format_cpf, format_datetime
 from cotalume.services import deletion
 
 commands = CommandGroup("deletions", help="Complete users' data deletion requests.")
@@ -48,4 +48,4 @@ def complete_deletion(request_id: UUID, is_confirmed: bool) -> None:
     if result.is_address_retained:
         click.echo("The postal address stays until the outstanding balance is paid.")
     for quota in result.quotas_with_active_debit:
-        click.echo(f"Cancel the direct debit of {format_quota_label(quota.group.code, quota.number)} with the bank.")
+        click.echo(f"Cancel the direct debit of {quota.label} with the bank.")

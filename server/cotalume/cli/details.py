@@ -9,7 +9,7 @@ from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_table
 from cotalume.cli.parameters import ParsedType
 from cotalume.database.details import ProfileChange
-from cotalume.domain.contacts import PostalAddress, parse_text
+from cotalume.domain.contacts import parse_text
 from cotalume.domain.details import MAX_REJECT_REASON_LENGTH
 from cotalume.domain.formatting import format_cpf, format_datetime, format_phone
 from cotalume.services import details
@@ -19,17 +19,13 @@ REJECT_REASON = ParsedType("text", partial(parse_text, max_length=MAX_REJECT_REA
 commands = CommandGroup("details", help="Review members' changes of registration details.")
 
 
-def format_address(address: PostalAddress) -> str:
-    return f"{address.street_line}, {address.locality_line}"
-
-
 def format_differences(change: ProfileChange) -> str:
     user, payload = change.user, change.payload
     values_by_label = {
         "E-mail": (user.email, payload.email),
         "Phone": (user.phone and format_phone(user.phone), format_phone(payload.phone)),
         "Marital status": (user.marital_status, payload.marital_status),
-        "Address": (user.address and format_address(user.address.value), format_address(payload.address)),
+        "Address": (user.address and user.address.value.full_line, payload.address.full_line),
     }
     return "\n".join(
         f"{label}: {old_value or 'none'} -> {new_value or 'none'}"

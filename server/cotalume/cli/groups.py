@@ -86,6 +86,6 @@ def list_groups() -> None:
 @click.argument("code")
 @click.argument("status", type=GROUP_STATUS)
 def set_group_status(code: str, status: GroupStatus) -> None:
-    """Change the status of the group CODE. A closed group's quotas cannot be reserved."""
+    """Change the status of the group CODE. A closed group's quotas cannot be reserved or sold."""
     group = group_management.set_group_status(code, status)
     click.echo(f"Group {group.code} is {group.status}.")

@@ -55,8 +55,8 @@ def import_portfolio(path: Path, encoding: str, is_dry_run: bool) -> None:
             click.echo(str(problem), err=True)
         raise
 
-    if summary.outline.ignored_titles:
-        click.echo(f"Ignored columns: {', '.join(map(repr, summary.outline.ignored_titles))}.", err=True)
+    if summary.metadata.ignored_titles:
+        click.echo(f"Ignored columns: {', '.join(map(repr, summary.metadata.ignored_titles))}.", err=True)
     click.echo(f"Quotas {'to import' if is_dry_run else 'imported'}: {summary.new_count}.")
     if summary.skipped_count:
         click.echo(f"Quotas imported earlier and left unchanged: {summary.skipped_count}.")

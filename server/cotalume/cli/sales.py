@@ -53,7 +53,7 @@ def build_sale_fields(sale: Sale) -> dict[str, object]:
         "E-mail": client.email,
         "Phone": format_phone(client.phone),
         "Marital status": client.marital_status,
-        "Address": f"{client.address.street_line}, {client.address.locality_line}",
+        "Address": client.address.full_line,
         "Account with this CPF": f"{account.name} ({account.email or 'erased'})" if account else "none",
     }
 

@@ -10,6 +10,7 @@ from cotalume.database.base import Entity
 from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.deletion import DeletionStatus
+from cotalume.domain.formatting import format_short_id
 
 
 class DeletionRequest(Entity):
@@ -25,4 +26,4 @@ class DeletionRequest(Entity):
 
     @property
     def protocol_number(self) -> str:
-        return self.id.hex[-8:].upper()
+        return format_short_id(self.id)

@@ -30,8 +30,8 @@ class Reservation(Entity):
 
     @property
     def current_status(self) -> ReservationStatus:
-        is_lapsed = self.status == ReservationStatus.ACTIVE and self.expires_at <= get_current_time()
-        return ReservationStatus.EXPIRED if is_lapsed else self.status
+        is_stale = self.status == ReservationStatus.ACTIVE and self.expires_at <= get_current_time()
+        return ReservationStatus.EXPIRED if is_stale else self.status
 
     @property
     def quota_ids(self) -> set[UUID]:
@@ -67,7 +67,7 @@ class ReservationItem(Base):
         return ReservationItemStatus.RESERVED if is_active else ReservationItemStatus.RELEASED
 
 
-def match_lapsed_reservations() -> ColumnElement[bool]:
+def match_stale_reservations() -> ColumnElement[bool]:
     """Match the expired reservations whose quotas the expiry task has not freed yet."""
     return and_(Reservation.status == ReservationStatus.ACTIVE, Reservation.expires_at <= get_current_time())
 
@@ -78,15 +78,15 @@ def match_reservation_status(status: ReservationStatus) -> ColumnElement[bool]:
         case ReservationStatus.ACTIVE:
             return and_(Reservation.status == status, Reservation.expires_at > get_current_time())
         case ReservationStatus.EXPIRED:
-            return or_(Reservation.status == status, match_lapsed_reservations())
+            return or_(Reservation.status == status, match_stale_reservations())
         case ReservationStatus.CONVERTED | ReservationStatus.RELEASED:
             return Reservation.status == status
 
 
-def match_lapsed_quotas() -> ColumnElement[bool]:
-    lapsed_reservation_ids = select(Reservation.id).where(match_lapsed_reservations())
-    return and_(Quota.status == QuotaStatus.RESERVED, Quota.reservation_id.in_(lapsed_reservation_ids))
+def match_quotas_of_stale_reservations() -> ColumnElement[bool]:
+    stale_reservation_ids = select(Reservation.id).where(match_stale_reservations())
+    return and_(Quota.status == QuotaStatus.RESERVED, Quota.reservation_id.in_(stale_reservation_ids))
 
 
 def match_available_quotas() -> ColumnElement[bool]:
-    return or_(Quota.status == QuotaStatus.AVAILABLE, match_lapsed_quotas())
+    return or_(Quota.status == QuotaStatus.AVAILABLE, match_quotas_of_stale_reservations())

@@ -18,8 +18,8 @@ from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.documents import DocumentKind
 from cotalume.domain.emails import EmailStatus
-from cotalume.domain.formatting import format_quotas_label
-from cotalume.domain.sales import MAX_REJECT_REASON_LENGTH, SaleClient, SaleStatus, format_proposal_number
+from cotalume.domain.formatting import format_quotas_label, format_short_id
+from cotalume.domain.sales import MAX_REJECT_REASON_LENGTH, SaleClient, SaleStatus
 from cotalume.domain.slips import SlipType
 
 
@@ -47,7 +47,7 @@ class Sale(Entity):
 
     @property
     def proposal_number(self) -> str:
-        return format_proposal_number(self.id)
+        return format_short_id(self.id)
 
     @property
     def group(self) -> Group:

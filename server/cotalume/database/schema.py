@@ -42,7 +42,7 @@ def upgrade_schema() -> None:
     command.upgrade(build_alembic_config(), "head")
 
 
-def verify_schema_revision() -> None:
+def check_schema_revision() -> None:
     head = ScriptDirectory.from_config(build_alembic_config()).get_current_head()
     with db.engine.connect() as connection:
         revision = MigrationContext.configure(connection).get_current_revision()

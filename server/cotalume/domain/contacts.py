@@ -38,6 +38,10 @@ class PostalAddress:
     def locality_line(self) -> str:
         return f"{self.district}, {self.city}/{self.uf}, CEP {format_cep(self.cep)}"
 
+    @property
+    def full_line(self) -> str:
+        return f"{self.street_line}, {self.locality_line}"
+
 
 def parse_cpf(text: str) -> str:
     digits = cpf.compact(text)

@@ -94,6 +94,6 @@ def build_display_filename(upload: DocumentUpload, mime: str) -> str:
     return stem[: MAX_FILENAME_LENGTH - len(extension)] + extension
 
 
-def verify_required_kinds(kinds: Iterable[DocumentKind]) -> None:
+def validate_required_kinds(kinds: Iterable[DocumentKind]) -> None:
     if missing_kinds := REQUIRED_DOCUMENT_KINDS.difference(kinds):
         raise RequiredDocumentsMissingError(kinds=sorted(map(str, missing_kinds)))

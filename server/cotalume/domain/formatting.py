@@ -4,6 +4,7 @@ import unicodedata
 from collections.abc import Collection, Iterable
 from datetime import date, datetime
 from decimal import Decimal
+from uuid import UUID
 
 from babel import lists, numbers
 from stdnum.br import cnpj, cpf
@@ -51,6 +52,11 @@ def format_cep(digits: str) -> str:
 
 def format_phone(digits: str) -> str:
     return f"({digits[:2]}) {digits[2:-4]}-{digits[-4:]}"
+
+
+def format_short_id(entity_id: UUID) -> str:
+    """The end of a UUID is random; the start of a version 7 one is a timestamp."""
+    return entity_id.hex[-8:].upper()
 
 
 def format_quota_label(group_code: str, quota_number: int) -> str:

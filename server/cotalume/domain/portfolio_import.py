@@ -50,7 +50,7 @@ class InvalidRowsError(InvalidInputError):
 
 
 @dataclass(frozen=True)
-class FileOutline:
+class FileMetadata:
     row_count: int
     ignored_titles: list[str]
 
@@ -63,7 +63,7 @@ def read_portfolio_header(lines: Iterator[str]) -> CsvHeader:
     return read_header(lines, COLUMNS_BY_FIELD.values(), REQUIRED_COLUMNS)
 
 
-def read_outline(lines: Iterator[str]) -> FileOutline:
+def read_metadata(lines: Iterator[str]) -> FileMetadata:
     """Count the rows without parsing their values, so that an oversized file is refused quickly."""
     header = read_portfolio_header(lines)
     row_count = sum(1 for _ in islice(read_records(lines, header), MAX_ROW_COUNT + 1))
@@ -71,13 +71,22 @@ def read_outline(lines: Iterator[str]) -> FileOutline:
         raise NoRowsError
     if row_count > MAX_ROW_COUNT:
         raise TooManyRowsError(max_row_count=MAX_ROW_COUNT)
-    return FileOutline(row_count, header.ignored_titles)
+    return FileMetadata(row_count, header.ignored_titles)
 
 
 def get_imported_status(row: PortfolioRow, term_months: int) -> QuotaStatus:
     if row.paid_count == term_months:
         return QuotaStatus.PAID_OFF
     return QuotaStatus.CONTEMPLATED if row.contemplated_at else QuotaStatus.ACTIVE
+
+
+def find_value_problems(row: PortfolioRow, today: date) -> Iterator[RowProblem]:
+    if row.cep.startswith("0") and row.uf != "SP":
+        yield build_problem(row, "cep", f"cep={row.cep} does not match uf={row.uf}; only in SP does a CEP start with 0")
+    if row.first_due_date > today + MAX_FIRST_DUE_DATE_DELAY:
+        yield build_problem(row, "first_due_date", f"date={row.first_due_date} is more than a year after today={today}")
+    if row.contemplated_at and row.contemplated_at > today:
+        yield build_problem(row, "contemplated_at", f"date={row.contemplated_at} is after today={today}")
 
 
 class PortfolioReader:
@@ -93,9 +102,9 @@ class PortfolioReader:
     def read_rows(self, lines: Iterator[str]) -> Iterator[PortfolioRow]:
         for record in read_records(lines, read_portfolio_header(lines)):
             if row := self.parse_record(record):
-                self.check_values(row)
-                self.check_repeated_quota(row)
-                self.check_repeated_member(row)
+                self.problems.extend(find_value_problems(row, self.today))
+                self.problems.extend(self.find_repeated_quota_problems(row))
+                self.problems.extend(self.find_repeated_member_problems(row))
                 yield row
 
     def parse_record(self, record: CsvRecord) -> PortfolioRow | None:
@@ -111,24 +120,13 @@ class PortfolioReader:
                 self.problems.append(RowProblem(record.line_number, str(detail["loc"][0]), message))
             return None
 
-    def check_values(self, row: PortfolioRow) -> None:
-        if row.cep.startswith("0") and row.uf != "SP":
-            message = f"cep={row.cep} does not match uf={row.uf}; only in SP does a CEP start with 0"
-            self.problems.append(build_problem(row, "cep", message))
-        if row.first_due_date > self.today + MAX_FIRST_DUE_DATE_DELAY:
-            message = f"date={row.first_due_date} is more than a year after today={self.today}"
-            self.problems.append(build_problem(row, "first_due_date", message))
-        if row.contemplated_at and row.contemplated_at > self.today:
-            message = f"date={row.contemplated_at} is after today={self.today}"
-            self.problems.append(build_problem(row, "contemplated_at", message))
-
-    def check_repeated_quota(self, row: PortfolioRow) -> None:
+    def find_repeated_quota_problems(self, row: PortfolioRow) -> Iterator[RowProblem]:
         quota = (normalize_code(row.group_code), row.quota_number)
         first_line_number = self.line_numbers_by_quota.setdefault(quota, row.line_number)
         if first_line_number != row.line_number:
-            self.problems.append(build_problem(row, "quota_number", f"the quota is also on line {first_line_number}"))
+            yield build_problem(row, "quota_number", f"the quota is also on line {first_line_number}")
 
-    def check_repeated_member(self, row: PortfolioRow) -> None:
+    def find_repeated_member_problems(self, row: PortfolioRow) -> Iterator[RowProblem]:
         values = [getattr(row, field) for field in MEMBER_FIELDS]
         first_line_number, joined_values = self.first_members_by_cpf.setdefault(
             row.cpf, (row.line_number, "\n".join(values))
@@ -136,4 +134,4 @@ class PortfolioReader:
         for field, value, first_value in zip(MEMBER_FIELDS, values, joined_values.split("\n"), strict=True):
             if value.casefold() != first_value.casefold():
                 message = f"the value differs from line {first_line_number}, which has the same cpf"
-                self.problems.append(build_problem(row, field, message))
+                yield build_problem(row, field, message)

@@ -94,11 +94,7 @@ class SellerSummary:
     active_reservation_count: int
 
 
-def verify_acceptance_time(accepted_at: datetime, reserved_at: datetime, current_time: datetime) -> None:
+def validate_acceptance_time(accepted_at: datetime, reserved_at: datetime, current_time: datetime) -> None:
     """The client accepts specific quotas, so an acceptance from before their reservation is not valid."""
     if not reserved_at - DEVICE_CLOCK_TOLERANCE <= accepted_at <= current_time + DEVICE_CLOCK_TOLERANCE:
         raise InvalidAcceptanceTimeError(reserved_at=reserved_at, current_time=current_time)
-
-
-def format_proposal_number(sale_id: UUID) -> str:
-    return sale_id.hex[-8:].upper()

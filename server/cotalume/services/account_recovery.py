@@ -9,13 +9,13 @@ from cotalume.domain.clock import get_current_time
 from cotalume.domain.details import ProfileChangeStatus
 from cotalume.services.emails import cancel_user_emails
 from cotalume.services.preferences import replace_slip_email
-from cotalume.services.sessions import cancel_sessions
+from cotalume.services.sessions import mark_sessions_revoked
 from cotalume.services.users import get_user_by_cpf, lock_user
 
 PROFILE_CHANGE_REJECT_REASON = "A administradora atualizou o seu e-mail. Confira os dados e envie de novo."
 
 
-def cancel_pending_profile_change(user: User) -> None:
+def mark_pending_change_rejected(user: User) -> None:
     """Its payload holds an earlier e-mail address, which applying it would restore."""
     db.session.execute(
         update(ProfileChange)
@@ -32,9 +32,9 @@ def set_email(cpf: str, email: str) -> User:
     """Whoever reads the previous address may have signed in, so nothing obtained through it stays valid."""
     user = lock_user(get_user_by_cpf(cpf).id)
     replace_slip_email(user, email)
-    cancel_pending_profile_change(user)
+    mark_pending_change_rejected(user)
     cancel_user_emails(user.cpf)
-    cancel_sessions(user.id)
+    mark_sessions_revoked(user.id)
     user.email = email
     user.password_hash = None
     user.erased_at = None

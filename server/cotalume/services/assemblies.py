@@ -78,7 +78,7 @@ def publish_assembly_change(group: Group) -> None:
     publish_invalidation(filter(None, db.session.scalars(query)), ASSEMBLY_TOPICS)
 
 
-def verify_day_is_free(group: Group, day: date) -> None:
+def validate_unique_assembly_day(group: Group, day: date) -> None:
     """Commands name an assembly by its group and day, so a group has at most one a day."""
     if find_assembly(group, day) is not None:
         raise DuplicateAssemblyError(group=group.code, day=day)
@@ -87,7 +87,7 @@ def verify_day_is_free(group: Group, day: date) -> None:
 def schedule_assembly(group_code: str, start_time: datetime, bid_cutoff: datetime, location: str) -> Assembly:
     group = get_group_by_code(group_code)
     validate_schedule(start_time, bid_cutoff, get_current_time())
-    verify_day_is_free(group, get_business_date(start_time))
+    validate_unique_assembly_day(group, get_business_date(start_time))
 
     assembly = Assembly(group=group, date=start_time, bid_cutoff=bid_cutoff, location=location)
     db.session.add(assembly)
@@ -105,7 +105,7 @@ def reschedule_assembly(
     bid_cutoff = bid_cutoff or assembly.bid_cutoff
     validate_schedule(start_time, bid_cutoff, get_current_time())
     if (new_day := get_business_date(start_time)) != day:
-        verify_day_is_free(assembly.group, new_day)
+        validate_unique_assembly_day(assembly.group, new_day)
 
     assembly.date = start_time
     assembly.bid_cutoff = bid_cutoff

@@ -7,7 +7,7 @@ from sqlalchemy import Select, exists, func, or_, select
 
 from cotalume.database.base import db
 from cotalume.database.quotas import Group, Quota
-from cotalume.database.reservations import match_available_quotas, match_lapsed_quotas
+from cotalume.database.reservations import match_available_quotas, match_quotas_of_stale_reservations
 from cotalume.domain.pagination import Page, PageRequest
 from cotalume.domain.quotas import GroupNotFoundError, QuotaStatus
 from cotalume.domain.reservations import OPEN_GROUP_STATUSES, GroupFilter, GroupNotOpenError
@@ -24,7 +24,7 @@ def select_open_groups(group_filter: GroupFilter) -> Select[Group]:
     # Each EXISTS is one index lookup; a single one with OR inside would read every quota of a full group.
     has_quota = exists().where(Quota.group_id == Group.id)
     has_available_quota = or_(
-        has_quota.where(Quota.status == QuotaStatus.AVAILABLE), has_quota.where(match_lapsed_quotas())
+        has_quota.where(Quota.status == QuotaStatus.AVAILABLE), has_quota.where(match_quotas_of_stale_reservations())
     )
     query = select(Group).where(Group.status.in_(OPEN_GROUP_STATUSES), has_available_quota)
     if group_filter.min_credit_value_cents is not None:
@@ -57,7 +57,7 @@ def get_group(group_id: UUID, *, with_for_update: bool = False) -> Group:
     return group
 
 
-def verify_group_is_open(group: Group) -> None:
+def validate_group_is_open(group: Group) -> None:
     if group.status not in OPEN_GROUP_STATUSES:
         raise GroupNotOpenError(group=group.code, status=group.status)
 
@@ -68,5 +68,5 @@ def select_available_quotas(group: Group) -> Select[Quota]:
 
 def list_available_quotas(group_id: UUID, page_request: PageRequest) -> Page[Quota]:
     group = get_group(group_id)
-    verify_group_is_open(group)
+    validate_group_is_open(group)
     return fetch_page(select_available_quotas(group), page_request)

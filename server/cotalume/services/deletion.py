@@ -25,7 +25,7 @@ from cotalume.services.emails import erase_user_emails, queue_email
 from cotalume.services.events import publish_invalidation
 from cotalume.services.preferences import is_direct_debit_active
 from cotalume.services.quotas import lock_quotas
-from cotalume.services.sessions import cancel_sessions, lock_session_user
+from cotalume.services.sessions import lock_session_user, mark_sessions_revoked
 from cotalume.services.users import lock_user
 
 
@@ -85,7 +85,7 @@ def erase_user_data(user: User, contracts: Sequence[Contract]) -> None:
     db.session.execute(delete(PaymentPreferences).where(PaymentPreferences.contract_id.in_(contract_ids)))
     db.session.execute(delete(ProfileChange).where(ProfileChange.user_id == user.id))
     erase_user_emails(user.cpf)
-    cancel_sessions(user.id)
+    mark_sessions_revoked(user.id)
     db.session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
     if db.session.scalar(select(User.id).where(User.id == user.id, match_users_with_debt())) is None:
         user.address = None

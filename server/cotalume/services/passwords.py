@@ -7,7 +7,7 @@ from cotalume.domain.passwords import PASSWORD_RESET_WINDOW, CurrentPasswordRequ
 from cotalume.mail.passwords import build_password_changed_content
 from cotalume.services.emails import queue_email
 from cotalume.services.password_hashes import hash_password, verify_password
-from cotalume.services.sessions import cancel_sessions, lock_session_user
+from cotalume.services.sessions import lock_session_user, mark_sessions_revoked
 
 
 def authorize_password_change(session: AuthSession, current_password: str | None) -> None:
@@ -27,5 +27,5 @@ def set_password(session: AuthSession, new_password: str, current_password: str 
         content = build_password_changed_content(user.name, session.device_name, get_current_time())
         queue_email(user.email, content, recipient_cpf=user.cpf)
     user.password_hash = hash_password(new_password)
-    cancel_sessions(user.id, AuthSession.id != session.id)
+    mark_sessions_revoked(user.id, AuthSession.id != session.id)
     db.session.commit()

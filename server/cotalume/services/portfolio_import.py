@@ -11,7 +11,7 @@ from typing import TextIO
 from cotalume.database.base import db
 from cotalume.domain.batches import split_into_batches
 from cotalume.domain.clock import get_today
-from cotalume.domain.portfolio_import import FileOutline, InvalidRowsError, PortfolioReader, RowProblem, read_outline
+from cotalume.domain.portfolio_import import FileMetadata, InvalidRowsError, PortfolioReader, RowProblem, read_metadata
 from cotalume.services.group_management import publish_group_change
 from cotalume.services.portfolio_inserts import add_holdings
 from cotalume.services.portfolio_matching import Holding, RowMatcher
@@ -31,12 +31,12 @@ ProgressCallback = Callable[[ImportPhase, int, int], None]
 
 @dataclass(frozen=True)
 class ImportSummary:
-    outline: FileOutline
+    metadata: FileMetadata
     new_count: int
 
     @property
     def skipped_count(self) -> int:
-        return self.outline.row_count - self.new_count
+        return self.metadata.row_count - self.new_count
 
 
 def read_new_holdings(file: TextIO, report_row_count: Callable[[int], None]) -> Iterator[list[Holding]]:
@@ -56,14 +56,14 @@ def read_new_holdings(file: TextIO, report_row_count: Callable[[int], None]) -> 
 
 
 def import_portfolio(file: TextIO, report_progress: ProgressCallback, *, is_dry_run: bool) -> ImportSummary:
-    outline = read_outline(file)
+    metadata = read_metadata(file)
 
     def read_batches(phase: ImportPhase) -> Iterator[list[Holding]]:
-        return read_new_holdings(file, lambda row_count: report_progress(phase, row_count, outline.row_count))
+        return read_new_holdings(file, lambda row_count: report_progress(phase, row_count, metadata.row_count))
 
     quota_ids = [holding.quota_id for holdings in read_batches(ImportPhase.CHECKING) for holding in holdings]
     if is_dry_run or not quota_ids:
-        return ImportSummary(outline, len(quota_ids))
+        return ImportSummary(metadata, len(quota_ids))
 
     lock_quotas_in_batches(quota_ids)
     new_count = 0
@@ -72,4 +72,4 @@ def import_portfolio(file: TextIO, report_progress: ProgressCallback, *, is_dry_
         new_count += len(holdings)
     publish_group_change()
     db.session.commit()
-    return ImportSummary(outline, new_count)
+    return ImportSummary(metadata, new_count)

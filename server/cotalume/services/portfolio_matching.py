@@ -83,7 +83,7 @@ def find_plan_problems(row: PortfolioRow, group: Group) -> Iterator[RowProblem]:
         yield build_problem(row, "installment_cents", message)
 
 
-def find_contract_differences(row: PortfolioRow, seller_id: UUID | None, state: QuotaState) -> Iterator[RowProblem]:
+def find_contract_problems(row: PortfolioRow, seller_id: UUID | None, state: QuotaState) -> Iterator[RowProblem]:
     """Payments since the first import raise the contract's paid count, so only a higher count is a difference."""
     is_different_by_field = {
         "seller_code": seller_id != state.seller_id,
@@ -95,8 +95,16 @@ def find_contract_differences(row: PortfolioRow, seller_id: UUID | None, state: 
             yield build_problem(row, field, "the value differs from the existing contract, which no import changes")
 
 
-def is_same_name(first_name: str, second_name: str) -> bool:
-    return convert_to_ascii(first_name).lower() == convert_to_ascii(second_name).lower()
+def normalize_name(name: str) -> str:
+    return convert_to_ascii(name).lower()
+
+
+def find_account_name_problems(rows: Sequence[PortfolioRow]) -> Iterator[RowProblem]:
+    """A CPF on the wrong row would show the quota to another person."""
+    names_by_cpf = fetch_names_by_cpf(rows)
+    for row in rows:
+        if row.cpf in names_by_cpf and normalize_name(row.name) != normalize_name(names_by_cpf[row.cpf]):
+            yield build_problem(row, "name", f"the account with this cpf has name={names_by_cpf[row.cpf]!r}")
 
 
 class RowMatcher:
@@ -108,7 +116,7 @@ class RowMatcher:
         self.sellers_by_code = fetch_sellers_by_code()
 
     def match_rows(self, rows: Sequence[PortfolioRow]) -> list[Holding]:
-        self.check_account_names(rows)
+        self.problems.extend(find_account_name_problems(rows))
         groups = [self.find_group(row) for row in rows]
         numbers_by_group: dict[UUID, list[int]] = defaultdict(list)
         for row, group in zip(rows, groups, strict=True):
@@ -128,7 +136,7 @@ class RowMatcher:
             elif state.is_available:
                 holdings.append(Holding(row, group, state.id, seller_id))
             elif state.member_cpf == row.cpf:
-                self.problems.extend(find_contract_differences(row, seller_id, state))
+                self.problems.extend(find_contract_problems(row, seller_id, state))
             else:
                 self.add_problem(row, "quota_number", f"the quota is taken by another buyer, status={state.status}")
         return holdings
@@ -150,10 +158,3 @@ class RowMatcher:
             self.add_problem(row, "seller_code", f"seller_code={row.seller_code!r} was not found; run `sellers create`")
             return None
         return seller.id
-
-    def check_account_names(self, rows: Sequence[PortfolioRow]) -> None:
-        """A CPF on the wrong row would show the quota to another person."""
-        names_by_cpf = fetch_names_by_cpf(rows)
-        for row in rows:
-            if row.cpf in names_by_cpf and not is_same_name(row.name, names_by_cpf[row.cpf]):
-                self.add_problem(row, "name", f"the account with this cpf has name={names_by_cpf[row.cpf]!r}")

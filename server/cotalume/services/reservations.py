@@ -11,8 +11,8 @@ from cotalume.database.quotas import Group, Quota
 from cotalume.database.reservations import (
     Reservation,
     ReservationItem,
-    match_lapsed_reservations,
     match_reservation_status,
+    match_stale_reservations,
 )
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.events import Topic
@@ -29,7 +29,7 @@ from cotalume.domain.reservations import (
     ReservationRequest,
     ReservationStatus,
 )
-from cotalume.services.availability import get_group, select_available_quotas, verify_group_is_open
+from cotalume.services.availability import get_group, select_available_quotas, validate_group_is_open
 from cotalume.services.events import publish_invalidation
 from cotalume.services.pagination import fetch_page
 from cotalume.services.quotas import lock_quotas
@@ -94,7 +94,7 @@ def lock_available_quotas(group: Group, quota_ids: Set[UUID]) -> list[Quota]:
 
 
 def add_reservation(seller_id: UUID, group: Group, request: ReservationRequest) -> None:
-    verify_group_is_open(group)
+    validate_group_is_open(group)
     quotas = lock_available_quotas(group, request.quota_ids or choose_quota_ids(group, request.quantity))
     current_time = get_current_time()
     reservation = Reservation(
@@ -161,7 +161,7 @@ def release_reservation(seller_id: UUID, reservation_id: UUID) -> Reservation:
 
 
 def expire_reservations() -> None:
-    rows = db.session.execute(select(Reservation.seller_id, Reservation.id).where(match_lapsed_reservations())).all()
+    rows = db.session.execute(select(Reservation.seller_id, Reservation.id).where(match_stale_reservations())).all()
     for seller_id, reservation_id in rows:
         reservation = lock_reservation(seller_id, reservation_id)
         if reservation.status == ReservationStatus.ACTIVE:

@@ -12,7 +12,7 @@ from cotalume.database.quotas import Group, Quota
 from cotalume.database.reservations import Reservation, match_reservation_status
 from cotalume.database.sales import Sale
 from cotalume.domain.clock import get_current_time, get_day_start, get_today
-from cotalume.domain.documents import verify_required_kinds
+from cotalume.domain.documents import validate_required_kinds
 from cotalume.domain.pagination import Page, PageRequest
 from cotalume.domain.reservations import ReservationStatus
 from cotalume.domain.sales import (
@@ -23,9 +23,9 @@ from cotalume.domain.sales import (
     SaleStatus,
     SaleSubmission,
     SellerSummary,
-    verify_acceptance_time,
+    validate_acceptance_time,
 )
-from cotalume.services.availability import verify_group_is_open
+from cotalume.services.availability import validate_group_is_open
 from cotalume.services.contracts import add_contract
 from cotalume.services.documents import lock_unattached_documents
 from cotalume.services.emails import cancel_unsent_email, try_lock_email
@@ -73,10 +73,10 @@ def lock_sale(sale: Sale) -> Sale:
 
 def add_sale(reservation: Reservation, submission: SaleSubmission) -> None:
     quotas = mark_quotas_sold(reservation, submission.quota_ids)
-    verify_group_is_open(reservation.group)
-    verify_acceptance_time(submission.accepted_at, reservation.created_at, get_current_time())
+    validate_group_is_open(reservation.group)
+    validate_acceptance_time(submission.accepted_at, reservation.created_at, get_current_time())
     documents = lock_unattached_documents(reservation.seller_id, submission.document_ids)
-    verify_required_kinds(document.kind for document in documents)
+    validate_required_kinds(document.kind for document in documents)
 
     sale = Sale(
         id=submission.id,

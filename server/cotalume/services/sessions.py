@@ -27,7 +27,7 @@ def add_session(session: AuthSession) -> SessionTokens:
     return create_tokens(session, generation=1)
 
 
-def cancel_sessions(user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+def mark_sessions_revoked(user_id: UUID, *conditions: ColumnElement[bool]) -> None:
     """Revoke the user's sessions that match conditions.
 
     The event is published first, so that it is their last one: it makes their apps refetch the user and get a 401.
@@ -72,7 +72,7 @@ def refresh_session(refresh_token: str) -> SessionTokens:
         raise InvalidSessionError
 
     if claims.generation < session.highest_presented_generation:
-        cancel_sessions(session.user_id, AuthSession.id == session.id)
+        mark_sessions_revoked(session.user_id, AuthSession.id == session.id)
         db.session.commit()
         raise InvalidSessionError
 
@@ -86,7 +86,7 @@ def sign_out(refresh_token: str) -> None:
     claims = decode_claims(refresh_token, "refresh")
     session = db.session.scalar(select(AuthSession).where(AuthSession.id == claims.session_id, match_active_sessions()))
     if session is not None:
-        cancel_sessions(session.user_id, AuthSession.id == session.id)
+        mark_sessions_revoked(session.user_id, AuthSession.id == session.id)
         db.session.commit()
 
 
@@ -98,5 +98,5 @@ def list_sessions(user_id: UUID) -> Sequence[AuthSession]:
 def revoke_session(user_id: UUID, session_id: UUID) -> None:
     if db.session.scalar(select(AuthSession.id).filter_by(id=session_id, user_id=user_id)) is None:
         raise SessionNotFoundError(session_id=session_id)
-    cancel_sessions(user_id, AuthSession.id == session_id)
+    mark_sessions_revoked(user_id, AuthSession.id == session_id)
     db.session.commit()

@@ -20,7 +20,7 @@ def get_registered_details(user):
     return ContactDetails(user.email, user.phone, user.marital_status, user.address.value)
 
 
-def test_empty_list_says_so(app):
+def test_empty_list_prints_a_message(app):
     assert run_command("details", "list").output == "There are no pending profile changes.\n"
 
 

@@ -219,7 +219,7 @@ def test_concurrent_imports_create_each_contract_once():
     assert sorted(run_concurrently([import_file, import_file])) == [0, 1]
 
 
-def test_statement_count_is_the_same_for_one_row_and_two(run_import):
+def test_sql_statement_count_is_the_same_for_one_row_and_two(run_import):
     two_rows = build_csv(
         {"cota": 2, "cpf": "345.678.912-28"}, {"cota": 3, "cpf": "456.789.123-64", "parcelas_pagas": 60}
     )

@@ -16,7 +16,7 @@ def list_request_ids(*options):
     return [line.split()[0] for line in run_command("debits", "list", *options).output.splitlines()[2:]]
 
 
-def test_empty_list_says_so(app):
+def test_empty_list_prints_a_message(app):
     assert run_command("debits", "list").output == "There are no requested direct debits.\n"
 
 

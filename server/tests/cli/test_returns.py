@@ -201,5 +201,5 @@ def test_entry_that_needs_attention_is_reported(run_import, slip, movement, expe
     assert expected in run_import(build_entry(slip.provider_ref, movement)).output
 
 
-def test_file_without_entries_says_so(run_import):
+def test_file_without_entries_prints_a_message(run_import):
     assert run_import().output == "The return file has no entries.\n"

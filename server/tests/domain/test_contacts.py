@@ -23,7 +23,7 @@ def test_email_with_a_line_break_is_refused():
         parse_email("marina@example.com\r\nBcc: other@example.com")
 
 
-def test_cep_drops_its_hyphen():
+def test_cep_is_stored_without_its_hyphen():
     assert parse_cep("04022-020") == "04022020"
 
 

@@ -3,8 +3,7 @@ from decimal import Decimal
 from fractions import Fraction
 
 import pytest
-from hypothesis import given
-from hypothesis import strategies as st
+from hypothesis import given, strategies
 
 from cotalume.domain.installments import (
     CreditValueTooLowError,
@@ -15,9 +14,9 @@ from cotalume.domain.installments import (
 )
 from cotalume.domain.plans import Composition, build_plan
 
-credit_values = st.integers(1_000_00, 50_000_000_00)
-rates = st.decimals("0", "0.4", places=4)
-terms = st.integers(1, 360)
+credit_values = strategies.integers(1_000_00, 50_000_000_00)
+rates = strategies.decimals("0", "0.4", places=4)
+terms = strategies.integers(1, 360)
 
 
 def test_last_installment_takes_a_negative_remainder():

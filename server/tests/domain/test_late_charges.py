@@ -17,7 +17,9 @@ DUE_DATE = date(2026, 11, 15)
         pytest.param(1_25, 60, 3, 3, id="half a cent rounds up"),
     ],
 )
-def test_late_charges(amount_cents, days_overdue, expected_fee_cents, expected_interest_cents):
+def test_fee_is_2_percent_and_interest_accrues_daily(
+    amount_cents, days_overdue, expected_fee_cents, expected_interest_cents
+):
     charges = calculate_late_charges(amount_cents, DUE_DATE, DUE_DATE + timedelta(days=days_overdue))
 
     assert (charges.fee_cents, charges.interest_cents) == (expected_fee_cents, expected_interest_cents)

@@ -6,7 +6,13 @@ import pytest
 from hypothesis import given, settings, strategies
 
 from cotalume.domain.csv_tables import HeaderNotFoundError, MalformedCsvError
-from cotalume.domain.portfolio_import import MAX_ROW_COUNT, NoRowsError, PortfolioReader, TooManyRowsError, read_outline
+from cotalume.domain.portfolio_import import (
+    MAX_ROW_COUNT,
+    NoRowsError,
+    PortfolioReader,
+    TooManyRowsError,
+    read_metadata,
+)
 from tests.support.mutations import mutate_text
 from tests.support.portfolio_files import build_csv
 
@@ -145,31 +151,31 @@ def test_repeated_column_is_named():
 
 def test_empty_file_has_no_header():
     with pytest.raises(HeaderNotFoundError):
-        read_outline(iter([]))
+        read_metadata(iter([]))
 
 
 def test_file_without_rows_is_refused():
     with pytest.raises(NoRowsError):
-        read_outline(iter([HEADER_LINE]))
+        read_metadata(iter([HEADER_LINE]))
 
 
 def test_file_at_the_row_limit_is_accepted():
-    assert read_outline(chain([HEADER_LINE], repeat("1\n", MAX_ROW_COUNT))).row_count == MAX_ROW_COUNT
+    assert read_metadata(chain([HEADER_LINE], repeat("1\n", MAX_ROW_COUNT))).row_count == MAX_ROW_COUNT
 
 
 def test_reading_stops_past_the_row_limit():
     with pytest.raises(TooManyRowsError):
-        read_outline(chain([HEADER_LINE], repeat("1\n")))
+        read_metadata(chain([HEADER_LINE], repeat("1\n")))
 
 
 @settings(max_examples=500)
 @given(strategies.text() | mutate_text(CLEAN_CSV, strategies.characters()) | mutate_text(CLEAN_CSV, '09;,."/\r\n\0 '))
 def test_any_text_is_accounted_for_row_by_row_or_refused(text):
     try:
-        outline = read_outline(StringIO(text, newline=""))
+        metadata = read_metadata(StringIO(text, newline=""))
     except (HeaderNotFoundError, MalformedCsvError, NoRowsError):
         return
 
     rows, problems = read_csv(text)
 
-    assert len({item.line_number for item in [*rows, *problems]}) == outline.row_count
+    assert len({item.line_number for item in [*rows, *problems]}) == metadata.row_count

@@ -3,8 +3,7 @@ from types import SimpleNamespace
 from uuid import UUID
 
 import pytest
-from hypothesis import given
-from hypothesis import strategies as st
+from hypothesis import given, strategies
 
 from cotalume.domain.slips import (
     InstallmentsNotPayableError,
@@ -30,7 +29,10 @@ def get_covered_seqs(selection, day_offsets):
     return [item.seq for item in calculate_quote(selection, build_installments(day_offsets), TODAY).items]
 
 
-@given(st.lists(st.integers(-2000, 2000), min_size=1, max_size=360).map(sorted), st.integers(1, 100_000_00))
+@given(
+    strategies.lists(strategies.integers(-2000, 2000), min_size=1, max_size=360).map(sorted),
+    strategies.integers(1, 100_000_00),
+)
 def test_items_and_breakdown_add_up_to_the_amount(day_offsets, amount_cents):
     quote = calculate_quote(BALANCE, build_installments(day_offsets, amount_cents), TODAY)
 
@@ -48,7 +50,7 @@ def test_items_and_breakdown_add_up_to_the_amount(day_offsets, amount_cents):
         pytest.param([4], 3, id="due after the validity"),
     ],
 )
-def test_slip_due_date(day_offsets, expected_offset):
+def test_slip_is_due_in_3_days_or_on_an_earlier_future_due_date(day_offsets, expected_offset):
     quote = calculate_quote(BALANCE, build_installments(day_offsets), TODAY)
 
     assert quote.due_date == TODAY + timedelta(days=expected_offset)

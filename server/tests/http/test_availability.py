@@ -74,7 +74,7 @@ def test_term_over_360_months_returns_422(seller_client):
     assert seller_client.get("/groups?maxTermMonths=361").status_code == 422
 
 
-def test_statement_count_does_not_grow_with_the_group_count(seller_client):
+def test_sql_statement_count_does_not_grow_with_the_group_count(seller_client):
     create_available_quotas(1)
     expected_count = count_statements(lambda: seller_client.get("/groups"))
     for _ in range(3):

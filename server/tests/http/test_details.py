@@ -107,7 +107,7 @@ def test_sixth_password_attempt_is_rate_limited(member_client):
     assert request_change(member_client, PASSWORD, email="novo@example.com").status_code == 429
 
 
-def test_rate_limit_spares_changes_without_a_password(member_client):
+def test_rate_limit_exempts_changes_without_a_password(member_client):
     exhaust_password_attempts(member_client)
 
     assert request_change(member_client, phone="1133334444").status_code == 200

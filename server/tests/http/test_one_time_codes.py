@@ -30,7 +30,7 @@ def test_emailed_code_signs_in(member, smtp_sink):
     assert response.json["user"]["id"] == str(member.id)
 
 
-def test_code_works_with_another_spelling_of_the_identifier(member, smtp_sink):
+def test_code_works_with_another_format_of_the_identifier(member, smtp_sink):
     code = receive_code(smtp_sink, f"{member.email.upper()} ")
 
     assert verify_code(member.email, code).status_code == 200

@@ -134,7 +134,7 @@ def test_client_of_another_seller_returns_404(member, seller_client):
     assert (response.status_code, response.json["code"]) == (404, "client_not_found")
 
 
-def test_statement_count_does_not_grow_with_the_client_count(seller, seller_client):
+def test_sql_statement_count_does_not_grow_with_the_client_count(seller, seller_client):
     create_overdue_contract(seller=seller)
     expected_count = count_statements(lambda: seller_client.get("/portfolio"))
     for _ in range(3):

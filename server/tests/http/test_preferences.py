@@ -58,7 +58,7 @@ def test_list_omits_finished_quotas_and_other_members(member, member_client):
     assert member_client.get("/payment-prefs").json == []
 
 
-def test_statement_count_does_not_grow_with_the_quota_count(member, member_client, contract):
+def test_sql_statement_count_does_not_grow_with_the_quota_count(member, member_client, contract):
     list_preferences = partial(member_client.get, "/payment-prefs")
     expected_count = count_statements(list_preferences)
     for _ in range(3):

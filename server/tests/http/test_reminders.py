@@ -136,7 +136,7 @@ def test_another_members_reminders_are_not_listed(member_client):
     assert member_client.get("/reminders").json == {"due": [], "assembly": []}
 
 
-def test_statement_count_does_not_grow_with_the_quota_count(member, member_client, contract):
+def test_sql_statement_count_does_not_grow_with_the_quota_count(member, member_client, contract):
     fetch_reminders = partial(member_client.get, "/reminders")
     expected_count = count_statements(fetch_reminders)
     for _ in range(3):

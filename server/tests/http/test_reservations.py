@@ -195,7 +195,7 @@ def test_list_omits_the_reservations_of_another_seller(seller_client, quotas):
     assert seller_client.get("/reservations").json["items"] == []
 
 
-def test_statement_count_does_not_grow_with_the_reservation_count(seller, seller_client, quotas):
+def test_sql_statement_count_does_not_grow_with_the_reservation_count(seller, seller_client, quotas):
     create_reservation(seller, quotas)
     expected_count = count_statements(lambda: seller_client.get("/reservations"))
     for _ in range(3):

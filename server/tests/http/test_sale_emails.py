@@ -127,7 +127,7 @@ def test_resend_of_a_queued_email_sends_one_copy(sale, smtp_sink):
     assert len(smtp_sink.receive_messages()) == 1
 
 
-def test_resend_after_a_failure_is_sent_at_once(failed_sale, smtp_sink):
+def test_resend_after_a_failure_is_sent_without_a_retry_delay(failed_sale, smtp_sink):
     resend_email(failed_sale)
 
     assert len(smtp_sink.receive_messages()) == 1

@@ -60,7 +60,7 @@ def test_list_omits_the_sales_of_another_seller(seller):
     assert list_client_names(seller) == []
 
 
-def test_statement_count_does_not_grow_with_the_sale_count(seller, seller_client):
+def test_sql_statement_count_does_not_grow_with_the_sale_count(seller, seller_client):
     create_sale(seller)
     expected_count = count_statements(lambda: seller_client.get("/sales"))
     create_sale(seller, create_available_quotas(2))
@@ -68,7 +68,7 @@ def test_statement_count_does_not_grow_with_the_sale_count(seller, seller_client
     assert count_statements(lambda: seller_client.get("/sales")) == expected_count
 
 
-def test_statement_count_does_not_grow_with_the_quota_count(seller, seller_client):
+def test_sql_statement_count_does_not_grow_with_the_quota_count(seller, seller_client):
     paths = [f"/sales/{create_sale(seller, create_available_quotas(count)).id}" for count in (1, 3)]
     expected_count = count_statements(lambda: seller_client.get(paths[0]))
 

@@ -61,13 +61,13 @@ def test_user_without_a_password_cannot_sign_in(anonymous_client, member):
     assert post_login(anonymous_client, member.cpf).status_code == 401
 
 
-def test_shared_email_identifies_nobody(anonymous_client, user):
+def test_shared_email_matches_no_account(anonymous_client, user):
     MemberFactory(email=user.email)
 
     assert post_login(anonymous_client, user.email).status_code == 401
 
 
-def test_identifier_limit_counts_every_spelling_of_a_cpf(anonymous_client, user):
+def test_identifier_limit_counts_every_format_of_a_cpf(anonymous_client, user):
     for _ in range(10):
         post_login(anonymous_client, "012.345.678-90", "wrong password")
 
@@ -143,7 +143,7 @@ def test_list_omits_a_revoked_session(member, member_client):
     assert list_session_ids(member_client) == [get_session_id(member_client)]
 
 
-def test_statement_count_does_not_grow_with_the_session_count(member, member_client):
+def test_sql_statement_count_does_not_grow_with_the_session_count(member, member_client):
     expected_count = count_statements(lambda: member_client.get("/me/sessions"))
     for _ in range(3):
         create_client(member)

@@ -223,7 +223,7 @@ def test_list_filters_by_status(member_client, contract, status):
     assert [slip["status"] for slip in member_client.get(f"/slips?status={status}").json["items"]] == [status]
 
 
-def test_list_statement_count_does_not_grow_with_the_slip_count(member, member_client, contract):
+def test_list_sql_statement_count_does_not_grow_with_the_slip_count(member, member_client, contract):
     create_balance_slip(contract)
     expected_count = count_statements(lambda: member_client.get("/slips"))
     for _ in range(3):

@@ -144,7 +144,7 @@ def test_cancelled_quota_has_no_next_assembly(member, member_client):
 
 
 @pytest.mark.parametrize("resource", QUOTA_RESOURCES)
-def test_statement_count_does_not_grow_with_the_term(member, member_client, resource):
+def test_sql_statement_count_does_not_grow_with_the_term(member, member_client, resource):
     short_path = f"/quotas/{create_contract(member).quota_id}/{resource}"
     long_path = f"/quotas/{create_overdue_contract(member).quota_id}/{resource}"
     expected_count = count_statements(lambda: member_client.get(short_path))
@@ -160,7 +160,7 @@ def test_longest_term_lists_every_installment_in_order(member, member_client):
     assert [installment["seq"] for installment in installments] == list(range(1, 361))
 
 
-def test_statement_count_does_not_grow_with_the_quota_count(member, member_client):
+def test_sql_statement_count_does_not_grow_with_the_quota_count(member, member_client):
     create_overdue_contract(member)
     expected_count = count_statements(lambda: member_client.get("/quotas"))
     for _ in range(4):

@@ -185,7 +185,7 @@ def test_run_stops_at_its_timeout(monkeypatch):
     assert list_recipients() == []
 
 
-def test_reminded_contracts_add_no_statements():
+def test_reminded_contracts_add_no_sql_statements():
     DigitalSlipFactory()
     run_task()
     expected_count = count_statements(run_task)

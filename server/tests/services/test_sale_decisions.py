@@ -60,7 +60,7 @@ def test_quota_paid_in_full_before_the_approval_is_paid_off(seller):
     assert sale.quotas[0].status == "paid_off"
 
 
-def test_new_member_is_told_how_to_sign_in(sale, smtp_sink):
+def test_new_member_receives_sign_in_instructions(sale, smtp_sink):
     send_due_emails()
 
     approve_sale(sale.id)

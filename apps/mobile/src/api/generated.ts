@@ -895,14 +895,14 @@ export type ReservationPage = {
   items: Reservation[];
 };
 export type SaleClient = {
-  name: string;
-  cpf: string;
   email: string;
   phone: string;
   maritalStatus:
     | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null)
     | ("single" | "married" | "civil_union" | "divorced" | "widowed" | null);
   address: Address;
+  name: string;
+  cpf: string;
 };
 export type Sale = {
   id: string;

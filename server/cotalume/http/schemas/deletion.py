@@ -11,7 +11,7 @@ class DeletionRequestSchema(ResponseSchema):
     id = fields.UUID()
     protocol_number = fields.String()
     status = EnumValue(DeletionStatus)
-    created_at = fields.DateTime()
+    created_at = fields.AwareDateTime()
 
 
 class DeletionStateSchema(ResponseSchema):

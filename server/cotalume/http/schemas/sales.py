@@ -6,14 +6,13 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
-from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_cpf, parse_email, parse_phone, parse_text
+from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_cpf, parse_text
 from cotalume.domain.documents import MAX_SALE_DOCUMENT_COUNT
 from cotalume.domain.emails import EmailStatus
 from cotalume.domain.reservations import MAX_RESERVED_QUOTA_COUNT
 from cotalume.domain.sales import SaleClient, SaleStatus, SaleSubmission
-from cotalume.domain.users import MaritalStatus
 from cotalume.http.schemas.base import PageQuerySchema, PageSchema, RequestSchema, ResponseSchema
-from cotalume.http.schemas.contacts import AddressSchema
+from cotalume.http.schemas.details import ContactDetailsSchema
 from cotalume.http.schemas.documents import DocumentSchema
 from cotalume.http.schemas.fields import EnumValue, ParsedString, UniqueIds
 from cotalume.http.schemas.reservations import GroupSchema, QuotaReferenceSchema
@@ -23,16 +22,12 @@ from cotalume.http.schemas.slips import SlipSummarySchema
 validate_period_date = validate.Range(date(1900, 1, 1), date(2999, 12, 31))
 
 
-class SaleClientSchema(RequestSchema):
+class SaleClientSchema(ContactDetailsSchema):
     name = ParsedString(partial(parse_text, max_length=MAX_NAME_LENGTH), required=True)
     cpf = ParsedString(parse_cpf, required=True)
-    email = ParsedString(parse_email, required=True)
-    phone = ParsedString(parse_phone, required=True)
-    marital_status = EnumValue(MaritalStatus, required=True, allow_none=True)
-    address = fields.Nested(AddressSchema, required=True)
 
     @post_load
-    def build_client(self, data: dict[str, Any], **kwargs: object) -> SaleClient:
+    def build_details(self, data: dict[str, Any], **kwargs: object) -> SaleClient:
         return SaleClient(**data)
 
 

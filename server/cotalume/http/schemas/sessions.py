@@ -43,10 +43,10 @@ class SessionTokensSchema(ResponseSchema):
 class SessionSchema(ResponseSchema):
     id = fields.UUID()
     device_name = fields.String()
-    created_at = fields.DateTime()
-    refreshed_at = fields.DateTime()
+    created_at = fields.AwareDateTime()
+    refreshed_at = fields.AwareDateTime()
 
 
 class SessionListSchema(ResponseSchema):
     current_session_id = fields.UUID()
-    sessions = fields.List(fields.Nested(SessionSchema))
+    sessions = fields.Nested(SessionSchema, many=True)
