@@ -58,6 +58,15 @@ def build_sale_fields(sale: Sale) -> dict[str, object]:
     }
 
 
+def build_mismatch_prompt(error: ClientEmailMismatchError) -> str:
+    if error.details["account_email"] is None:
+        return (
+            "Warning: the account with the client's CPF was erased, and keeps its earlier quotas and profiles.\n"
+            f"Give the owner of {error.details['sale_email']} access to it?"
+        )
+    return f"Warning: {error}.\nLink the quotas to that account and keep its address?"
+
+
 @commands.command("list")
 @click.option("--status", type=click.Choice(SaleStatus, case_sensitive=False), default="submitted", show_default=True)
 def list_sales(status: SaleStatus) -> None:
@@ -87,13 +96,13 @@ def show_sale(sale_id: UUID) -> None:
 
 @commands.command("approve")
 @click.argument("sale_id", type=click.UUID)
-@click.option("--yes", "is_confirmed", is_flag=True, help="Do not ask when the account has another e-mail address.")
+@click.option("--yes", "is_confirmed", is_flag=True, help="Do not ask when the account's e-mail differs or is erased.")
 def approve_sale(sale_id: UUID, is_confirmed: bool) -> None:
     """Approve a sale, and link its quotas to the account with the client's CPF or to a new one."""
     try:
         approval = sale_decisions.approve_sale(sale_id, allows_email_mismatch=is_confirmed)
     except ClientEmailMismatchError as error:
-        click.confirm(f"Warning: {error}.\nLink the quotas to that account and keep its address?", abort=True)
+        click.confirm(build_mismatch_prompt(error), abort=True)
         approval = sale_decisions.approve_sale(sale_id, allows_email_mismatch=True)
 
     click.echo(f"Approved {approval.sale.quotas_label} for {approval.member.name}.")

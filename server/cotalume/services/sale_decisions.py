@@ -66,7 +66,7 @@ def approve_sale(sale_id: UUID, *, allows_email_mismatch: bool = False) -> SaleA
     client = sale.client
     account = find_user_by_cpf(client.cpf)
     member = lock_user(account.id) if account else User(cpf=client.cpf, name=client.name)
-    if member.email not in (None, client.email) and not allows_email_mismatch:
+    if account is not None and member.email != client.email and not allows_email_mismatch:
         error = ClientEmailMismatchError(account_email=member.email, sale_email=client.email)
         # No lock may be held while the operator answers the confirmation.
         db.session.rollback()

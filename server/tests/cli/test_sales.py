@@ -53,6 +53,14 @@ def test_approve_asks_when_the_email_addresses_differ(sale, answer, expected_res
     assert (result.exit_code, sale.status) == expected_result
 
 
+def test_approve_asks_before_restoring_an_erased_account(sale):
+    MemberFactory(cpf=CLIENT.cpf, email=None)
+
+    result = run_command("sales", "approve", sale.id, standard_input="n")
+
+    assert "Give the owner of joana@example.com access to it?" in result.output
+
+
 def test_approve_with_yes_does_not_ask(sale):
     MemberFactory(cpf=CLIENT.cpf)
 

@@ -92,8 +92,9 @@ def test_first_slip_reveals_nothing_of_an_existing_account(member, seller):
     assert (slip.payer.name, slip.payer.address) == (CLIENT.name, CLIENT.address)
 
 
-def test_different_email_address_needs_confirmation(sale):
-    MemberFactory(cpf=CLIENT.cpf)
+@pytest.mark.parametrize("account_email", ["marina@example.com", None], ids=["different", "erased"])
+def test_account_without_the_sales_email_address_needs_confirmation(sale, account_email):
+    MemberFactory(cpf=CLIENT.cpf, email=account_email)
 
     with pytest.raises(ClientEmailMismatchError):
         approve_sale(sale.id)
@@ -102,7 +103,7 @@ def test_different_email_address_needs_confirmation(sale):
 def test_erased_account_takes_its_contact_data_from_the_sale(sale):
     member = MemberFactory(cpf=CLIENT.cpf, email=None, phone=None, erased_at=get_current_time())
 
-    approve_sale(sale.id)
+    approve_sale(sale.id, allows_email_mismatch=True)
 
     db.session.expire_all()
     assert (member.email, member.phone, member.address.value) == (CLIENT.email, CLIENT.phone, CLIENT.address)
