@@ -30,12 +30,19 @@ from cotalume.services.sessions import lock_session_user
 from cotalume.services.users import lock_user
 
 IS_PENDING = ProfileChange.status == ProfileChangeStatus.PENDING
+# A new e-mail address also redirects digital slips.
+DECISION_TOPICS = (Topic.DETAILS, Topic.PREFERENCES, Topic.USERS)
 
 
 @dataclass(frozen=True)
 class MemberDetails:
     user: User
     latest_change: ProfileChange | None
+
+    @property
+    def phone(self) -> str:
+        """An erased account that the back office restored has only an e-mail address."""
+        return self.user.phone or ""
 
     @property
     def address(self) -> PostalAddress | None:
@@ -106,7 +113,7 @@ def lock_pending_change(change_id: UUID) -> ProfileChange:
 def record_decision(change: ProfileChange, status: ProfileChangeStatus) -> None:
     change.status = status
     change.decided_at = get_current_time()
-    publish_invalidation([change.user_id], [Topic.DETAILS, Topic.USERS])
+    publish_invalidation([change.user_id], DECISION_TOPICS)
 
 
 def apply_change(change_id: UUID) -> ProfileChange:

@@ -52,7 +52,7 @@ def test_apply_notifies_the_member_and_the_seller(member, seller, change, publis
 
     run_command("details", "apply", change.id)
 
-    assert [event["topics"] for event in published_events] == [["details", "users"], ["portfolio"]]
+    assert [event["topics"] for event in published_events] == [["details", "preferences", "users"], ["portfolio"]]
 
 
 def test_apply_redirects_digital_slips_from_the_previous_address(member, change):

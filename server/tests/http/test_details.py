@@ -50,6 +50,10 @@ def test_missing_address_is_null(app):
     assert create_client(MemberFactory(address=None)).get("/me/details").json["address"] is None
 
 
+def test_missing_phone_is_an_empty_string(app):
+    assert create_client(MemberFactory(phone=None)).get("/me/details").json["phone"] == ""
+
+
 def test_requested_change_is_pending(member_client):
     request_change(member_client, phone="1133334444")
 

@@ -44,7 +44,7 @@ class MemberDetailsSchema(ResponseSchema):
     name = fields.String(attribute="user.name")
     cpf = fields.String(attribute="user.cpf")
     email = fields.String(attribute="user.email")
-    phone = fields.String(attribute="user.phone")
+    phone = fields.String()
     marital_status = EnumValue(MaritalStatus, attribute="user.marital_status", allow_none=True)
     address = fields.Nested(AddressSchema, allow_none=True)
     latest_change = fields.Nested(ProfileChangeSchema, allow_none=True)
