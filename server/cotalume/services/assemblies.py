@@ -25,7 +25,7 @@ from cotalume.domain.quotas import QuotaStatus
 from cotalume.services.contracts import select_approved_contracts
 from cotalume.services.events import publish_invalidation
 from cotalume.services.pagination import fetch_page
-from cotalume.services.quotas import get_group_by_code
+from cotalume.services.quotas import get_group_by_code, lock_group
 
 ASSEMBLY_TOPICS = (Topic.ASSEMBLIES, Topic.BIDS, Topic.REMINDERS, Topic.STATEMENT)
 
@@ -85,7 +85,7 @@ def validate_unique_assembly_day(group: Group, day: date) -> None:
 
 
 def schedule_assembly(group_code: str, start_time: datetime, bid_cutoff: datetime, location: str) -> Assembly:
-    group = get_group_by_code(group_code)
+    group = lock_group(get_group_by_code(group_code))
     validate_schedule(start_time, bid_cutoff, get_current_time())
     validate_unique_assembly_day(group, get_business_date(start_time))
 
@@ -100,7 +100,9 @@ def reschedule_assembly(
     group_code: str, day: date, start_time: datetime | None, bid_cutoff: datetime | None, location: str | None
 ) -> Assembly:
     """Change the values that are not None. Submitted bids stay with the assembly."""
-    assembly = lock_scheduled_assembly(get_assembly(group_code, day))
+    assembly = get_assembly(group_code, day)
+    lock_group(assembly.group)
+    lock_scheduled_assembly(assembly)
     start_time = start_time or assembly.date
     bid_cutoff = bid_cutoff or assembly.bid_cutoff
     validate_schedule(start_time, bid_cutoff, get_current_time())

@@ -9,9 +9,10 @@ from cotalume.database.base import db
 from cotalume.database.quotas import Group, Quota
 from cotalume.database.reservations import match_available_quotas, match_quotas_of_stale_reservations
 from cotalume.domain.pagination import Page, PageRequest
-from cotalume.domain.quotas import GroupNotFoundError, QuotaStatus
+from cotalume.domain.quotas import QuotaStatus
 from cotalume.domain.reservations import OPEN_GROUP_STATUSES, GroupFilter, GroupNotOpenError
 from cotalume.services.pagination import fetch_page
+from cotalume.services.quotas import get_group
 
 
 @dataclass(frozen=True)
@@ -48,13 +49,6 @@ def list_open_groups(group_filter: GroupFilter, page_request: PageRequest) -> Pa
     counts_by_group = {row.group_id: row.available_count for row in rows}
     items = [GroupAvailability(group, counts_by_group.get(group.id, 0)) for group in page.items]
     return Page(items, page.total_count, page_request)
-
-
-def get_group(group_id: UUID, *, with_for_update: bool = False) -> Group:
-    group = db.session.get(Group, group_id, with_for_update=with_for_update, populate_existing=True)
-    if group is None:
-        raise GroupNotFoundError(group=group_id)
-    return group
 
 
 def validate_group_is_open(group: Group) -> None:

@@ -13,6 +13,13 @@ from cotalume.domain.quotas import GroupNotFoundError, QuotaNotFoundError
 LOCK_BATCH_SIZE = 1000
 
 
+def get_group(group_id: UUID) -> Group:
+    group = db.session.get(Group, group_id)
+    if group is None:
+        raise GroupNotFoundError(group=group_id)
+    return group
+
+
 def get_group_by_code(group_code: str) -> Group:
     group = db.session.scalar(select(Group).where(Group.code == group_code))
     if group is None:
@@ -26,6 +33,12 @@ def get_quota_by_number(group_code: str, number: int) -> Quota:
     if quota is None:
         raise QuotaNotFoundError(quota=f"{group_code}/{number}")
     return quota
+
+
+def lock_group(group: Group) -> Group:
+    """Lock and reload the group. A transaction takes this lock before those of quotas and assemblies."""
+    db.session.refresh(group, with_for_update=True)
+    return group
 
 
 def lock_quotas(quota_ids: Collection[UUID]) -> list[Quota]:

@@ -29,10 +29,10 @@ from cotalume.domain.reservations import (
     ReservationRequest,
     ReservationStatus,
 )
-from cotalume.services.availability import get_group, select_available_quotas, validate_group_is_open
+from cotalume.services.availability import select_available_quotas, validate_group_is_open
 from cotalume.services.events import publish_invalidation
 from cotalume.services.pagination import fetch_page
-from cotalume.services.quotas import lock_quotas
+from cotalume.services.quotas import get_group, lock_group, lock_quotas
 
 # The sales summary counts the active reservations.
 RESERVATION_TOPICS = (Topic.RESERVATIONS, Topic.SALES)
@@ -115,7 +115,7 @@ def add_reservation(seller_id: UUID, group: Group, request: ReservationRequest) 
 
 def reserve_quotas(seller_id: UUID, request: ReservationRequest) -> Reservation:
     # The group's lock serializes retries, and keeps concurrent requests by quantity from choosing the same quotas.
-    group = get_group(request.group_id, with_for_update=True)
+    group = lock_group(get_group(request.group_id))
     existing = db.session.get(Reservation, request.id)
     if existing is None:
         add_reservation(seller_id, group, request)

@@ -1,17 +1,20 @@
+from contextlib import suppress
 from datetime import UTC, datetime, timedelta
+from functools import partial
 
 import pytest
 
 from cotalume.database.assemblies import Assembly
 from cotalume.database.sessions import AuthSession
-from cotalume.domain.assemblies import AssemblyStatus, Award
+from cotalume.domain.assemblies import AssemblyStatus, Award, DuplicateAssemblyError
+from cotalume.services.assemblies import schedule_assembly
 from cotalume.services.events import get_room_name
 from tests.factories.assemblies import AssemblyFactory
 from tests.factories.bids import start_assembly
 from tests.factories.contracts import GroupFactory, create_contract
 from tests.support.client import create_session_tokens
 from tests.support.commands import run_command
-from tests.support.database import list_rows
+from tests.support.database import list_rows, run_concurrently
 
 
 @pytest.fixture(autouse=True)
@@ -61,6 +64,17 @@ def test_group_has_one_assembly_per_day_in_sao_paulo(date, expected_count):
     run_schedule(date=date)
 
     assert len(list_rows(Assembly)) == expected_count
+
+
+def test_concurrent_schedules_create_one_assembly_per_day():
+    def try_schedule_assembly(hour):
+        start_time = datetime(2027, 1, 26, hour, tzinfo=UTC)
+        with suppress(DuplicateAssemblyError):
+            schedule_assembly("1042", start_time, start_time - timedelta(days=1), "Sede")
+
+    run_concurrently([partial(try_schedule_assembly, hour) for hour in range(12, 18)])
+
+    assert len(list_rows(Assembly)) == 1
 
 
 def test_schedule_notifies_only_the_groups_members(group, member, member_client, published_events):

@@ -1,7 +1,10 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
+from cotalume.database.base import db
+from cotalume.database.quotas import Group
 from cotalume.domain.reservations import RESERVATION_LIFETIME
 from cotalume.services.reservations import expire_reservations, release_reservation
 from tests.factories.reservations import create_available_quotas, create_reservation
@@ -62,3 +65,11 @@ def test_release_keeps_a_sold_quota(seller, reservation, quotas):
     release_reservation(seller.id, reservation.id)
 
     assert [quota.status for quota in quotas] == ["sold", "available"]
+
+
+def test_sale_does_not_wait_for_the_group_lock_of_a_concurrent_reservation(seller, reservation, quotas):
+    with db.engine.connect() as reserving_connection:
+        reserving_connection.execute(select(Group).with_for_update())
+        sale = sell_quotas(seller, reservation, quotas)
+
+    assert sale.status == "submitted"
