@@ -83,6 +83,14 @@ def test_award_cancels_the_quotas_bid_for_the_following_assembly(bids):
     assert (bids[0].status, following_bid.status) == ("winner", "cancelled")
 
 
+def test_result_keeps_a_losers_bid_for_the_following_assembly(bids):
+    following_bid = create_bid(bids[1].contract)
+
+    run_record_result("--bid", 1)
+
+    assert (bids[1].status, following_bid.status) == ("lost", "submitted")
+
+
 def test_assembly_without_awards_loses_every_bid(bids):
     run_record_result("--no-awards")
 
@@ -140,7 +148,7 @@ def test_day_without_an_assembly_is_refused():
     assert "has no assembly on day=2027-01-07" in run_record_result("--draw", 1, day="07/01/2027").output
 
 
-def test_simultaneous_results_record_one():
+def test_concurrent_results_record_one():
     def record_draw(quota_number):
         try:
             return record_result("1042", date(2027, 1, 8), [quota_number], []).status

@@ -121,6 +121,15 @@ def test_slip_of_an_unchanged_installment_stays_issued(contract):
     assert slip.status == "issued"
 
 
+def test_bid_credit_paid_again_by_an_earlier_slip_is_a_surplus(contract):
+    slip = create_anticipation_slip(contract, 1)
+    run_record_payment(create_winning_bid(contract, "1.00"))
+
+    [exception] = pay_slip(slip).exceptions
+
+    assert (exception.reason, exception.unapplied_cents) == ("surplus", 1_000_00)
+
+
 def test_payment_notifies_the_member(contract, member_client, published_events):
     bid = create_winning_bid(contract)
     published_events.clear()
@@ -131,7 +140,7 @@ def test_payment_notifies_the_member(contract, member_client, published_events):
     assert {"bids", "statement"} <= set(event["topics"])
 
 
-def test_simultaneous_payments_record_one(contract):
+def test_concurrent_payments_record_one(contract):
     def record_payment(protocol_number):
         try:
             return record_bid_payment(protocol_number, date(2027, 1, 8)).allocation.amount_cents

@@ -143,6 +143,14 @@ def test_cancelled_quota_does_not_retain_the_address(member, deletion_request):
     assert member.address is None
 
 
+def test_debt_of_another_member_does_not_retain_the_address(member, deletion_request):
+    create_contract()
+
+    complete_deletion(deletion_request)
+
+    assert member.address is None
+
+
 def test_retained_address_is_erased_after_the_payoff(member, deletion_request):
     slip = create_balance_slip(create_contract(member))
     complete_deletion(deletion_request)

@@ -98,6 +98,20 @@ def test_waived_shortfall_settles_on_the_payment_date(contract, shortfall, clock
     assert get_installment(contract, 5).paid_at == date(2027, 1, 8)
 
 
+def test_waived_shortfall_leaves_no_exception(shortfall):
+    run_close_command(shortfall, "applied", "--installment", 5, "--waive-shortfall")
+
+    assert list_open_amounts() == []
+
+
+def test_overdue_installment_outside_the_slip_has_late_charges_up_to_the_payment_date(shortfall, clock):
+    clock.shift(timedelta(days=2))
+
+    run_close_command(shortfall, "applied", "--installment", 6)
+
+    assert list_open_amounts() == [("surplus", 1_729_99 - (INSTALLMENT_CENTS + 33_33 + 13_33))]
+
+
 def test_remainder_becomes_a_surplus(shortfall):
     run_close_command(shortfall, "applied", "--installment", 7)
 

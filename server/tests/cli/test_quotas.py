@@ -54,6 +54,14 @@ def test_cancel_cancels_the_issued_slips(contract):
     assert slip.cancel_reason == "contract_ended"
 
 
+def test_cancel_keeps_the_slips_of_other_quotas(contract):
+    slip = create_balance_slip(create_overdue_contract())
+
+    run_quota_command("cancel", contract.quota, "--yes")
+
+    assert slip.status == "issued"
+
+
 def test_cancelled_quota_is_not_overdue_in_the_portfolio(contract, seller_client):
     run_quota_command("cancel", contract.quota, "--yes")
 

@@ -1,12 +1,11 @@
 import pytest
 
-from cotalume.database.base import db
-from cotalume.database.details import ProfileChange
-from cotalume.database.preferences import PaymentPreferences
 from cotalume.domain.clock import get_current_time
-from cotalume.domain.details import ContactDetails, ProfileChangeStatus
+from cotalume.domain.details import ProfileChangeStatus
 from tests.factories.contracts import create_contract
-from tests.factories.users import ADDRESS, MemberFactory
+from tests.factories.details import ProfileChangeFactory
+from tests.factories.preferences import DigitalSlipFactory
+from tests.factories.users import MemberFactory
 from tests.support.commands import run_command
 from tests.support.one_time_codes import receive_code, request_code, verify_code
 
@@ -48,8 +47,7 @@ def test_unsent_mail_to_the_previous_address_is_cancelled(member, smtp_sink):
 
 
 def test_pending_profile_change_is_rejected(member):
-    change = ProfileChange(user=member, payload=ContactDetails(member.email, "1133334444", None, ADDRESS))
-    db.session.add(change)
+    change = ProfileChangeFactory(user=member)
 
     set_email(member.cpf)
 
@@ -61,8 +59,16 @@ def test_pending_profile_change_is_rejected(member):
 )
 def test_digital_slips_move_only_from_the_previous_address(app, slip_email, expected_email):
     member = MemberFactory(email="old@example.com")
-    preferences = PaymentPreferences(contract=create_contract(member), digital_slip=True, slip_email=slip_email)
-    db.session.add(preferences)
+    preferences = DigitalSlipFactory(contract=create_contract(member), slip_email=slip_email)
+
+    set_email(member.cpf)
+
+    assert preferences.slip_email == expected_email
+
+
+def test_digital_slips_of_a_relative_with_the_same_address_do_not_move(member):
+    preferences = DigitalSlipFactory(slip_email=member.email)
+    expected_email = member.email
 
     set_email(member.cpf)
 

@@ -15,6 +15,7 @@ DUE_DATE = date(2026, 11, 15)
         pytest.param(1_666_67, 24, 33_33, 13_33, id="24 days"),
         pytest.param(1_666_67, 54, 33_33, 30_00, id="54 days"),
         pytest.param(1_25, 60, 3, 3, id="half a cent rounds up"),
+        pytest.param(900_50, 30, 18_01, 9_01, id="a rounded daily rate would give 9,00"),
     ],
 )
 def test_fee_is_2_percent_and_interest_accrues_daily(

@@ -87,6 +87,12 @@ def test_quote_without_unpaid_installments_is_refused():
         calculate_quote(BALANCE, [], TODAY)
 
 
+def test_amount_at_the_limit_is_accepted():
+    quote = calculate_quote(BALANCE, build_installments([10], amount_cents=99_999_999_99), TODAY)
+
+    assert quote.amount_cents == 99_999_999_99
+
+
 def test_amount_over_the_limit_is_refused():
     with pytest.raises(SlipAmountTooLargeError):
         calculate_quote(BALANCE, build_installments([10], amount_cents=100_000_000_00), TODAY)

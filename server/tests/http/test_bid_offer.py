@@ -7,7 +7,7 @@ from cotalume.domain.assemblies import AssemblyStatus, Award
 from cotalume.services.bids import cancel_bid
 from tests.factories.assemblies import AssemblyFactory
 from tests.factories.bids import create_bid
-from tests.factories.contracts import create_contract, create_overdue_contract
+from tests.factories.contracts import GroupFactory, create_contract, create_overdue_contract
 from tests.support.database import count_statements
 
 
@@ -81,6 +81,12 @@ def test_assembly_with_several_winners_shows_the_lowest(member_client, contract)
 
 def test_assembly_with_only_a_draw_has_no_winning_percent(member_client, contract):
     create_held_assembly(contract.quota.group, 12, [])
+
+    assert list_winning_percents(member_client, contract) == []
+
+
+def test_winning_percents_omit_other_groups(member_client, contract):
+    create_held_assembly(GroupFactory(), 12, ["41"])
 
     assert list_winning_percents(member_client, contract) == []
 

@@ -133,7 +133,7 @@ def test_quota_needs_one_percent_left_to_bid(member_client, member, paid_count, 
     assert get_outcome(post_bid(member_client, contract, assembly, "1.00")) == expected_outcome
 
 
-def test_simultaneous_submissions_create_one_bid(member_client, contract, assembly):
+def test_concurrent_submissions_create_one_bid(member_client, contract, assembly):
     requests = [partial(member_client.post, "/bids", json=build_request(contract, assembly)) for _ in range(2)]
 
     responses = run_concurrently(requests)
@@ -168,6 +168,13 @@ def test_key_reused_for_another_percent_returns_409(member_client, contract, ass
     member_client.post("/bids", json=request)
 
     assert get_outcome(member_client.post("/bids", json={**request, "percent": "30"})) == (409, "bid_key_reused")
+
+
+def test_key_of_another_members_bid_submits_a_new_bid(member_client, contract, assembly):
+    other_bid = create_bid(create_contract(group=assembly.group, number=118), assembly)
+    request = {**build_request(contract, assembly), "idempotencyKey": other_bid.idempotency_key}
+
+    assert member_client.post("/bids", json=request).json["protocolNumber"] == "1042-117-0001"
 
 
 def test_another_members_quota_cannot_bid(member_client, assembly):

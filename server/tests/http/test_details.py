@@ -131,7 +131,7 @@ def test_replacement_has_a_new_id(member, member_client):
     assert request_change(member_client, phone="1133334444").json["latestChange"]["id"] != reviewed_id
 
 
-def test_simultaneous_requests_leave_one_pending_change(member):
+def test_concurrent_requests_leave_one_pending_change(member):
     requests = [partial(request_change, create_client(member), phone="1133334444") for _ in range(2)]
 
     responses = run_concurrently(requests)

@@ -94,6 +94,13 @@ def test_payment_clears_the_overdue_flag(seller, seller_client):
     assert list_client_names(seller_client, filter="overdue") == []
 
 
+@pytest.mark.parametrize(("due_day", "expected_count"), [(8, 0), (7, 1)])
+def test_client_is_overdue_from_the_day_after_the_due_date(seller, seller_client, due_day, expected_count):
+    create_contract(seller=seller, group=GroupFactory(start_date=date(2025, 7, due_day)))
+
+    assert seller_client.get("/portfolio").json["counts"]["overdue"] == expected_count
+
+
 def test_cancelled_quota_is_not_overdue(seller, seller_client):
     create_overdue_contract(seller=seller, status=QuotaStatus.CANCELLED)
 

@@ -159,7 +159,7 @@ def test_second_account_returns_409(member_client, contract, status):
     assert (response.status_code, response.json["code"]) == (409, "direct_debit_exists")
 
 
-def test_simultaneous_requests_register_one_account(member, contract):
+def test_concurrent_requests_register_one_account(member, contract):
     requests = [partial(request_debit, create_client(member), contract.quota_id, account=text) for text in ("1", "2")]
 
     assert sorted(response.status_code for response in run_concurrently(requests)) == [200, 409]

@@ -97,6 +97,12 @@ def test_member_sees_no_quota_before_the_approval(member, member_client, seller)
     assert member_client.get("/quotas").json["quotas"] == []
 
 
+def test_seller_cannot_read_the_statement_before_the_approval(seller, seller_client):
+    [quota] = create_sale(seller).quotas
+
+    assert seller_client.get(f"/quotas/{quota.id}/pdf").status_code == 404
+
+
 def test_next_buyer_of_a_freed_quota_sees_nothing_of_the_previous_one(member, member_client, seller):
     previous_sale = create_sale(seller)
     pay_slip(previous_sale.first_slips[0])

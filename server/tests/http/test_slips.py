@@ -102,6 +102,12 @@ def test_total_that_changed_since_the_preview_returns_409(member, contract, cloc
     assert response.json["details"]["amount"] == 293_444_43
 
 
+def test_total_lowered_by_a_payment_since_the_preview_returns_409(member_client, contract):
+    pay_slip(create_open_slip(contract, [5]))
+
+    assert member_client.post("/slips", json=build_slip_request(contract)).json["code"] == "slip_amount_changed"
+
+
 def test_retry_returns_the_same_slip_after_midnight(member, member_client, contract, clock):
     request = build_slip_request(contract)
     expected_id = member_client.post("/slips", json=request).json["id"]
@@ -117,6 +123,16 @@ def test_idempotency_key_of_a_different_slip_returns_409(member_client, contract
     response = member_client.post("/slips", json={**request, "selection": {"type": "open"}})
 
     assert response.json["code"] == "idempotency_key_reused"
+
+
+def test_idempotency_key_of_another_member_issues_a_new_slip(member_client, contract):
+    other_contract = create_overdue_contract()
+    other_request = build_slip_request(other_contract)
+    create_client(other_contract.member).post("/slips", json=other_request)
+
+    response = member_client.post("/slips", json={**other_request, "quotaId": contract.quota_id})
+
+    assert response.json["quotaId"] == str(contract.quota_id)
 
 
 def test_concurrent_retries_issue_one_slip(member_client, contract):
@@ -161,6 +177,13 @@ def test_seller_with_both_profiles_cannot_issue_a_slip_for_a_client(app):
     request = build_slip_request(create_overdue_contract(seller=seller))
 
     assert create_client(seller).post("/slips", json=request).status_code == 404
+
+
+def test_seller_with_both_profiles_cannot_read_a_clients_slip(app):
+    seller = SellerFactory(is_member=True)
+    slip = create_balance_slip(create_contract(seller=seller))
+
+    assert create_client(seller).get(f"/slips/{slip.id}").status_code == 404
 
 
 def test_preview_for_a_quota_of_another_member_returns_404(member_client):

@@ -2,9 +2,11 @@ from datetime import UTC, datetime
 
 import pytest
 
-from cotalume.domain.clock import get_current_time
+from cotalume.domain.clock import get_current_time, get_today
 from cotalume.domain.quotas import QuotaStatus
+from cotalume.services.bid_management import record_bid_payment
 from tests.factories.assemblies import AssemblyFactory
+from tests.factories.bids import create_winning_bid
 from tests.factories.contracts import GroupFactory, create_contract, create_overdue_contract
 from tests.factories.slips import create_anticipation_slip, create_balance_slip, pay_slip
 from tests.factories.users import MemberFactory
@@ -184,6 +186,15 @@ def test_balance_history_runs_from_the_plan_total_to_the_current_balance(member,
 
     assert actual[0] == {"date": "2026-07-15", "amount": 300_000_00}
     assert actual[-1] == {"date": "2027-01-08", "amount": 293_333_32}
+
+
+def test_balance_history_includes_the_credit_of_a_bid(member, member_client):
+    contract = create_contract(member)
+    record_bid_payment(create_winning_bid(contract, "1.00").protocol_number, get_today())
+
+    actual = member_client.get(f"/quotas/{contract.quota_id}/balance-history").json["actual"]
+
+    assert [point["amount"] for point in actual[-2:]] == [82_599_94, 81_599_94]
 
 
 def test_projection_reaches_zero_on_the_end_date(member, member_client):

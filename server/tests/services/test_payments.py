@@ -1,8 +1,9 @@
 from datetime import date, timedelta
+from functools import partial
 
 import pytest
 
-from cotalume.database.payments import Payment
+from cotalume.database.payments import Payment, PaymentException
 from cotalume.domain.clock import get_current_time, get_today
 from cotalume.domain.payments import DuplicatePaymentError, PaymentReport
 from cotalume.domain.quotas import QuotaStatus
@@ -10,7 +11,7 @@ from cotalume.services.installments import fetch_installments
 from cotalume.services.payments import record_payment
 from tests.factories.contracts import create_overdue_contract
 from tests.factories.slips import create_anticipation_slip, create_balance_slip, create_open_slip, pay_slip
-from tests.support.database import list_rows
+from tests.support.database import list_rows, run_concurrently
 
 
 @pytest.fixture
@@ -132,3 +133,48 @@ def test_repeated_payment_is_refused(contract):
 
     with pytest.raises(DuplicatePaymentError):
         pay_slip(slip)
+
+
+def test_same_amount_on_another_date_is_a_second_payment(contract, clock):
+    slip = pay_slip(create_open_slip(contract, [5])).slip
+    clock.shift(timedelta(days=1))
+
+    assert get_exceptions(pay_slip(slip)) == {"surplus": 1_730_00}
+
+
+def test_second_payment_keeps_the_slips_payment_date(contract, clock):
+    slip = pay_slip(create_open_slip(contract, [5])).slip
+    clock.shift(timedelta(days=1))
+
+    pay_slip(slip)
+
+    assert slip.paid_at == date(2027, 1, 8)
+
+
+def test_shortfall_is_measured_against_the_whole_slip(contract):
+    slip = create_open_slip(contract, [5, 6])
+    pay_slip(create_open_slip(contract, [5]))
+
+    assert get_exceptions(pay_slip(slip, amount_cents=2_000_00)) == {"shortfall": 2_000_00}
+
+
+def test_payment_on_a_cancelled_quota_is_an_exception(contract):
+    slip = create_open_slip(contract, [5])
+    contract.quota.status = QuotaStatus.CANCELLED
+
+    assert get_exceptions(pay_slip(slip)) == {"contract_ended": 1_730_00}
+
+
+def test_payment_settles_no_installment_of_another_contract(contract):
+    pay_slip(create_open_slip(create_overdue_contract(), [5]))
+
+    assert get_installment(contract, 5).status == "overdue"
+
+
+def test_concurrent_payments_settle_an_installment_once(contract):
+    slips = [create_open_slip(contract, [5]) for _ in range(4)]
+    reports = [PaymentReport(slip.provider_ref, get_today(), slip.amount_cents) for slip in slips]
+
+    run_concurrently([partial(record_payment, report) for report in reports])
+
+    assert [exception.reason for exception in list_rows(PaymentException)] == ["surplus"] * 3
