@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-import jwt
-from flask import current_app
-from flask_jwt_extended import create_access_token, create_refresh_token
+from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
 
 from cotalume.database.sessions import AuthSession
 from cotalume.database.users import User
@@ -38,9 +38,8 @@ def create_tokens(session: AuthSession, generation: int) -> SessionTokens:
 
 def decode_claims(token: str, token_type: Literal["access", "refresh"]) -> TokenClaims:
     try:
-        # Flask-JWT-Extended's decode_token parses the token three times, and this runs before every request.
-        claims = jwt.decode(token, current_app.config["JWT_SECRET_KEY"], [current_app.config["JWT_ALGORITHM"]])
-    except jwt.PyJWTError as error:
+        claims = decode_token(token)
+    except (PyJWTError, JWTExtendedException) as error:
         raise InvalidSessionError from error
     if claims["type"] != token_type:
         raise InvalidSessionError
