@@ -8,7 +8,7 @@ from dateutil.relativedelta import relativedelta
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
 from cotalume.database.users import Address, User
-from cotalume.domain.clock import BUSINESS_TIME_ZONE, get_day_start, get_today
+from cotalume.domain.clock import BUSINESS_TIME_ZONE, get_current_time, get_day_start, get_today
 from cotalume.domain.contacts import PostalAddress
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.domain.users import MaritalStatus
@@ -21,6 +21,11 @@ ADDRESS = PostalAddress("04022020", "Rua das Acácias", "245", "Apto. 72", "Vila
 def set_clock_date(day: date) -> time_machine.travel:
     """Return a context manager in which the server clock reads the start of day."""
     return time_machine.travel(get_day_start(day).timestamp())
+
+
+def rewind_clock(offset: timedelta) -> time_machine.travel:
+    """Return a context manager in which the server clock is earlier by offset."""
+    return time_machine.travel((get_current_time() - offset).timestamp())
 
 
 def create_member(name: str, cpf: str, email: str) -> User:

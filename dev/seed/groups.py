@@ -39,6 +39,7 @@ def seed_groups() -> None:
             term_months=sample.term_months,
             admin_fee_rate=Decimal(sample.admin_fee_rate),
             reserve_fund_rate=Decimal("0.02"),
+            # A shorter start month clamps the due day, which brings the next due date forward by up to 3 days.
             start_date=next_due_date - relativedelta(months=sample.elapsed_months),
             status=GroupStatus.ACTIVE,
         )

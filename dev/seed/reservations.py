@@ -4,25 +4,19 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
-import time_machine
-
 from cotalume.database.quotas import Group
 from cotalume.database.reservations import Reservation
-from cotalume.domain.clock import get_current_time, get_today
+from cotalume.domain.clock import get_today
 from cotalume.domain.quotas import GroupStatus
 from cotalume.domain.reservations import RESERVATION_LIFETIME, ReservationRequest
 from cotalume.services.group_management import create_group
 from cotalume.services.quotas import get_quota_by_number
 from cotalume.services.reservations import expire_reservations, reserve_quotas
+from dev.seed.builders import rewind_clock
 from dev.seed.logins import get_login_user
 
 FORMING_GROUP_CODE = "4020"
 THREE_QUOTA_GROUP_CODE = "4105"
-
-
-def rewind_clock(offset: timedelta) -> time_machine.travel:
-    """Return a context manager in which the server clock is earlier by offset."""
-    return time_machine.travel((get_current_time() - offset).timestamp())
 
 
 def create_forming_group(code: str, credit_value_cents: int, term_months: int, quota_count: int) -> None:

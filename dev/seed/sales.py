@@ -17,8 +17,9 @@ from cotalume.domain.users import MaritalStatus
 from cotalume.services.payments import add_payment
 from cotalume.services.sale_decisions import approve_sale, reject_sale
 from cotalume.services.sales import add_sale, get_sale
+from dev.seed.builders import rewind_clock
 from dev.seed.documents import create_documents
-from dev.seed.reservations import FORMING_GROUP_CODE, create_reservation, rewind_clock
+from dev.seed.reservations import FORMING_GROUP_CODE, create_reservation
 
 ADDRESS = PostalAddress("75901020", "Rua dos Ipês", "310", "", "Setor Central", "Rio Verde", "GO")
 

@@ -90,7 +90,7 @@ def find_value_problems(row: PortfolioRow, today: date) -> Iterator[RowProblem]:
 
 
 class PortfolioReader:
-    """Yields the rows whose cells are valid, and appends everything that is wrong to problems."""
+    """Yields the rows whose cells are valid, and appends each validation failure to problems."""
 
     def __init__(self, today: date, problems: list[RowProblem]) -> None:
         self.today = today

@@ -29,7 +29,7 @@ def mark_pending_change_rejected(user: User) -> None:
 
 
 def set_email(cpf: str, email: str) -> User:
-    """Whoever reads the previous address may have signed in, so nothing obtained through it stays valid."""
+    """The owner of the previous address may have signed in, so every credential is invalidated."""
     user = lock_user(get_user_by_cpf(cpf).id)
     replace_slip_email(user, email)
     mark_pending_change_rejected(user)

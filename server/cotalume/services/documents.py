@@ -69,7 +69,7 @@ def lock_unattached_documents(seller_id: UUID, document_ids: Set[UUID]) -> list[
 
 
 def lock_next_expired_upload() -> Document | None:
-    """SKIP LOCKED leaves alone a document that is being attached or uploaded again."""
+    """SKIP LOCKED omits a document that is being attached or uploaded again."""
     return db.session.scalar(
         select(Document)
         .where(Document.sale_id.is_(None), Document.uploaded_at <= get_current_time() - UNATTACHED_DOCUMENT_LIFETIME)

@@ -107,7 +107,7 @@ def submit_sale(seller_id: UUID, submission: SaleSubmission) -> Sale:
 
 
 def resend_sale_email(seller_id: UUID, sale_id: UUID) -> Sale:
-    """Replace an unsent e-mail, so that the client gets one copy. One that is being sent right now is left alone."""
+    """Replace an unsent e-mail, so that the client gets one copy. Do nothing while a worker is sending it."""
     sale = lock_sale(get_seller_sale(seller_id, sale_id))
     if sale.status == SaleStatus.REJECTED:
         raise SaleRejectedError(sale_id=sale_id)

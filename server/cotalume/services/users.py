@@ -22,7 +22,7 @@ def get_user_by_cpf(cpf: str) -> User:
 
 
 def find_user_by_identifier(identifier: str) -> User | None:
-    """An e-mail address that relatives share identifies nobody: they sign in by CPF."""
+    """Return None for an e-mail address that several users share: they sign in by CPF."""
     value = normalize_identifier(identifier)
     if value is None:
         return None

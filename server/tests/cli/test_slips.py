@@ -27,7 +27,8 @@ def test_show_omits_the_line_of_a_cancelled_slip(slip):
 
     result = run_command("slips", "show", format_typeable_line(slip.typeable_line))
 
-    assert (result.exit_code, "Typeable line" in result.output) == (0, False)
+    assert result.exit_code == 0
+    assert "Typeable line" not in result.output
 
 
 def test_show_refuses_a_mistyped_line(app):

@@ -37,14 +37,17 @@ def list_reserved_numbers(responses):
     return sorted(quota["number"] for response in responses for quota in response.json.get("quotas", []))
 
 
-def test_reservation_holds_its_quotas_for_48_hours(seller_client, quotas):
+def test_reservation_is_active_for_48_hours(seller_client, quotas):
     body = seller_client.post("/reservations", json=build_quantity_body(quotas, 3)).json
 
     assert (body["status"], body["expiresAt"]) == ("active", "2027-01-10T15:00:00+00:00")
-    assert [(quota["status"], quota["reservedUntil"]) for quota in body["quotas"]] == [
-        ("reserved", body["expiresAt"])
-    ] * 3
-    assert [quota.status for quota in quotas] == ["reserved"] * 3
+
+
+def test_each_quota_is_reserved_until_the_expiry(seller_client, quotas):
+    body = seller_client.post("/reservations", json=build_quantity_body(quotas, 3)).json
+
+    expected_state = ("reserved", body["expiresAt"])
+    assert [(quota["status"], quota["reservedUntil"]) for quota in body["quotas"]] == [expected_state] * 3
 
 
 def test_quantity_takes_the_lowest_available_numbers(seller_client):

@@ -32,6 +32,14 @@ def get_user(client, access_token):
     return client.get("/me", headers={"Authorization": f"Bearer {access_token}"})
 
 
+def get_session_id(client):
+    return client.get("/me/sessions").json["currentSessionId"]
+
+
+def list_session_ids(client):
+    return [session["id"] for session in client.get("/me/sessions").json["sessions"]]
+
+
 @pytest.mark.parametrize("identifier", ["01234567890", " 012.345.678-90 ", "Marina@Example.com "])
 def test_sign_in_returns_a_working_token(anonymous_client, user, identifier):
     access_token = post_login(anonymous_client, identifier).json["accessToken"]
@@ -116,14 +124,6 @@ def test_sign_out_revokes_the_access_token(anonymous_client, tokens):
     anonymous_client.post("/auth/logout", json={"refreshToken": tokens.refresh_token})
 
     assert get_user(anonymous_client, tokens.access_token).status_code == 401
-
-
-def get_session_id(client):
-    return client.get("/me/sessions").json["currentSessionId"]
-
-
-def list_session_ids(client):
-    return [session["id"] for session in client.get("/me/sessions").json["sessions"]]
 
 
 def test_list_starts_with_the_most_recently_active_session(member, member_client, clock):
