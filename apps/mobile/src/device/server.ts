@@ -7,15 +7,12 @@ export interface ServerConnection {
   adapter?: AxiosAdapter;
 }
 
-/** A development build without EXPO_PUBLIC_API_URL uses the computer that runs Metro. */
+/** app.config.ts requires EXPO_PUBLIC_API_URL of a release build. The default is the computer that runs Metro. */
 export function getApiBaseUrl(): string {
-  const configuredUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, "");
-  if (__DEV__) {
-    const metroHost = Constants.expoConfig?.hostUri?.split(":")[0];
-    return configuredUrl ?? `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
+  const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (configuredUrl) {
+    return configuredUrl.replace(/\/+$/, "");
   }
-  if (!configuredUrl?.startsWith("https://")) {
-    throw new Error(`EXPO_PUBLIC_API_URL=${configuredUrl} must be an https address in a release build`);
-  }
-  return configuredUrl;
+  const metroHost = Constants.expoConfig?.hostUri?.split(":")[0];
+  return `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
