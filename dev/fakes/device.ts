@@ -20,6 +20,7 @@ import { createFakeUploads } from "./uploads";
 
 /** A phone and its server, in memory. */
 export class FakeDevice implements DeviceServices {
+  readonly appearance = { setTheme: jest.fn() };
   readonly biometrics = new FakeBiometrics();
   readonly clipboard = { copyText: jest.fn().mockResolvedValue(undefined) };
   readonly connectivity = new FakeConnectivity();

@@ -19,6 +19,7 @@ const apiPort = new URLSearchParams(location.search).get("apiPort") ?? process.e
 const baseUrl = `http://${location.hostname}:${apiPort}`;
 
 export const browserServices: DeviceServices = {
+  appearance: { setTheme: () => undefined },
   biometrics: browserBiometrics,
   clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
   connectivity: browserConnectivity,

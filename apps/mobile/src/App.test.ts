@@ -71,3 +71,14 @@ test("an unreadable session can be discarded at start-up", async () => {
 
   expect(await screen.findByRole("button", { name: "Entrar" })).toBeOnTheScreen();
 });
+
+test("the chosen theme also applies to the system's keyboard and pickers", async () => {
+  const device = new FakeDevice(member);
+  await renderApp(device);
+  await pressControl("Conta", "tab");
+  await pressControl(/Tema/);
+
+  await pressControl("Escuro", "radio");
+
+  expect(device.appearance.setTheme).toHaveBeenLastCalledWith("dark");
+});

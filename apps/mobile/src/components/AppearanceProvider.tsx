@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -17,8 +17,9 @@ interface AppearanceProviderProps {
 
 /** Applies the theme and the language of the settings, or the device's. */
 export function AppearanceProvider({ settings, children }: AppearanceProviderProps): ReactNode {
-  const { deviceInfo } = useServices();
+  const { appearance, deviceInfo } = useServices();
   const systemTheme = useColorScheme();
+  useEffect(() => appearance.setTheme(settings.theme), [appearance, settings.theme]);
 
   const theme = settings.theme === "system" ? systemTheme : settings.theme;
   const language = settings.language === "system" ? resolveLanguage(deviceInfo.languageTag) : settings.language;

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, spacing, type Tone, useColors } from "../theme";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TextLink } from "./TextLink";
@@ -17,11 +18,13 @@ interface NoticeProps {
 
 export function Notice({ text, title, tone = "info", icon = "information-outline", action }: NoticeProps): ReactNode {
   const colors = useColors();
+  useAnnouncement(tone === "error" ? text : undefined);
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        <Text color={tone} role={tone === "error" ? "alert" : undefined} aria-live="polite">
+        <Text color={tone} role={tone === "error" ? "alert" : undefined} accessibilityLiveRegion="polite">
           {title !== undefined && <Text variant="bodyStrong" color={tone}>{`${title} `}</Text>}
           {text}
         </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../theme";
+import { announceText } from "../hooks/useAnnouncement";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -15,6 +16,12 @@ interface StepperProps {
 /** Chooses a count from 1 to `max`. */
 export function Stepper({ value, max, onChange }: StepperProps): ReactNode {
   const { t } = useTranslation();
+
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    announceText(String(newValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -23,9 +30,9 @@ export function Stepper({ value, max, onChange }: StepperProps): ReactNode {
         color="primary"
         containerColor="primaryContainer"
         disabled={value <= 1}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="display" align="center" aria-live="polite" style={styles.value}>
+      <Text variant="display" align="center" accessibilityLiveRegion="polite" style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -34,7 +41,7 @@ export function Stepper({ value, max, onChange }: StepperProps): ReactNode {
         color="primary"
         containerColor="primaryContainer"
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -1,6 +1,6 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { DateTime } from "luxon";
-import type { ComponentType, ReactNode } from "react";
+import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 import { useTheme } from "react-native-paper";
 
@@ -19,32 +19,47 @@ export interface DatePicker {
   Calendar: ComponentType<CalendarProps>;
 }
 
-function NativeCalendar({ label, language, value, maximumDate, onChange, onDismiss }: CalendarProps): ReactNode {
+/** The system's picker works in the device's time zone, which is also luxon's default. */
+function buildPickerOptions({ value, maximumDate, onChange }: CalendarProps) {
+  return {
+    mode: "date" as const,
+    value: DateTime.fromISO(value).toJSDate(),
+    maximumDate: DateTime.fromISO(maximumDate).endOf("day").toJSDate(),
+    onValueChange: (_event: unknown, date: Date) => onChange(DateTime.fromJSDate(date).toISODate() ?? value),
+  };
+}
+
+function IosCalendar(props: CalendarProps): ReactNode {
   const theme = useTheme();
-
-  function selectDate(date: Date): void {
-    onChange(DateTime.fromJSDate(date).toISODate() ?? value);
-    // Android's dialog has closed by now. The iOS calendar also reports a change of month, so it stays open.
-    if (Platform.OS === "android") {
-      onDismiss();
-    }
-  }
-
-  // The system's picker works in the device's time zone, which is also luxon's default.
   return (
     <DateTimePicker
-      aria-label={label}
-      mode="date"
+      aria-label={props.label}
       display="inline"
-      locale={language}
+      locale={props.language}
       themeVariant={theme.dark ? "dark" : "light"}
       accentColor={theme.colors.primary}
-      value={DateTime.fromISO(value).toJSDate()}
-      maximumDate={DateTime.fromISO(maximumDate).endOf("day").toJSDate()}
-      onValueChange={(_event, date) => selectDate(date)}
-      onDismiss={onDismiss}
+      {...buildPickerOptions(props)}
     />
   );
 }
 
-export const nativeDatePicker: DatePicker = { Calendar: NativeCalendar };
+/** Opens the dialog once. `<DateTimePicker>` would open it on every render, which resets the date being chosen. */
+function AndroidCalendar(props: CalendarProps): ReactNode {
+  const openDialog = useEffectEvent(() => {
+    function confirmDate(date: string): void {
+      props.onChange(date);
+      props.onDismiss();
+    }
+    const options = buildPickerOptions({ ...props, onChange: confirmDate });
+    DateTimePickerAndroid.open({ ...options, onDismiss: props.onDismiss });
+  });
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, []);
+
+  return null;
+}
+
+export const nativeDatePicker: DatePicker = { Calendar: Platform.OS === "android" ? AndroidCalendar : IosCalendar };

@@ -67,6 +67,12 @@ describe.each([
   });
 });
 
+test("reports a denied storage permission of Android 9 as a denied camera", async () => {
+  launchCameraAsync.mockRejectedValue(Object.assign(new Error("rejected"), { code: "ERR_USER_REJECTED_PERMISSIONS" }));
+
+  expect(await nativeDocumentPicker.pickDocument("camera")).toEqual({ status: "cameraDenied" });
+});
+
 test("reports a denied camera", async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 

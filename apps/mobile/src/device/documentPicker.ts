@@ -10,7 +10,8 @@ import {
 } from "expo-image-picker";
 import { Linking } from "react-native";
 
-import { nativeTemporaryFiles } from "./temporaryFiles";
+import { deleteIfExists } from "./fileSystem";
+import { hasErrorCode } from "./nativeErrors";
 import { type Bytes, MAX_DOCUMENT_BYTES } from "../lib/documents";
 
 export type DocumentSource = "camera" | "gallery" | "files";
@@ -35,7 +36,7 @@ async function readAndDeleteFile(uri: string): Promise<PickResult> {
   try {
     return file.size > MAX_DOCUMENT_BYTES ? { status: "tooLarge" } : { status: "picked", bytes: await file.bytes() };
   } finally {
-    nativeTemporaryFiles.deleteFile(uri);
+    deleteIfExists(file);
   }
 }
 
@@ -52,7 +53,7 @@ async function compressImage(uri: string): Promise<PickResult> {
   } finally {
     image?.release();
     context.release();
-    nativeTemporaryFiles.deleteFile(uri);
+    deleteIfExists(new File(uri));
   }
 }
 
@@ -63,7 +64,15 @@ async function readPhoto(result: ImagePickerResult): Promise<PickResult> {
 
 async function takePhoto(): Promise<PickResult> {
   const permission = await requestCameraPermissionsAsync();
-  return permission.granted ? readPhoto(await launchCameraAsync()) : { status: "cameraDenied" };
+  try {
+    return permission.granted ? await readPhoto(await launchCameraAsync()) : { status: "cameraDenied" };
+  } catch (error) {
+    // Up to Android 9, launching the camera also requests the storage permission.
+    if (hasErrorCode(error, "ERR_USER_REJECTED_PERMISSIONS")) {
+      return { status: "cameraDenied" };
+    }
+    throw error;
+  }
 }
 
 async function choosePhoto(): Promise<PickResult> {

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import { writeBytes } from "./fileSystem";
 import type { Bytes } from "../lib/documents";
 
 /** Files that the system never purges. Names are relative, because an update can move the iOS container. */
@@ -20,9 +21,7 @@ export const nativeFileStorage: FileStorage = {
   },
 
   async writeFile(name, bytes) {
-    const file = new File(getStorageDirectory(), name);
-    file.create({ intermediates: true, overwrite: true });
-    await file.write(bytes);
+    await writeBytes(new File(getStorageDirectory(), name), bytes);
   },
 
   async deleteFile(name) {

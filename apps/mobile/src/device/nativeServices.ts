@@ -1,3 +1,4 @@
+import { nativeAppearance } from "./appearance";
 import { nativeBiometrics } from "./biometrics";
 import { nativeClipboard } from "./clipboard";
 import { createNativeConnectivity } from "./connectivity";
@@ -21,6 +22,7 @@ import { nativeUploads } from "./uploads";
 export function createNativeServices(): DeviceServices {
   const baseUrl = getApiBaseUrl();
   return {
+    appearance: nativeAppearance,
     biometrics: nativeBiometrics,
     clipboard: nativeClipboard,
     connectivity: createNativeConnectivity(baseUrl),

@@ -2,9 +2,13 @@ import { Directory, File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
+import { deleteIfExists, writeBytes } from "./fileSystem";
+import { hasErrorCode } from "./nativeErrors";
+import type { Bytes } from "../lib/documents";
+
 export interface PdfFile {
   name: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  bytes: Bytes;
 }
 
 export interface PdfFiles {
@@ -18,16 +22,8 @@ function getPdfDirectory(): Directory {
   return new Directory(Paths.cache, "pdfs");
 }
 
-async function writePdf(pdf: PdfFile): Promise<string> {
-  const file = new File(getPdfDirectory(), pdf.name);
-  file.create({ intermediates: true, overwrite: true });
-  await file.write(pdf.bytes);
-  return file.uri;
-}
-
-/** iOS rejects with this code when the user closes the print dialog. */
-function isPrintDismissal(error: unknown): boolean {
-  return error instanceof Error && "code" in error && error.code === "ERR_PRINT_INCOMPLETE";
+function writePdf(pdf: PdfFile): Promise<string> {
+  return writeBytes(new File(getPdfDirectory(), pdf.name), pdf.bytes);
 }
 
 export const nativePdfFiles: PdfFiles = {
@@ -39,16 +35,12 @@ export const nativePdfFiles: PdfFiles = {
     try {
       await printAsync({ uri: await writePdf(pdf) });
     } catch (error) {
-      if (!isPrintDismissal(error)) {
+      // iOS rejects with this code when the user closes the print dialog.
+      if (!hasErrorCode(error, "ERR_PRINT_INCOMPLETE")) {
         throw error;
       }
     }
   },
 
-  deleteAll() {
-    const directory = getPdfDirectory();
-    if (directory.exists) {
-      directory.delete();
-    }
-  },
+  deleteAll: () => deleteIfExists(getPdfDirectory()),
 };

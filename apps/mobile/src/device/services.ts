@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 
+import type { Appearance } from "./appearance";
 import type { Biometrics } from "./biometrics";
 import type { Clipboard } from "./clipboard";
 import type { Connectivity } from "./connectivity";
@@ -21,6 +22,7 @@ import type { Uploads } from "./uploads";
 
 /** Everything that the app needs from the phone. Each entry point passes its own implementation to `<App>`. */
 export interface DeviceServices {
+  appearance: Appearance;
   biometrics: Biometrics;
   clipboard: Clipboard;
   connectivity: Connectivity;

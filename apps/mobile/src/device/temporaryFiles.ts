@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
+import { deleteIfExists, writeBytes } from "./fileSystem";
 import type { Bytes, DocumentMime } from "../lib/documents";
 
 /** Unencrypted copies of documents, which exist only during an upload or a preview. */
@@ -19,18 +20,9 @@ const DIRECTORY_NAME = "documents";
 const LIBRARY_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker", "ImageManipulator", "uploads"];
 const EXTENSIONS: Record<DocumentMime, string> = { "image/jpeg": "jpg", "image/png": "png", "application/pdf": "pdf" };
 
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
-}
-
 export const nativeTemporaryFiles: TemporaryFiles = {
   async createFile(bytes, mime) {
-    const file = new File(Paths.cache, DIRECTORY_NAME, `${randomUUID()}.${EXTENSIONS[mime]}`);
-    file.create({ intermediates: true });
-    await file.write(bytes);
-    return file.uri;
+    return writeBytes(new File(Paths.cache, DIRECTORY_NAME, `${randomUUID()}.${EXTENSIONS[mime]}`), bytes);
   },
 
   openFile: (uri) => new File(uri).preview(),

@@ -1,8 +1,9 @@
 import { useMemo } from "react";
 
+import { announceText } from "./useAnnouncement";
 import { useServices } from "../device/services";
 import { useAppDispatch } from "../store/hooks";
-import { snackbarShown } from "../store/snackbarSlice";
+import { type SnackbarMessage, snackbarShown } from "../store/snackbarSlice";
 
 interface Snackbar {
   showSuccess(text: string): void;
@@ -13,16 +14,18 @@ export function useSnackbar(): Snackbar {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
 
-  return useMemo(
-    () => ({
+  return useMemo((): Snackbar => {
+    function showMessage(message: SnackbarMessage): void {
+      dispatch(snackbarShown(message));
+      announceText(message.text);
+    }
+
+    return {
       showSuccess(text) {
         haptics.playSuccess();
-        dispatch(snackbarShown({ text, kind: "success" }));
+        showMessage({ text, kind: "success" });
       },
-      showError(text) {
-        dispatch(snackbarShown({ text, kind: "error" }));
-      },
-    }),
-    [dispatch, haptics],
-  );
+      showError: (text) => showMessage({ text, kind: "error" }),
+    };
+  }, [dispatch, haptics]);
 }

@@ -8,7 +8,7 @@ import { SignInScreen } from "../screens/auth/SignInScreen";
 
 export function AuthNavigator({ isLocked }: { isLocked: boolean }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, statusBarStyle: "light" }}>
       {isLocked && <Stack.Screen name="Lock" component={LockScreen} />}
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CodeRequest" component={CodeRequestScreen} />

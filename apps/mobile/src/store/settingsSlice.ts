@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { ThemeSetting } from "../device/appearance";
 import type { Language } from "../lib/language";
 
 /** Preferences of the device, which outlive a session. */
 export interface Settings {
-  theme: "system" | "light" | "dark";
+  theme: ThemeSetting;
   language: "system" | Language;
   hasDueReminders: boolean;
   hasAssemblyReminders: boolean;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-interface SnackbarMessage {
+export interface SnackbarMessage {
   text: string;
   kind: "success" | "error";
 }

@@ -6,14 +6,19 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 import { Text } from "../Text";
 
-/** The line under a field: its error, whose message is a key under `validation`, or else its hint. */
-export function FieldMessage({ error, hint }: { error?: FieldError; hint?: string }): ReactNode {
+/** The message of `error` is a key under `validation`. */
+export function useFieldErrorText(error?: FieldError): string | undefined {
   const { t } = useTranslation();
-  const text = error ? t(`validation.${error.message}`, { defaultValue: t("validation.required") }) : hint;
+  return error && t(`validation.${error.message}`, { defaultValue: t("validation.required") });
+}
+
+/** The line under a field: its error, or else its hint. */
+export function FieldMessage({ error, hint }: { error?: FieldError; hint?: string }): ReactNode {
+  const text = useFieldErrorText(error) ?? hint;
 
   return (
     text !== undefined && (
-      <Text variant="caption" color={error ? "error" : "textSecondary"} aria-live="polite" style={styles.message}>
+      <Text variant="caption" color={error ? "error" : "textSecondary"} accessibilityLiveRegion="polite" style={styles.message}>
         {text}
       </Text>
     )

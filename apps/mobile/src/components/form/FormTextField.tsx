@@ -3,7 +3,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
-import { FieldMessage } from "./FieldMessage";
+import { FieldMessage, useFieldErrorText } from "./FieldMessage";
 import { radius, useColors } from "../../theme";
 
 export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
@@ -37,6 +37,7 @@ export function FormTextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const errorText = useFieldErrorText(error);
 
   return (
     <View style={style}>
@@ -45,6 +46,7 @@ export function FormTextField<Values extends FieldValues>({
         mode="outlined"
         label={label}
         aria-label={label}
+        accessibilityHint={errorText ?? hint}
         value={format(value)}
         onChangeText={(text) => onChange(format(text))}
         onBlur={onBlur}

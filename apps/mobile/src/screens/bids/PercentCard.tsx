@@ -9,6 +9,7 @@ import { Amount } from "../../components/Amount";
 import { Card } from "../../components/Card";
 import { Chip } from "../../components/Chip";
 import { Text } from "../../components/Text";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFormatters } from "../../i18n/formatters";
 import { radius, spacing, typography, useColors } from "../../theme";
 
@@ -34,6 +35,8 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
   const formatInput = (inputPercent: string): string => formatPercent(inputPercent).replace("%", "");
   const limits = { min: formatPercent(terms.minPercent), max: formatPercent(terms.maxPercent) };
   const rangeText = t("bids.form.range", limits);
+  const errorText = error && t(`bids.validation.${error.message}`, { ...limits, defaultValue: rangeText });
+  useAnnouncement(errorText);
   const quickChoices = [
     ...QUICK_PERCENTS.filter((choice) => choice < Number(terms.maxPercent)).map((choice) => ({
       label: `${choice}%`,
@@ -76,9 +79,9 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
         variant={error ? "captionStrong" : "caption"}
         color={error ? "error" : "textSecondary"}
         align="center"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
       >
-        {error ? t(`bids.validation.${error.message}`, { ...limits, defaultValue: rangeText }) : rangeText}
+        {errorText ?? rangeText}
       </Text>
       <Amount
         variant="barTitle"

@@ -28,7 +28,7 @@ function AwardNotice({ quota, date }: { quota: Quota; date: string }): ReactNode
           <Icon name="star-four-points" color="accent" />
         </View>
         <View style={styles.text}>
-          <Text variant="heading" color="header" aria-live="polite">
+          <Text variant="heading" color="header" accessibilityLiveRegion="polite">
             {t("statement.award.title")}
           </Text>
           <Text variant="caption" color="header">
