@@ -47,3 +47,10 @@ export async function fillField(label: string, text: string): Promise<void> {
 export async function setSwitch(label: string, value: boolean): Promise<void> {
   await fireEvent(await screen.findByLabelText(label), "valueChange", value);
 }
+
+export async function signOut(): Promise<void> {
+  await pressControl("Conta", "tab");
+  await pressControl("Sair da conta");
+  await pressControl("Sair");
+  await flushTimers();
+}

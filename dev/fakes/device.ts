@@ -1,8 +1,7 @@
 import { TOKENS_STORAGE_KEY } from "@cotalume/mobile/src/api/client";
 import type { User } from "@cotalume/mobile/src/api/generated";
 import type { DeviceServices } from "@cotalume/mobile/src/device/services";
-import { INSTALLATION_MARKER_KEY } from "@cotalume/mobile/src/store/createStore";
-import { SESSION_USER_ID_KEY } from "@cotalume/mobile/src/store/sessionThunks";
+import { INSTALLATION_MARKER_KEY, SESSION_USER_ID_KEY } from "@cotalume/mobile/src/store/storedSession";
 
 import { FakeApi } from "./api";
 import { FakeBiometrics } from "./biometrics";

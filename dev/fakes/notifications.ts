@@ -36,6 +36,7 @@ export class FakeNotifications implements Notifications {
 
   async deleteAll(): Promise<void> {
     this.scheduled.clear();
+    this.unreportedTaps.length = 0;
   }
 
   subscribeToTaps(listener: (data: unknown) => void): () => void {

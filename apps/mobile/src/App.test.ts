@@ -82,3 +82,11 @@ test("the chosen theme also applies to the system's keyboard and pickers", async
 
   expect(device.appearance.setTheme).toHaveBeenLastCalledWith("dark");
 });
+
+test("start-up deletes the PDFs that were shared earlier", async () => {
+  const device = new FakeDevice(member);
+
+  await renderApp(device);
+
+  expect(device.pdfFiles.deleteAll).toHaveBeenCalled();
+});

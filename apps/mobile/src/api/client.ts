@@ -15,7 +15,11 @@ interface Session {
 export type SendRequest = <Data>(config: AxiosRequestConfig) => Promise<Data>;
 
 /** A response arrived after its session ended, and was discarded. */
-export class SessionEndedError extends Error {}
+export class SessionEndedError extends Error {
+  constructor() {
+    super("the request's session has ended");
+  }
+}
 
 function isInvalidSessionResponse(error: unknown): boolean {
   return isAxiosError(error) && error.response?.status === 401;

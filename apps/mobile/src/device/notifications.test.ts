@@ -78,6 +78,12 @@ test("deleteAll removes scheduled and delivered notifications", async () => {
   expect(ExpoNotifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
+test("deleteAll discards an unreported tap", async () => {
+  await createNativeNotifications().deleteAll();
+
+  expect(ExpoNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
 test("the tap that launched the app is reported and cleared", () => {
   const listener = jest.fn();
   ExpoNotifications.getLastNotificationResponse.mockReturnValue(TAP_RESPONSE);

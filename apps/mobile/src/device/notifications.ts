@@ -42,7 +42,7 @@ export interface Notifications {
   /** Replaces a scheduled notification that has the same id. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
-  /** Removes scheduled and delivered notifications. */
+  /** Removes scheduled and delivered notifications, and a tap that was not reported yet. */
   deleteAll(): Promise<void>;
   /** Reports each tap, including the one that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps(listener: (data: unknown) => void): () => void;
@@ -110,6 +110,7 @@ export function createNativeNotifications(): Notifications {
     },
     cancelNotification: cancelScheduledNotificationAsync,
     async deleteAll() {
+      clearLastNotificationResponse();
       await Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]);
     },
     subscribeToTaps,

@@ -4,6 +4,9 @@ import { createSerialQueue } from "../lib/serialQueue";
 
 type StorageServices = Pick<DeviceServices, "crypto" | "secureStorage" | "storage">;
 
+/** A stored value was read, but cannot be decrypted or interpreted. */
+export class UnreadableValueError extends Error {}
+
 /** Returns a function that resolves to the key under `keyName` in secure storage, creating the key on first use. */
 export function createKeyLoader({ crypto, secureStorage }: StorageServices, keyName: string): () => Promise<string> {
   let keyPromise: Promise<string> | undefined;
@@ -25,7 +28,7 @@ export function createKeyLoader({ crypto, secureStorage }: StorageServices, keyN
     }));
 }
 
-/** `getItem` rejects if a value cannot be decrypted. */
+/** `getItem` rejects with `UnreadableValueError` if a value cannot be decrypted. */
 export function createEncryptedStorage(
   { crypto, storage }: StorageServices,
   loadKey: () => Promise<string>,
@@ -36,7 +39,12 @@ export function createEncryptedStorage(
   return {
     async getItem(key) {
       const ciphertext = await storage.getItem(key);
-      return ciphertext === null ? null : crypto.decryptText(ciphertext, await loadKey());
+      if (ciphertext === null) {
+        return null;
+      }
+      return crypto.decryptText(ciphertext, await loadKey()).catch((cause: unknown) => {
+        throw new UnreadableValueError(`the value of key=${key} cannot be decrypted`, { cause });
+      });
     },
     setItem: (key, value) =>
       enqueueWrite(async () => storage.setItem(key, await crypto.encryptText(value, await loadKey()))),

@@ -38,6 +38,13 @@ test("another seller's key does not decrypt a row", async () => {
   expect(await repository.loadSales("other-seller")).toEqual({ sales: [], unreadableIds: ["sale-id"] });
 });
 
+test.each(["secureStorage", "storage"])("a failure of %s does not mark a sale as unreadable", async (serviceName) => {
+  const { device, repository } = await createRepositoryWithSale();
+  jest.spyOn(device[serviceName], "getItem").mockRejectedValueOnce(new Error("temporarily unavailable"));
+
+  await expect(repository.loadSales(seller.id)).rejects.toThrow("temporarily unavailable");
+});
+
 test("loading one seller's sales keeps another seller's files", async () => {
   const { device, repository } = await createRepositoryWithSale();
 

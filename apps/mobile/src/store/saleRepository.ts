@@ -1,4 +1,4 @@
-import { createEncryptedStorage, createKeyLoader } from "./encryptedStorage";
+import { createEncryptedStorage, createKeyLoader, UnreadableValueError } from "./encryptedStorage";
 import type { LocalSale, SaleKey } from "./localSale";
 import type { DeviceServices } from "../device/services";
 import type { SecureStorage } from "../device/storage";
@@ -34,6 +34,14 @@ function getFilePrefix(key: SaleKey): string {
 
 function listDocumentFileNames(sale: LocalSale): string[] {
   return sale.documents.map((document) => getFilePrefix(sale) + document.id);
+}
+
+/** A failure of the keystore or the database can pass, so it must not lead the seller to discard an intact row. */
+function ignoreUnreadableValue(error: unknown): null {
+  if (error instanceof UnreadableValueError) {
+    return null;
+  }
+  throw error;
 }
 
 /**
@@ -119,7 +127,7 @@ export class SaleRepository {
     const prefix = getSellerPrefix(sellerId);
     const rowNames = (await this.services.storage.getAllKeys()).filter((name) => name.startsWith(prefix));
     const ids = rowNames.map((name) => name.slice(prefix.length));
-    const rows = await Promise.all(ids.map((id) => this.readRow({ sellerId, id }).catch(() => null)));
+    const rows = await Promise.all(ids.map((id) => this.readRow({ sellerId, id }).catch(ignoreUnreadableValue)));
     return {
       sales: rows.filter((sale) => sale !== null),
       unreadableIds: ids.filter((_id, index) => rows[index] === null),
@@ -133,7 +141,7 @@ export class SaleRepository {
     }
     const { version, sale }: SaleRow = JSON.parse(text);
     if (version !== ROW_VERSION) {
-      throw new Error(`the sale with id=${key.id} has version=${version}, expected ${ROW_VERSION}`);
+      throw new UnreadableValueError(`the sale with id=${key.id} has version=${version}, expected ${ROW_VERSION}`);
     }
     return sale;
   }

@@ -3,9 +3,7 @@ import type { AppThunk } from "./hooks";
 import { readLockChoice } from "./lockChoices";
 import { appUnlocked, lockConfigured, lockedAtStart, selectIsLocked, selectLock } from "./lockSlice";
 import { selectUser, sessionEnded, type SessionEndReason, sessionStarted } from "./sessionSlice";
-
-/** Names the stored session's user, whose lock choice decides whether the tokens may be read. */
-export const SESSION_USER_ID_KEY = "session.userId";
+import { SESSION_USER_ID_KEY } from "./storedSession";
 
 export function startSession(tokens: SessionTokens, { isPasswordPending = false } = {}): AppThunk {
   return async (dispatch, getState, { client, services, flushState }) => {
@@ -55,6 +53,9 @@ function loadStoredSession(): AppThunk {
 
 export function restoreSession(): AppThunk {
   return async (dispatch, getState, { services }) => {
+    // A shared PDF is not encrypted, and the app that received it no longer needs this copy.
+    services.pdfFiles.deleteAll();
+
     const userId = await services.secureStorage.getItem(SESSION_USER_ID_KEY);
     if (userId === null) {
       // A session that was lost or discarded leaves its cache, PDFs and reminders behind.

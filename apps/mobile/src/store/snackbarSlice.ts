@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { sessionEnded } from "./sessionSlice";
+
 export interface SnackbarMessage {
   text: string;
   kind: "success" | "error";
@@ -25,6 +27,10 @@ export const snackbarSlice = createSlice({
     snackbarDismissed(state) {
       state.isVisible = false;
     },
+  },
+  extraReducers(builder) {
+    // A message can name a client, and it stays pending for as long as the app is locked.
+    builder.addCase(sessionEnded, () => initialState);
   },
 });
 

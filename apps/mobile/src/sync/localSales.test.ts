@@ -1,5 +1,5 @@
 import { FakeApiError } from "@cotalume/fakes/api";
-import { fillField, flushTimers, pressControl, renderApp, restartApp } from "@cotalume/fakes/app";
+import { fillField, flushTimers, pressControl, renderApp, restartApp, setOnline, signOut } from "@cotalume/fakes/app";
 import { photoBytes, uploadedDocument } from "@cotalume/fakes/fixtures/sales";
 import { buildTokens, seller } from "@cotalume/fakes/fixtures/users";
 import { acceptSales, createSellerDevice, loadStoredSales, storeLocalSale } from "@cotalume/fakes/sales";
@@ -7,10 +7,7 @@ import { screen } from "@testing-library/react-native";
 
 const otherSeller = { ...seller, id: "other-seller-id", name: "Sônia Vasconcelos" };
 
-async function switchUser(device, user) {
-  await pressControl("Conta", "tab");
-  await pressControl("Sair da conta");
-  await pressControl("Sair");
+async function signIn(device, user) {
   await fillField("CPF ou e-mail", user.email);
   await fillField("Senha", "password");
   acceptSales(device);
@@ -19,6 +16,11 @@ async function switchUser(device, user) {
   await pressControl("Entrar");
   await screen.findByRole("tab", { name: "Vendas" });
   await flushTimers();
+}
+
+async function switchUser(device, user) {
+  await signOut();
+  await signIn(device, user);
 }
 
 /** Starts with a draft, and a queued sale whose first upload is unanswered until `respondToUpload` is called. */
@@ -85,6 +87,20 @@ describe("a second user of the phone", () => {
     expect(device.api.getRequests("submitSale")).toMatchObject([{ body: { id: "sale-id" } }]);
     expect(await loadStoredSales(device)).toMatchObject([{ id: "draft-id" }]);
   });
+});
+
+test("a queued sale outlives a session that was revoked while the phone was offline", async () => {
+  const device = createSellerDevice();
+  await storeLocalSale(device);
+  await setOnline(device, false);
+  await renderApp(device);
+  device.api.setError("uploadDocument", 401, "invalid_session");
+  device.api.setError("refreshSession", 401, "invalid_session");
+  await setOnline(device, true);
+
+  await signIn(device, seller);
+
+  expect(device.api.getRequests("submitSale")).toMatchObject([{ body: { id: "sale-id" } }]);
 });
 
 test("unsent sales outlive the loss of the cache's key", async () => {

@@ -1,8 +1,12 @@
-import { flushTimers, pressControl, renderApp, restartApp, setAppState, setOnline } from "@cotalume/fakes/app";
+import { flushTimers, pressControl, renderApp, restartApp, setAppState, setOnline, signOut } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
+import { balanceSlip } from "@cotalume/fakes/fixtures/slips";
 import { buildStatement } from "@cotalume/fakes/fixtures/statement";
 import { buildTokens, member } from "@cotalume/fakes/fixtures/users";
 import { act, screen } from "@testing-library/react-native";
+
+import { TOKENS_STORAGE_KEY } from "../api/client";
+import { addDays } from "../lib/dates";
 
 async function syncMember() {
   const device = new FakeDevice(member);
@@ -39,6 +43,39 @@ describe("after a cold start with no connection", () => {
     await pressControl(/Quitação/);
 
     expect(await screen.findByText(/00190.00009/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["23:59", 0, /00190.00009/],
+    ["00:00", 1, /Este boleto venceu/],
+  ])("at %s in Brasília, %i days after its due date, an issued slip shows %s", async (time, dayCount, expectedText) => {
+    const device = await syncMember();
+    jest.setSystemTime(Date.parse(`${addDays(balanceSlip.dueDate, dayCount)}T${time}-03:00`));
+    await restartOffline(device);
+
+    await pressControl("Boletos", "tab");
+    await pressControl(/Quitação/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("a slip past its due date is listed as expired", async () => {
+    const device = await syncMember();
+    jest.setSystemTime(Date.parse(addDays(balanceSlip.dueDate, 2)));
+    await restartOffline(device);
+
+    await pressControl("Boletos", "tab");
+
+    expect(await screen.findByRole("button", { name: /Quitação/ })).toHaveTextContent(/Vencido/);
+  });
+
+  test("sign-out deletes the tokens", async () => {
+    const device = await syncMember();
+    await restartOffline(device);
+
+    await signOut();
+
+    expect(await device.secureStorage.getItem(TOKENS_STORAGE_KEY)).toBeNull();
   });
 
   test("slip actions are disabled with the reason", async () => {
@@ -83,10 +120,7 @@ describe("the stored cache", () => {
   test("holds nothing of the user after sign-out", async () => {
     const device = await syncMember();
 
-    await pressControl("Conta", "tab");
-    await pressControl("Sair da conta");
-    await pressControl("Sair");
-    await flushTimers();
+    await signOut();
 
     const key = await device.secureStorage.getItem("cache.key");
     const ciphertexts = [...device.storage.values].filter(([name]) => name.startsWith("persist:"));

@@ -1,4 +1,4 @@
-import { flushTimers, pressControl, renderApp, restartApp, setAppState, setOnline } from "@cotalume/fakes/app";
+import { flushTimers, pressControl, renderApp, restartApp, setAppState, setOnline, signOut } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
 import { onlineAssembly } from "@cotalume/fakes/fixtures/assemblies";
 import { buildPage } from "@cotalume/fakes/fixtures/pagination";
@@ -18,13 +18,6 @@ async function launchApp(device = new FakeDevice(member)) {
 
 async function refetchReminders(device) {
   await act(() => device.liveUpdates.handlers.onInvalidate(["reminders"]));
-  await flushTimers();
-}
-
-async function signOut() {
-  await pressControl("Conta", "tab");
-  await pressControl("Sair da conta");
-  await pressControl("Sair");
   await flushTimers();
 }
 

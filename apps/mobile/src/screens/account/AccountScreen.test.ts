@@ -64,6 +64,7 @@ test("sign-out revokes the session on the server", async () => {
 
 test("sign-out deletes the downloaded PDFs", async () => {
   const device = await openAccount();
+  device.pdfFiles.deleteAll.mockClear();
 
   await signOut();
 

@@ -174,6 +174,20 @@ describe("after an unlock", () => {
     expect(device.api.getRequests("signIn")).toHaveLength(1);
   });
 
+  test("another user does not see a snackbar that the lock interrupted", async () => {
+    device.api.setResponse("signIn", buildTokens(seller));
+    await pressControl("Boletos", "tab");
+    await pressControl(/Quitação/);
+    await pressControl("Copiar código");
+    await backgroundApp(5 * MINUTE_MS);
+    device.api.setResponse("getUser", seller);
+
+    await submitPassword();
+
+    await screen.findByRole("tab", { name: "Carteira" });
+    expect(screen.queryByText("Código copiado")).not.toBeOnTheScreen();
+  });
+
   test("another user's password replaces the locked screens", async () => {
     device.api.setResponse("signIn", buildTokens(seller));
     await backgroundApp(5 * MINUTE_MS);

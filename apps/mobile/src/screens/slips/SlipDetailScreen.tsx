@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PaymentCard } from "./PaymentCard";
 import { SlipBreakdown } from "./SlipBreakdown";
 import { SlipStatusNotice } from "./SlipStatusNotice";
+import { useOfflineExpiry } from "./useOfflineExpiry";
 import { type Slip, useGetSlipQuery } from "../../api";
 import { HeadlineAmount } from "../../components/Amount";
 import { Button } from "../../components/Button";
@@ -42,7 +43,7 @@ function SlipHeadline({ slip }: { slip: Slip }): ReactNode {
 
 function SlipPayment({ slip }: { slip: Slip }): ReactNode {
   const { barcode, typeableLine, pdfUrl } = slip;
-  if (barcode === null || typeableLine === null || pdfUrl === null) {
+  if (slip.status !== "issued" || barcode === null || typeableLine === null || pdfUrl === null) {
     return <SlipStatusNotice slip={slip} />;
   }
   return <PaymentCard barcode={barcode} typeableLine={typeableLine} pdfUrl={pdfUrl} providerRef={slip.providerRef} />;
@@ -71,12 +72,14 @@ function SlipFacts({ slip }: { slip: Slip }): ReactNode {
 export function SlipDetailScreen({ navigation, route }: ScreenProps<"SlipDetail">): ReactNode {
   const { t } = useTranslation();
   const query = useGetSlipQuery(route.params.slipId);
+  const applyOfflineExpiry = useOfflineExpiry();
 
   return (
     <Screen>
       <TopBar navigationIcon="close" title={t(`slips.detail.titles.${query.currentData?.type ?? "unknown"}`)} />
       <QueryContent query={query} skeleton={<Skeleton heights={[96, 300, 160]} />}>
-        {(slip) => {
+        {(cachedSlip) => {
+          const slip = applyOfflineExpiry(cachedSlip);
           const isPayable = slip.status === "issued";
           return (
             <>

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SlipRow } from "./SlipRow";
+import { useOfflineExpiry } from "./useOfflineExpiry";
 import { useListSlipPagesInfiniteQuery } from "../../api";
 import { FilterChips } from "../../components/Chip";
 import { Screen } from "../../components/layout/Screen";
@@ -19,6 +20,7 @@ export function SlipListScreen(): ReactNode {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   const query = useListSlipPagesInfiniteQuery(filter === "all" ? {} : { status: filter });
+  const applyOfflineExpiry = useOfflineExpiry();
 
   return (
     <Screen>
@@ -33,7 +35,7 @@ export function SlipListScreen(): ReactNode {
       </Content>
       <PagedList
         query={query}
-        renderRow={(slip) => <SlipRow slip={slip} />}
+        renderRow={(slip) => <SlipRow slip={applyOfflineExpiry(slip)} />}
         emptyContent={
           <EmptyState
             icon="barcode"
