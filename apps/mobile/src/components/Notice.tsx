@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, spacing, type Tone, useColors } from "../theme";
-import { useAnnouncement } from "../hooks/useAnnouncement";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TextLink } from "./TextLink";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { radius, spacing, type Tone, useColors } from "../theme";
 
 interface NoticeProps {
   text: string;

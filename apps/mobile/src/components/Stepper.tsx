@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../theme";
-import { announceText } from "../hooks/useAnnouncement";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { announceText } from "../hooks/useAnnouncement";
+import { spacing } from "../theme";
 
 interface StepperProps {
   value: number;

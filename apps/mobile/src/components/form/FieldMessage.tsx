@@ -18,7 +18,12 @@ export function FieldMessage({ error, hint }: { error?: FieldError; hint?: strin
 
   return (
     text !== undefined && (
-      <Text variant="caption" color={error ? "error" : "textSecondary"} accessibilityLiveRegion="polite" style={styles.message}>
+      <Text
+        variant="caption"
+        color={error ? "error" : "textSecondary"}
+        accessibilityLiveRegion="polite"
+        style={styles.message}
+      >
         {text}
       </Text>
     )
