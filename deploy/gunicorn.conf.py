@@ -1,7 +1,6 @@
 """gunicorn's settings. It reads the worker count from WEB_CONCURRENCY, and nginx writes the access log."""
 
 import gc
-import sys
 
 wsgi_app = "cotalume.app:create_verified_app()"
 bind = "0.0.0.0:8000"
@@ -19,5 +18,3 @@ control_socket_disable = True
 def post_worker_init(worker: object) -> None:
     # Otherwise every full collection scans the objects of all imported modules, and stalls the requests in progress.
     gc.freeze()
-    # While a thread renders a PDF, a request waits this long for the GIL after each socket call. The default is 5 ms.
-    sys.setswitchinterval(0.00005)

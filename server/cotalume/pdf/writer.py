@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from io import BytesIO
+from threading import Lock
 
-from gevent.monkey import get_original
 from reportlab.lib.colors import Color
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
@@ -26,8 +26,7 @@ FIGURE_STYLE = TextStyle(15, theme.BOLD_FONT)
 HEADING_STYLE = TextStyle(11, theme.BOLD_FONT)
 
 # ReportLab subsets a registered font through one shared file cursor, which concurrent documents would corrupt.
-# Documents render in native threads, where gevent's patched Lock can leave a waiter blocked forever.
-font_subsetting_lock = get_original("threading", "Lock")()
+font_subsetting_lock = Lock()
 
 
 @dataclass(frozen=True)

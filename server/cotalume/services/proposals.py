@@ -16,10 +16,10 @@ from cotalume.mail.sales import build_proposal_content
 from cotalume.pdf.sales import ProposalDocument, render_proposal_pdf
 from cotalume.services.emails import queue_email
 from cotalume.services.events import publish_invalidation
+from cotalume.services.pdf_rendering import render_pdf
 from cotalume.services.portfolio import get_registered_email
 from cotalume.services.slip_documents import build_slip_attachment, build_slip_card
 from cotalume.services.slip_issuance import get_member_payer, get_or_add_slips
-from cotalume.services.threads import run_in_thread
 
 
 def get_first_due_date(sale: Sale) -> date:
@@ -40,7 +40,7 @@ def build_proposal_attachment(sale: Sale) -> PdfAttachment:
         accepted_at=sale.accepted_at,
         submitted_at=sale.created_at,
     )
-    return PdfAttachment(f"proposta-{sale.proposal_number}.pdf", run_in_thread(render_proposal_pdf, document))
+    return PdfAttachment(f"proposta-{sale.proposal_number}.pdf", render_pdf(render_proposal_pdf, document))
 
 
 def get_or_add_first_slips(sale: Sale, contract: Contract) -> list[Slip]:

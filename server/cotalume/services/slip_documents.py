@@ -11,7 +11,7 @@ from cotalume.mail.message import EmailCard, EmailContent, PdfAttachment
 from cotalume.mail.slips import build_slip_content
 from cotalume.pdf.slip_document import SlipDocument
 from cotalume.pdf.slips import render_slip_pdf
-from cotalume.services.threads import run_in_thread
+from cotalume.services.pdf_rendering import render_pdf
 
 
 def build_slip_pdf(slip: Slip) -> bytes:
@@ -27,7 +27,7 @@ def build_slip_pdf(slip: Slip) -> bytes:
         payer=slip.payer,
         beneficiary=slip.beneficiary,
     )
-    return run_in_thread(render_slip_pdf, document)
+    return render_pdf(render_slip_pdf, document)
 
 
 def build_slip_attachment(slip: Slip) -> PdfAttachment:

@@ -36,7 +36,7 @@ from cotalume.domain.statement import (
 from cotalume.pdf.statement import StatementDocument, render_statement_pdf
 from cotalume.services.contracts import get_visible_contract, match_approved_contracts
 from cotalume.services.installments import fetch_installments, select_next_installment, select_overdue_installments
-from cotalume.services.threads import run_in_thread
+from cotalume.services.pdf_rendering import render_pdf
 
 
 @dataclass(frozen=True)
@@ -195,4 +195,4 @@ def get_statement_pdf(user_id: UUID, quota_id: UUID) -> bytes:
         installments=fetch_installments(contract, today),
         issued_at=get_current_time(),
     )
-    return run_in_thread(render_statement_pdf, document)
+    return render_pdf(render_statement_pdf, document)
