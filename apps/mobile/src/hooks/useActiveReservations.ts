@@ -3,7 +3,7 @@ import { mergePages } from "../api/pagination";
 import type { QueryResult } from "../api/queryResult";
 import { ACTIVE_RESERVATION_LIST } from "../store/sellerCache";
 
-/** From the nearest expiry. Offline, some may have expired since they were cached. */
+/** Sorted by `expiresAt`, ascending. Offline, some may have expired since they were cached. */
 export function useActiveReservations(): QueryResult<Reservation[]> {
   const query = useListReservationPagesInfiniteQuery(ACTIVE_RESERVATION_LIST);
   return { ...query, currentData: query.currentData && mergePages(query.currentData.pages) };

@@ -39,7 +39,7 @@ export const localSalesSlice = createSlice({
   selectors: {
     selectLoadStatus: (state) => state.loadStatus,
     selectUnreadableSaleIds: (state) => state.unreadableIds,
-    /** From the newest. */
+    /** Sorted by `createdAt`, descending. */
     selectLocalSales: (state) => selectAll(state),
     selectLocalSale: (state, saleId: string): LocalSale | undefined => state.entities[saleId],
     selectLocalSaleCount: (state, status: LocalSale["status"]) =>

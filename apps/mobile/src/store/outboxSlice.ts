@@ -13,7 +13,7 @@ interface SyncAttempt {
 interface OutboxState {
   attempt: SyncAttempt | null;
   isAwaitingRetry: boolean;
-  /** Of consecutive attempts. */
+  /** The number of consecutive failed attempts. */
   failureCount: number;
 }
 

@@ -36,7 +36,7 @@ function listDocumentFileNames(sale: LocalSale): string[] {
   return sale.documents.map((document) => getFilePrefix(sale) + document.id);
 }
 
-/** A failure of the keystore or the database can pass, so it must not lead the seller to discard an intact row. */
+/** A keystore or database failure can be transient, so it must not lead the seller to discard an intact row. */
 function ignoreUnreadableValue(error: unknown): null {
   if (error instanceof UnreadableValueError) {
     return null;

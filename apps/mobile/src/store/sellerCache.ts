@@ -1,7 +1,7 @@
 import { api, type Reservation, type Sale } from "../api";
 import type { AppThunk } from "./hooks";
 
-// The signal can end between a write and the refetch that follows it, so these put the write's result in the cache.
+// Connectivity can be lost between a write and the refetch that follows it, so these put the write's result in the cache.
 
 export const ACTIVE_RESERVATION_LIST = { status: "active" } as const;
 

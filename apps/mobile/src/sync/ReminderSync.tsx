@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { selectNotificationPermission } from "../store/remindersSlice";
 import { selectSettings } from "../store/settingsSlice";
 
-/** Keeps a member's local notifications in step with the server's reminders, the settings and the language. */
+/** Synchronizes a member's local notifications with the server's reminders, the settings and the language. */
 export function ReminderSync({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();

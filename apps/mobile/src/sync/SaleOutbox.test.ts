@@ -9,7 +9,7 @@ import { UPLOAD_STALL_TIMEOUT_MS } from "../api/uploadAdapter";
 
 const [FRONT_ID, PROOF_ID] = ["sale-id-id_front", "sale-id-address_proof"];
 
-const stallForever = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const listRequestIds = (device, operationId) => device.api.getRequests(operationId).map(({ body }) => body.id);
 
@@ -26,7 +26,7 @@ function interceptUpload(device, documentId, handler) {
   device.api.setHandler("uploadDocument", ({ body }) => (body.id === documentId ? handler() : uploadedDocument));
 }
 
-async function expectEmptyPhone(device) {
+async function expectNoStoredSales(device) {
   expect(device.fileStorage.files.size).toBe(0);
   expect(device.temporaryFiles.files.size).toBe(0);
   expect(await loadStoredSales(device)).toEqual([]);
@@ -69,19 +69,39 @@ describe("at start-up", () => {
 });
 
 test.each([
-  ["the first upload", (device) => interceptUpload(device, FRONT_ID, stallForever), [FRONT_ID, FRONT_ID, PROOF_ID], 1],
-  ["the second upload", (device) => interceptUpload(device, PROOF_ID, stallForever), [FRONT_ID, PROOF_ID, PROOF_ID], 1],
   [
-    "the write that follows an upload",
-    (device) => interceptUpload(device, PROOF_ID, () => void (device.storage.setItem = stallForever)),
+    "the first upload",
+    (device) => interceptUpload(device, FRONT_ID, createPendingPromise),
+    [FRONT_ID, FRONT_ID, PROOF_ID],
+    1,
+  ],
+  [
+    "the second upload",
+    (device) => interceptUpload(device, PROOF_ID, createPendingPromise),
     [FRONT_ID, PROOF_ID, PROOF_ID],
     1,
   ],
-  ["the sale's request", (device) => device.api.setHandler("submitSale", stallForever), [FRONT_ID, PROOF_ID], 2],
-  ["the deletion of the row", (device) => void (device.storage.removeItem = stallForever), [FRONT_ID, PROOF_ID], 2],
+  [
+    "the write that follows an upload",
+    (device) => interceptUpload(device, PROOF_ID, () => void (device.storage.setItem = createPendingPromise)),
+    [FRONT_ID, PROOF_ID, PROOF_ID],
+    1,
+  ],
+  [
+    "the sale's request",
+    (device) => device.api.setHandler("submitSale", createPendingPromise),
+    [FRONT_ID, PROOF_ID],
+    2,
+  ],
+  [
+    "the deletion of the row",
+    (device) => void (device.storage.removeItem = createPendingPromise),
+    [FRONT_ID, PROOF_ID],
+    2,
+  ],
   [
     "the deletion of the files",
-    (device) => void (device.fileStorage.deleteFile = stallForever),
+    (device) => void (device.fileStorage.deleteFile = createPendingPromise),
     [FRONT_ID, PROOF_ID],
     1,
   ],
@@ -94,7 +114,7 @@ test.each([
 
   expect(listRequestIds(device, "uploadDocument")).toEqual(expectedUploadIds);
   expect(listRequestIds(device, "submitSale")).toEqual(Array(expectedPostCount).fill("sale-id"));
-  await expectEmptyPhone(device);
+  await expectNoStoredSales(device);
 });
 
 test.each([
@@ -117,7 +137,7 @@ test.each([
 
     expect(listRequestIds(device, "uploadDocument")).toEqual(expectedUploadIds);
     expect(listRequestIds(device, "submitSale")).toEqual(Array(expectedPostCount).fill("sale-id"));
-    await expectEmptyPhone(device);
+    await expectNoStoredSales(device);
   },
 );
 
@@ -127,6 +147,7 @@ describe("a sale stays queued, and holds back later ones, after", () => {
     ["a 429", ({ api }) => api.setError("submitSale", 429, "rate_limited")],
     ["a 500", ({ api }) => api.setError("submitSale", 500, "internal_error")],
     ["a 507 for a document", ({ api }) => api.setError("uploadDocument", 507, "document_storage_full")],
+    ["a proxy's 404", ({ api }) => api.setError("submitSale", 404, "internal_error")],
     ["a response that is not the sale", ({ api }) => api.setResponse("submitSale", "<html>")],
     [
       "a 401 that ends the session",
@@ -220,7 +241,8 @@ describe("after a failure", () => {
 });
 
 describe("an upload", () => {
-  const startStalledUpload = () => startWithQueuedSale((device) => interceptUpload(device, PROOF_ID, stallForever));
+  const startStalledUpload = () =>
+    startWithQueuedSale((device) => interceptUpload(device, PROOF_ID, createPendingPromise));
 
   test("shows the progress of the whole sale", async () => {
     const device = await startStalledUpload();
@@ -266,7 +288,7 @@ describe("an upload", () => {
   });
 });
 
-describe("when the signal ends right after the acknowledgement", () => {
+describe("when connectivity is lost right after the acknowledgement", () => {
   function startAndLoseSignal() {
     return startWithQueuedSale((device) =>
       device.api.setHandler("submitSale", async () => {

@@ -6,7 +6,7 @@ import { selectUser } from "../store/sessionSlice";
 
 const NO_PHOTO: PickResult = { status: "cancelled" };
 
-/** Loads the seller's stored sales, and finishes what a killed process left undone. */
+/** Loads the seller's stored sales, and resumes a document capture that process death interrupted. */
 export function restoreLocalSales(sellerId: string): AppThunk {
   return async (dispatch, getState, { saleRepository, services }) => {
     dispatch(loadStatusChanged("loading"));

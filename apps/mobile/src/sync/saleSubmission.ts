@@ -26,7 +26,9 @@ function getRefusalCode(error: unknown): SaleRefusal["code"] | null {
     return "document_unreadable";
   }
   const { code, status } = toApiError(error);
-  return status === null || status < 400 || isTransientError(error) ? null : code;
+  // A proxy's error page does not tell whether the API accepted an earlier attempt. Only its 413 is final.
+  const isProxyError = code === "internal_error" && status !== 413;
+  return status === null || isProxyError || isTransientError(error) ? null : code;
 }
 
 function buildSaleRequest({ id, selection, documents, client, acceptedAt }: LocalSale): SaleRequest {
