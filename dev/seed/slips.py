@@ -9,13 +9,13 @@ from cotalume.domain.payments import PaymentReport
 from cotalume.domain.slips import SlipSelection, SlipType
 from cotalume.services.contracts import list_unpaid_installments
 from cotalume.services.payments import add_payment
-from cotalume.services.slip_issuance import add_slip, get_member_payer, quote_slip
+from cotalume.services.slip_issuance import add_slip, quote_slip
 from dev.seed.builders import get_seeded_contract, set_clock_date
 
 
 def issue_slip(contract: Contract, selection: SlipSelection, issue_date: date) -> Slip:
     with set_clock_date(issue_date):
-        return add_slip(contract, quote_slip(contract, selection), get_member_payer(contract))
+        return add_slip(contract, quote_slip(contract, selection))
 
 
 def select_oldest_installments(contract: Contract, count: int) -> SlipSelection:

@@ -37,7 +37,7 @@ from cotalume.services.contracts import (
 from cotalume.services.emails import queue_email
 from cotalume.services.installments import select_overdue_installments
 from cotalume.services.slip_documents import build_slip_email
-from cotalume.services.slip_issuance import get_member_payer, get_or_add_slips
+from cotalume.services.slip_issuance import get_or_add_slips
 from cotalume.services.statement import Statement, build_quota_statements, build_statement
 
 # Shorter numbers are quota numbers and group codes, and would match many CPFs by chance.
@@ -178,7 +178,7 @@ def get_registered_email(client: User) -> str:
 def send_client_slip(seller_id: UUID, quota_id: UUID) -> SlipDelivery:
     contract = lock_contract(get_contract(quota_id, Contract.seller_id == seller_id))
     recipient = get_registered_email(contract.approved_member)
-    slips = get_or_add_slips(contract, SlipSelection(SlipType.OPEN), get_member_payer(contract))
+    slips = get_or_add_slips(contract, SlipSelection(SlipType.OPEN))
     queue_email(recipient, build_slip_email(contract, slips), recipient_cpf=contract.approved_member.cpf)
     db.session.commit()
     return SlipDelivery(recipient, slips)

@@ -19,7 +19,7 @@ from cotalume.services.events import publish_invalidation
 from cotalume.services.pdf_rendering import render_pdf
 from cotalume.services.portfolio import get_registered_email
 from cotalume.services.slip_documents import build_slip_attachment, build_slip_card
-from cotalume.services.slip_issuance import get_member_payer, get_or_add_slips
+from cotalume.services.slip_issuance import get_or_add_slips
 
 
 def get_first_due_date(sale: Sale) -> date:
@@ -43,11 +43,10 @@ def build_proposal_attachment(sale: Sale) -> PdfAttachment:
     return PdfAttachment(f"proposta-{sale.proposal_number}.pdf", render_pdf(render_proposal_pdf, document))
 
 
-def get_or_add_first_slips(sale: Sale, contract: Contract) -> list[Slip]:
+def get_or_add_first_slips(contract: Contract) -> list[Slip]:
     """Return the payable slips of the first installment, or none once it is paid."""
-    payer = get_member_payer(contract) if contract.member else sale.client.payer
     try:
-        return get_or_add_slips(contract, SlipSelection(SlipType.FIRST), payer)
+        return get_or_add_slips(contract, SlipSelection(SlipType.FIRST))
     except NothingToPayError:
         return []
 
@@ -60,7 +59,7 @@ def get_recipient(sale: Sale) -> str:
 
 def queue_proposal_email(sale: Sale) -> None:
     recipient = get_recipient(sale)
-    slips = [slip for contract in sale.sorted_contracts for slip in get_or_add_first_slips(sale, contract)]
+    slips = [slip for contract in sale.sorted_contracts for slip in get_or_add_first_slips(contract)]
     content = build_proposal_content(
         client_name=sale.client.name,
         quotas_label=sale.quotas_label,

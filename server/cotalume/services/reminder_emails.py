@@ -23,7 +23,7 @@ from cotalume.services.contracts import list_contracts, lock_contract
 from cotalume.services.emails import queue_email
 from cotalume.services.reminders import fetch_assembly_reminders, fetch_due_reminders
 from cotalume.services.slip_documents import build_slip_attachment, build_slip_card
-from cotalume.services.slip_issuance import get_member_payer, get_or_add_slips
+from cotalume.services.slip_issuance import get_or_add_slips
 
 CONTRACT_BATCH_SIZE = 500
 # Shorter than the task's interval, so that a backlog occupies one worker thread. The next run takes the rest.
@@ -63,7 +63,7 @@ def prepare_reminder_content(contract: Contract, reminder: Reminder) -> EmailCon
         return build_debit_content(member_name, quota_label, reminder)
 
     selection = SlipSelection(SlipType.OPEN, [reminder.installment_id])
-    slips = get_or_add_slips(contract, selection, get_member_payer(contract))
+    slips = get_or_add_slips(contract, selection)
     return build_due_content(
         member_name,
         quota_label,

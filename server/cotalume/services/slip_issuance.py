@@ -9,6 +9,7 @@ from cotalume.banking.banco_do_brasil import BANK_CODE, build_free_field, build_
 from cotalume.config import get_settings
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
+from cotalume.database.sales import Sale
 from cotalume.database.slips import Slip, SlipNumber, match_slip_status
 from cotalume.domain.clock import get_today
 from cotalume.domain.slip_barcode import build_barcode
@@ -21,8 +22,11 @@ def quote_slip(contract: Contract, selection: SlipSelection) -> SlipQuote:
     return calculate_quote(selection, list_charged_installments(contract), get_today())
 
 
-def get_member_payer(contract: Contract) -> Payer:
-    member = contract.approved_member
+def get_payer(contract: Contract) -> Payer:
+    """Until the sale is approved, the payer exists only inside it."""
+    member = contract.member
+    if member is None:
+        return db.session.get_one(Sale, contract.sale_id).client.payer
     assert member.address is not None, f"member_id={member.id} owes money and has no address"
     return Payer(member.name, member.cpf, member.address.value)
 
@@ -54,7 +58,7 @@ def allocate_slip_number() -> int:
     return slip_number.value
 
 
-def add_slip(contract: Contract, quote: SlipQuote, payer: Payer, idempotency_key: UUID | None = None) -> Slip:
+def add_slip(contract: Contract, quote: SlipQuote, idempotency_key: UUID | None = None) -> Slip:
     """Insert a slip, and cancel every issued slip that shares an installment with it."""
     cancel_overlapping_slips(contract, quote.installment_ids, SlipCancelReason.REPLACED)
 
@@ -69,7 +73,7 @@ def add_slip(contract: Contract, quote: SlipQuote, payer: Payer, idempotency_key
         provider_ref=provider_ref,
         barcode=build_barcode(BANK_CODE, quote.due_date, quote.amount_cents, free_field),
         items=quote.items,
-        payer=payer,
+        payer=get_payer(contract),
         beneficiary=beneficiary,
         idempotency_key=idempotency_key,
     )
@@ -79,8 +83,8 @@ def add_slip(contract: Contract, quote: SlipQuote, payer: Payer, idempotency_key
     return slip
 
 
-def get_or_add_slips(contract: Contract, selection: SlipSelection, payer: Payer) -> list[Slip]:
+def get_or_add_slips(contract: Contract, selection: SlipSelection) -> list[Slip]:
     """Return the payable slips that overlap selection, or a new one. Only the member may replace a slip."""
     quote = quote_slip(contract, selection)
     payable_slips = list_overlapping_slips(contract, quote.installment_ids, SlipStatus.ISSUED)
-    return payable_slips or [add_slip(contract, quote, payer)]
+    return payable_slips or [add_slip(contract, quote)]

@@ -26,7 +26,7 @@ from cotalume.services.contracts import get_member_contract, lock_member_contrac
 from cotalume.services.pagination import fetch_page
 from cotalume.services.preferences import is_direct_debit_active
 from cotalume.services.slip_documents import build_slip_pdf
-from cotalume.services.slip_issuance import add_slip, get_member_payer, list_overlapping_slips, quote_slip
+from cotalume.services.slip_issuance import add_slip, list_overlapping_slips, quote_slip
 
 
 @dataclass(frozen=True)
@@ -67,7 +67,7 @@ def issue_slip(
     if quote.amount_cents != expected_amount_cents:
         raise SlipAmountChangedError(expected_amount=expected_amount_cents, amount=quote.amount_cents)
 
-    slip = add_slip(contract, quote, get_member_payer(contract), idempotency_key)
+    slip = add_slip(contract, quote, idempotency_key)
     db.session.commit()
     return slip
 

@@ -4,7 +4,7 @@ from cotalume.domain.payments import PaymentReport
 from cotalume.domain.slips import SlipSelection, SlipType
 from cotalume.services.contracts import list_unpaid_installments
 from cotalume.services.payments import record_payment
-from cotalume.services.slip_issuance import add_slip, get_member_payer, quote_slip
+from cotalume.services.slip_issuance import add_slip, quote_slip
 
 
 def get_installment_ids(contract, seqs):
@@ -12,7 +12,7 @@ def get_installment_ids(contract, seqs):
 
 
 def create_slip(contract, selection):
-    slip = add_slip(contract, quote_slip(contract, selection), get_member_payer(contract))
+    slip = add_slip(contract, quote_slip(contract, selection))
     db.session.commit()
     return slip
 

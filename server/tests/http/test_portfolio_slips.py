@@ -4,7 +4,7 @@ from cotalume.database.slips import Slip
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.domain.slip_barcode import format_typeable_line
 from tests.factories.contracts import create_overdue_contract
-from tests.factories.slips import create_open_slip
+from tests.factories.slips import create_balance_slip, create_open_slip, pay_slip
 from tests.factories.users import SellerFactory
 from tests.support.database import list_rows
 from tests.support.smtp import get_body
@@ -57,6 +57,15 @@ def test_quota_sold_by_another_seller_returns_404(seller_client, contract, membe
 
 def test_cancelled_quota_returns_409(seller_client, contract):
     contract.quota.status = QuotaStatus.CANCELLED
+
+    response = send_slip(seller_client, contract)
+
+    assert (response.status_code, response.json["code"]) == (409, "nothing_to_pay")
+
+
+def test_paid_off_client_without_an_address_returns_409(seller_client, contract, member):
+    pay_slip(create_balance_slip(contract))
+    member.address = None
 
     response = send_slip(seller_client, contract)
 
