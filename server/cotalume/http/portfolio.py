@@ -15,7 +15,7 @@ from cotalume.http.schemas.portfolio import (
     ClientStatementSchema,
     SlipDeliverySchema,
 )
-from cotalume.services import portfolio
+from cotalume.services import portfolio, portfolio_slips
 
 blueprint = Blueprint("portfolio")
 
@@ -44,6 +44,6 @@ def get_client_statement(client_id: UUID) -> portfolio.ClientStatement:
 )
 @limit_client_emails
 @blueprint.response(202, SlipDeliverySchema)
-def send_client_slip(quota_id: UUID) -> portfolio.SlipDelivery:
+def send_client_slip(quota_id: UUID) -> portfolio_slips.SlipDelivery:
     """E-mail the client a slip for the overdue installments and the next one, or the payable slips that overlap."""
-    return portfolio.send_client_slip(get_current_user_id(), quota_id)
+    return portfolio_slips.send_client_slip(get_current_user_id(), quota_id)

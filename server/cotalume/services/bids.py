@@ -32,7 +32,7 @@ from cotalume.domain.events import Topic
 from cotalume.domain.pagination import MAX_PAGE_SIZE
 from cotalume.services.contracts import get_member_contract, lock_contract, lock_member_contract
 from cotalume.services.events import publish_invalidation
-from cotalume.services.statement import build_quota_statements
+from cotalume.services.statement import fetch_contract_statements
 
 RECENT_ASSEMBLY_COUNT = 6
 
@@ -68,7 +68,7 @@ def list_submitted_bids(contract: Contract) -> list[Bid]:
 
 
 def get_bid_terms(contract: Contract) -> BidTerms:
-    [quota] = build_quota_statements([contract], get_today())
+    [quota] = fetch_contract_statements([contract], get_today())
     assembly = db.session.get(Assembly, quota.next_assembly.id) if quota.next_assembly else None
     submitted_bids_by_assembly = {bid.assembly_id: bid for bid in list_submitted_bids(contract)}
     submitted_bid = submitted_bids_by_assembly.get(assembly.id) if assembly else None

@@ -12,13 +12,11 @@ from sqlalchemy import CTE, ColumnElement, Select, String, and_, bindparam, case
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
 from cotalume.database.quotas import Group, Quota
-from cotalume.database.slips import Slip
 from cotalume.database.users import User
 from cotalume.domain.clock import get_today
 from cotalume.domain.installments import UnpaidInstallment
 from cotalume.domain.pagination import Page, PageRequest
 from cotalume.domain.portfolio import (
-    ClientEmailMissingError,
     ClientFilter,
     ClientNotFoundError,
     ClientQuota,
@@ -26,19 +24,14 @@ from cotalume.domain.portfolio import (
     ClientSummary,
 )
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaStatus
-from cotalume.domain.slips import SlipSelection, SlipType, build_line_item
+from cotalume.domain.slips import build_line_item
 from cotalume.services.contracts import (
-    get_contract,
     list_contracts,
-    lock_contract,
     match_approved_contracts,
     select_approved_contracts,
 )
-from cotalume.services.emails import queue_email
 from cotalume.services.installments import select_overdue_installments
-from cotalume.services.slip_documents import build_slip_email
-from cotalume.services.slip_issuance import get_or_add_slips
-from cotalume.services.statement import Statement, build_quota_statements, build_statement
+from cotalume.services.statement import Statement, build_statement, fetch_contract_statements
 
 # Shorter numbers are quota numbers and group codes, and would match many CPFs by chance.
 MIN_CPF_SEARCH_LENGTH = 5
@@ -54,12 +47,6 @@ class ClientPage(Page[ClientSummary]):
 class ClientStatement:
     client: User
     statement: Statement
-
-
-@dataclass(frozen=True)
-class SlipDelivery:
-    recipient: str
-    slips: list[Slip]
 
 
 def match_search_term(term: str) -> ColumnElement[bool]:
@@ -165,20 +152,5 @@ def get_client_statement(seller_id: UUID, client_id: UUID) -> ClientStatement:
     if not contracts:
         raise ClientNotFoundError(client_id=client_id)
     today = get_today()
-    statement = build_statement(build_quota_statements(contracts, today), today)
+    statement = build_statement(fetch_contract_statements(contracts, today), today)
     return ClientStatement(contracts[0].approved_member, statement)
-
-
-def get_registered_email(client: User) -> str:
-    if client.email is None:
-        raise ClientEmailMissingError(client_id=client.id)
-    return client.email
-
-
-def send_client_slip(seller_id: UUID, quota_id: UUID) -> SlipDelivery:
-    contract = lock_contract(get_contract(quota_id, Contract.seller_id == seller_id))
-    recipient = get_registered_email(contract.approved_member)
-    slips = get_or_add_slips(contract, SlipSelection(SlipType.OPEN))
-    queue_email(recipient, build_slip_email(contract, slips), recipient_cpf=contract.approved_member.cpf)
-    db.session.commit()
-    return SlipDelivery(recipient, slips)

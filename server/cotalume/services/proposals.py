@@ -17,7 +17,7 @@ from cotalume.pdf.sales import ProposalDocument, render_proposal_pdf
 from cotalume.services.emails import queue_email
 from cotalume.services.events import publish_invalidation
 from cotalume.services.pdf_rendering import render_pdf
-from cotalume.services.portfolio import get_registered_email
+from cotalume.services.portfolio_slips import get_registered_email
 from cotalume.services.slip_documents import build_slip_attachment, build_slip_card
 from cotalume.services.slip_issuance import get_or_add_slips
 

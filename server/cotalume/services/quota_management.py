@@ -16,7 +16,7 @@ from cotalume.services.events import publish_contract_change, publish_invalidati
 from cotalume.services.installments import fetch_installments
 from cotalume.services.quotas import get_quota_by_number, lock_quotas
 from cotalume.services.slip_issuance import cancel_contract_slips
-from cotalume.services.statement import build_quota_statements, get_member_statement
+from cotalume.services.statement import fetch_contract_statements, get_member_statement
 from cotalume.services.users import get_user_by_cpf
 
 
@@ -37,7 +37,7 @@ def get_current_contract(quota: Quota) -> Contract:
 def get_contract_details(group_code: str, quota_number: int) -> ContractDetails:
     contract = get_current_contract(get_quota_by_number(group_code, quota_number))
     today = get_today()
-    [statement] = build_quota_statements([contract], today)
+    [statement] = fetch_contract_statements([contract], today)
     return ContractDetails(contract, statement, fetch_installments(contract, today))
 
 

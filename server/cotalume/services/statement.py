@@ -154,7 +154,7 @@ def fetch_quota_statements(query: StatementQuery, today: date, **parameters: UUI
     )
 
 
-def build_quota_statements(contracts: list[Contract], today: date) -> list[QuotaStatement]:
+def fetch_contract_statements(contracts: list[Contract], today: date) -> list[QuotaStatement]:
     query = select_quota_statements().where(Contract.id.in_([contract.id for contract in contracts]))
     return fetch_quota_statements(query, today)
 
@@ -186,7 +186,7 @@ def get_balance_history(user_id: UUID, quota_id: UUID) -> BalanceHistory:
 def get_statement_pdf(user_id: UUID, quota_id: UUID) -> bytes:
     contract = get_visible_contract(user_id, quota_id)
     today = get_today()
-    [quota] = build_quota_statements([contract], today)
+    [quota] = fetch_contract_statements([contract], today)
     document = StatementDocument(
         administrator=get_settings().administrator,
         member_name=contract.approved_member.name,
