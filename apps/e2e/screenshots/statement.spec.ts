@@ -9,7 +9,7 @@ test("statement and quota sections", async ({ app, t }) => {
   await app.openQuota("1042");
   await app.captureScreen("quota-installments", app.getText(t("statement.installments.status.next")));
   await app.pressControl(t("statement.sections.history"), "tab");
-  await app.captureScreen("quota-history", app.getText(t("statement.history.projectionHint")));
+  await app.captureScreen("quota-history", app.getText(t("statement.history.hint")));
   await app.pressControl(t("statement.sections.plan"), "tab");
   await app.captureScreen("quota-plan", app.getText(t("statement.plan.total")));
 });

@@ -11,6 +11,14 @@ test.each([
   expect(portuguese.formatCurrency(cents)).toBe(expectedText);
 });
 
+test.each([
+  [0, "0"],
+  [75_000_00, "R$\u00A075\u00A0mil"],
+  [1_500_000_00, "R$\u00A01,5\u00A0mi"],
+])("abbreviates %i cents", (cents, expectedText) => {
+  expect(portuguese.formatCompactCurrency(cents)).toBe(expectedText);
+});
+
 test("formats a percent with the language's separator", () => {
   expect([portuguese.formatPercent("70.00"), english.formatPercent("70.00")]).toEqual(["70,00%", "70.00%"]);
 });

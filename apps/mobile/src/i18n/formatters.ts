@@ -7,10 +7,15 @@ import { type Language, resolveLanguage } from "../lib/language";
 import { formatCurrency, formatPercent, groupConsecutiveNumbers } from "../lib/numbers";
 import type { ptBR } from "./locales/pt-BR";
 
+const CENTS_PER_THOUSAND = 1_000_00;
+const CENTS_PER_MILLION = 1_000_000_00;
+
 type DateStyle = keyof typeof ptBR.formats.dates;
 
 export interface Formatters {
   formatCurrency(cents: number): string;
+  /** "R$ 75 mil" or "R$ 1,5 mi", for the round amounts of a chart's axis. */
+  formatCompactCurrency(cents: number): string;
   formatPercent(percent: string): string;
   /** The styles are the patterns under `formats.dates` in the translations. Instants are shown in Brasília time. */
   formatDate(value: DateValue, style?: DateStyle): string;
@@ -45,6 +50,13 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
     });
   }
 
+  function formatCompactCurrency(cents: number): string {
+    if (cents >= CENTS_PER_MILLION) {
+      return t("formats.millions", { value: (cents / CENTS_PER_MILLION).toLocaleString(language) });
+    }
+    return cents === 0 ? "0" : t("formats.thousands", { value: (cents / CENTS_PER_THOUSAND).toLocaleString(language) });
+  }
+
   function formatList(items: string[]): string {
     const last = items.at(-1) ?? "";
     return items.length > 1 ? t("formats.list", { others: items.slice(0, -1).join(", "), last }) : last;
@@ -53,6 +65,7 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
   return {
     formatCurrency: (cents) => formatCurrency(cents, language),
     formatPercent: (percent) => formatPercent(percent, language),
+    formatCompactCurrency,
     formatDate,
     formatList,
     formatRecentInstant(value) {

@@ -10,7 +10,8 @@ import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
 import { getMonthStart } from "../../lib/dates";
-import { type ColorName, radius, spacing, useColors } from "../../theme";
+import { spacing } from "../../theme";
+import { Legend } from "../../components/Legend";
 
 // The library reads its theme only on mount, so it holds nothing that changes with the appearance.
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
@@ -25,18 +26,6 @@ function WeekdayHeader(): ReactNode {
           {initial}
         </Text>
       ))}
-    </View>
-  );
-}
-
-function LegendItem({ color, label }: { color: ColorName; label: string }): ReactNode {
-  const colors = useColors();
-  return (
-    <View style={styles.row}>
-      <View style={[styles.legendDot, { backgroundColor: colors[color] }]} />
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
     </View>
   );
 }
@@ -96,10 +85,12 @@ export function AssemblyCalendar({
         hideExtraDays
         disableMonthChange
       />
-      <View style={styles.legend}>
-        <LegendItem color="primary" label={t("assemblies.calendar.assembly")} />
-        <LegendItem color="accent" label={t("assemblies.calendar.cutoff")} />
-      </View>
+      <Legend
+        items={[
+          { color: "primary", label: t("assemblies.calendar.assembly") },
+          { color: "accent", label: t("assemblies.calendar.cutoff") },
+        ]}
+      />
     </Card>
   );
 }
@@ -109,6 +100,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   flexible: { flex: 1 },
   weekdays: { flexDirection: "row", paddingBottom: spacing.xs },
-  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: spacing.lg },
-  legendDot: { width: 8, height: 8, marginRight: spacing.sm, borderRadius: radius.pill },
 });

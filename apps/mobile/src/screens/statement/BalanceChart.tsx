@@ -3,20 +3,11 @@ import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { Circle, Line, Polygon, Polyline, Svg } from "react-native-svg";
 
-import {
-  CHART_HEIGHT,
-  CHART_PADDING,
-  closeArea,
-  createChartScale,
-  findNearestPoint,
-  formatCoordinates,
-} from "./chartGeometry";
+import { CHART_HEIGHT, closeArea, createChartScale, findNearestPoint, formatCoordinates } from "./chartGeometry";
 import type { BalanceHistory, BalancePoint } from "../../api";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
 import { useColors } from "../../theme";
-
-const GRID_LINE_POSITIONS = [CHART_PADDING, CHART_HEIGHT / 2, CHART_HEIGHT - CHART_PADDING];
 
 interface BalanceChartProps {
   history: BalanceHistory;
@@ -24,13 +15,26 @@ interface BalanceChartProps {
   onSelect(point: BalancePoint): void;
 }
 
+function AxisLabels({ labels, style }: { labels: string[]; style: ViewStyle }): ReactNode {
+  return (
+    <View style={style}>
+      {labels.map((label, index) => (
+        <Text key={index} variant="caption" color="textSecondary" allowFontScaling={false}>
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 export function BalanceChart({ history, selectedPoint, onSelect }: BalanceChartProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatCompactCurrency, formatDate } = useFormatters();
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const { actual, projected } = history;
   const points = [...actual, ...projected];
+  const endPoints = [...points.slice(0, 1), ...points.slice(-1)];
   const scale = createChartScale(points, width);
 
   function selectTouchedPoint(event: GestureResponderEvent): void {
@@ -38,7 +42,8 @@ export function BalanceChart({ history, selectedPoint, onSelect }: BalanceChartP
   }
 
   return (
-    <View accessible role="img" aria-label={t("statement.history.chartLabel")}>
+    <View accessible role="img" aria-label={t("statement.history.chartLabel")} style={styles.chart}>
+      <AxisLabels labels={scale.gridAmounts.map(formatCompactCurrency)} style={styles.amountAxis} />
       <View
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
@@ -47,9 +52,11 @@ export function BalanceChart({ history, selectedPoint, onSelect }: BalanceChartP
         style={styles.plot}
       >
         <Svg width={width} height={CHART_HEIGHT}>
-          {GRID_LINE_POSITIONS.map((y) => (
-            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />
-          ))}
+          {scale.gridAmounts
+            .map((amount) => scale.getY({ amount }))
+            .map((y) => (
+              <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />
+            ))}
           <Polygon points={formatCoordinates(closeArea(projected), scale)} fill={colors.primary} opacity={0.06} />
           <Polygon points={formatCoordinates(closeArea(actual), scale)} fill={colors.primary} opacity={0.2} />
           <Polyline
@@ -78,20 +85,17 @@ export function BalanceChart({ history, selectedPoint, onSelect }: BalanceChartP
             />
           )}
         </Svg>
-      </View>
-      <View style={styles.axis}>
-        {[...points.slice(0, 1), ...points.slice(-1)].map((point, index) => (
-          <Text key={index} variant="caption" color="textSecondary">
-            {formatDate(point.date, "monthYear")}
-          </Text>
-        ))}
+        <AxisLabels labels={endPoints.map(({ date }) => formatDate(date, "monthYear"))} style={styles.dateAxis} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  chart: { flexDirection: "row", gap: spacing.sm },
   // locationX is relative to the touched view, so the shapes must not receive touches.
-  plot: { pointerEvents: "box-only" },
-  axis: { flexDirection: "row", justifyContent: "space-between" },
+  plot: { flex: 1, pointerEvents: "box-only" },
+  // A label is twice as high as the chart's padding, so each one is centred on its grid line.
+  amountAxis: { height: CHART_HEIGHT, alignItems: "flex-end", justifyContent: "space-between" },
+  dateAxis: { flexDirection: "row", justifyContent: "space-between" },
 });

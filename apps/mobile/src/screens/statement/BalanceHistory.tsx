@@ -14,6 +14,7 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
+import { Legend } from "../../components/Legend";
 
 function HistoryCard({ quota, history }: { quota: Quota; history: History }): ReactNode {
   const { t } = useTranslation();
@@ -41,11 +42,19 @@ function HistoryCard({ quota, history }: { quota: Quota; history: History }): Re
         selectedPoint={selectedPoint ?? history.actual.at(-1)}
         onSelect={setSelectedPoint}
       />
+      {quota.status !== "paid_off" && (
+        <Legend
+          items={[
+            { color: "primary", label: t("statement.history.actual") },
+            { color: "outline", label: t("statement.history.projected") },
+          ]}
+        />
+      )}
       <Divider bold />
       <DetailRow label={t("statement.plan.total")} value={<Amount cents={quota.plan.total.amount} />} />
       <DetailRow label={t("statement.paidAmount")} value={<Amount cents={quota.paidAmount} color="success" />} />
       <Text variant="caption" color="textSecondary">
-        {t(quota.status === "paid_off" ? "statement.history.hint" : "statement.history.projectionHint")}
+        {t("statement.history.hint")}
       </Text>
     </Card>
   );

@@ -17,3 +17,11 @@ test("a touch selects the nearest date", () => {
 test("a history of one day has finite coordinates", () => {
   expect(createChartScale([POINTS[0]], 200).getX(POINTS[0])).toBe(CHART_PADDING);
 });
+
+test.each([
+  [94_400, [100_000, 75_000, 50_000, 25_000, 0]],
+  [300_000, [300_000, 200_000, 100_000, 0]],
+  [53_100, [60_000, 40_000, 20_000, 0]],
+])("the grid of a balance of %i has round amounts", (amount, expectedAmounts) => {
+  expect(createChartScale([{ date: "2027-01-01", amount }], 200).gridAmounts).toEqual(expectedAmounts);
+});

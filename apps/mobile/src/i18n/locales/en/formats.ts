@@ -19,6 +19,8 @@ export const formats: Translations["formats"] = {
     dayMonthAtTime: "{{day}} {{shortMonth}} at {{time}}",
     dateAtTime: "{{day}} {{shortMonth}} {{year}} at {{time}}",
   },
+  thousands: "R$\u00A0{{value}}k",
+  millions: "R$\u00A0{{value}}M",
   list: "{{others}} and {{last}}",
   range: "{{first}} to {{last}}",
 };

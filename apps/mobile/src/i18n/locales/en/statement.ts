@@ -106,8 +106,8 @@ export const statement: Translations["statement"] = {
     projectedOn: "Projected balance on {{date}}",
     chartLabel: "Chart of the outstanding balance from the first installment to the last",
     hint: "Touch the chart to see the balance on another date.",
-    projectionHint:
-      "The dashed line is the projection with installments paid on time. Touch the chart to see another date.",
+    actual: "To date",
+    projected: "If paid on time",
     cancelledTitle: "No balance to follow",
     cancelled: "The quota was cancelled. What was paid is under Installments.",
   },

@@ -17,6 +17,8 @@ export const formats = {
     dayMonthAtTime: "{{dd}}/{{mm}} às {{time}}",
     dateAtTime: "{{dd}}/{{mm}}/{{year}} às {{time}}",
   },
+  thousands: "R$\u00A0{{value}}\u00A0mil",
+  millions: "R$\u00A0{{value}}\u00A0mi",
   list: "{{others}} e {{last}}",
   range: "{{first}} a {{last}}",
 };

@@ -104,8 +104,8 @@ export const statement = {
     projectedOn: "Saldo previsto em {{date}}",
     chartLabel: "Gráfico do saldo devedor, da primeira à última parcela",
     hint: "Toque no gráfico para ver o saldo em outra data.",
-    projectionHint:
-      "A linha tracejada é a previsão com as parcelas pagas em dia. Toque no gráfico para ver outra data.",
+    actual: "Até hoje",
+    projected: "Previsto, pagando em dia",
     cancelledTitle: "Sem saldo a acompanhar",
     cancelled: "A cota foi cancelada. O que foi pago está em Parcelas.",
   },
