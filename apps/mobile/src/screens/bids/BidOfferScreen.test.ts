@@ -21,7 +21,7 @@ async function startApp(offer, quotaOverrides) {
 
 async function navigateToOffer() {
   await pressControl(/Grupo 2087/);
-  await pressControl("Ofertar lance");
+  await pressControl(/^(Ofertar lance|Lances)$/);
   await flushTimers();
 }
 

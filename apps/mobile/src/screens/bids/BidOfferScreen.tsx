@@ -20,9 +20,15 @@ export function BidOfferScreen({ route }: ScreenProps<"BidOffer">): ReactNode {
   const quotaQuery = useQuota(quotaId);
   // The cutoff passes without a live update.
   const offerQuery = useGetBidOfferQuery(quotaId, { refetchOnMountOrArgChange: true });
-  const { terms, bids = [] } = offerQuery.currentData ?? {};
-  const hasReceipt = Boolean(terms?.submittedBid) || bids.some(({ status }) => status === "winner");
   const skeleton = <Skeleton heights={[64, 250, 240]} />;
+
+  function getTitle(): string {
+    const terms = offerQuery.currentData?.terms;
+    if (terms?.blockingReason === "bid_quota_not_active") {
+      return t("bids.historyTitle");
+    }
+    return t(terms?.submittedBid ? "bids.submittedTitle" : "bids.title");
+  }
 
   function renderOffer(quota: Quota, offer: BidOffer): ReactNode {
     const { assembly, submittedBid, blockingReason } = offer.terms;
@@ -45,7 +51,7 @@ export function BidOfferScreen({ route }: ScreenProps<"BidOffer">): ReactNode {
 
   return (
     <Screen>
-      <TopBar title={t(hasReceipt ? "bids.submittedTitle" : "bids.title")} />
+      <TopBar title={getTitle()} />
       <QueryContent query={quotaQuery} skeleton={skeleton}>
         {({ quota }) => (
           <QueryContent query={offerQuery} skeleton={skeleton}>

@@ -32,30 +32,41 @@ interface BlockedOfferProps extends OfferProps {
   onRefresh: Refresh;
 }
 
+function BlockingExplanation({
+  quota,
+  offer,
+  reason,
+}: Pick<BlockedOfferProps, "quota" | "offer" | "reason">): ReactNode {
+  const { t } = useTranslation();
+  const message = t(`errors.${reason}`);
+  const winningBid = offer.bids.find(({ status }) => status === "winner");
+  const isHistory = reason === "bid_quota_not_active" && offer.bids.length > 0;
+
+  if (!isHistory) {
+    return <EmptyState title={t(`bids.blocked.titles.${reason}`)} message={message} {...APPEARANCES[reason]} />;
+  }
+  return (
+    <>
+      {winningBid && (
+        <Card>
+          <BidReceipt quota={quota} bid={winningBid} />
+        </Card>
+      )}
+      <Notice text={message} />
+    </>
+  );
+}
+
 export function BlockedOffer({ quota, offer, header, reason, onRefresh }: BlockedOfferProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const winningBid = offer.bids.find(({ status }) => status === "winner");
 
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
         {header}
-        {winningBid ? (
-          <>
-            <Card>
-              <BidReceipt quota={quota} bid={winningBid} />
-            </Card>
-            <Notice text={t(`errors.${reason}`)} />
-          </>
-        ) : (
-          <EmptyState
-            title={t(`bids.blocked.titles.${reason}`)}
-            message={t(`errors.${reason}`)}
-            {...APPEARANCES[reason]}
-          />
-        )}
+        <BlockingExplanation quota={quota} offer={offer} reason={reason} />
         <BidList quota={quota} bids={offer.bids} />
       </ScrollContent>
       {reason === "bid_quota_overdue" && (

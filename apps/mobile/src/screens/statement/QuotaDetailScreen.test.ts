@@ -3,9 +3,9 @@ import { FakeDevice } from "@cotalume/fakes/device";
 import { buildStatement } from "@cotalume/fakes/fixtures/statement";
 import { member } from "@cotalume/fakes/fixtures/users";
 import { screen, waitFor } from "@testing-library/react-native";
+import { buildBidOffer, submittedBid } from "@cotalume/fakes/fixtures/bids";
 
-async function openQuota(quotaOverrides) {
-  const device = new FakeDevice(member);
+async function openQuota(quotaOverrides, device = new FakeDevice(member)) {
   device.api.setResponse("getStatement", buildStatement(quotaOverrides));
   await renderApp(device);
   await pressControl(/Grupo 2087/);
@@ -47,6 +47,23 @@ test.each(["paid_off", "cancelled"])("a quota with status %s has no slip action"
   await openQuota({ status });
 
   expect(screen.queryByRole("button", { name: "Quitar" })).not.toBeOnTheScreen();
+});
+
+test.each(["paid_off", "cancelled"])("a quota with status %s opens its earlier bids", async (status) => {
+  const device = new FakeDevice(member);
+  const offer = buildBidOffer({ blockingReason: "bid_quota_not_active" });
+  device.api.setResponse("getBidOffer", { ...offer, bids: [{ ...submittedBid, status: "lost" }] });
+  await openQuota({ status }, device);
+
+  await pressControl(/Meus lances/);
+
+  expect(await screen.findByText("Não contemplado")).toBeOnTheScreen();
+});
+
+test("a paid-off quota that never bid has no link to bids", async () => {
+  await openQuota({ status: "paid_off" });
+
+  expect(screen.queryByText("Meus lances")).not.toBeOnTheScreen();
 });
 
 test("an unapplied payment is shown as under review", async () => {

@@ -14,6 +14,7 @@ import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { usePdfAction } from "../../hooks/usePdfAction";
 import { useQuota } from "../../hooks/useQuota";
 import type { ScreenProps } from "../../navigation/types";
+import { BidHistoryLink } from "./BidHistoryLink";
 
 function ShareStatementButton({ quota }: { quota: Quota }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +35,8 @@ export function QuotaDetailScreen({ route }: ScreenProps<"QuotaDetail">): ReactN
   const { quotaId, clientId } = route.params;
   const query = useQuota(quotaId, clientId);
   const quota = query.currentData?.quota;
-  const hasActions = clientId === undefined && (quota?.status === "active" || quota?.status === "contemplated");
+  const isOwnQuota = clientId === undefined;
+  const hasActions = isOwnQuota && (quota?.status === "active" || quota?.status === "contemplated");
 
   return (
     <Screen tone="brand">
@@ -49,6 +51,7 @@ export function QuotaDetailScreen({ route }: ScreenProps<"QuotaDetail">): ReactN
             <StaleDataNotice query={query} offlineReason={hasActions ? t("statement.offlineReason") : undefined} />
             {hasActions && <QuotaActions quota={data.quota} />}
             <QuotaNotices quota={data.quota} />
+            {isOwnQuota && !hasActions && <BidHistoryLink quotaId={quotaId} />}
           </QuotaSections>
         )}
       </QueryContent>

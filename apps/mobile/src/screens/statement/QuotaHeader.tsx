@@ -9,9 +9,33 @@ import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
 import { spacing } from "../../theme";
 
+function QuotaFacts({ quota }: { quota: Quota }): ReactNode {
+  const { t } = useTranslation();
+  const { formatCurrency, formatPercent } = useFormatters();
+  const creditValue = { label: t("statement.creditValue"), value: formatCurrency(quota.plan.creditValue) };
+
+  if (quota.status === "cancelled") {
+    const paidCount = t("common.partOfTotal", { part: quota.paidCount, total: quota.plan.termMonths });
+    return <HeaderFacts facts={[creditValue, { label: t("statement.plan.paidInstallments"), value: paidCount }]} />;
+  }
+  return (
+    <HeaderFacts
+      facts={[
+        creditValue,
+        { label: t("statement.paidAmount"), value: formatCurrency(quota.paidAmount) },
+        {
+          label: t("statement.quotaStatus.overdue"),
+          value: formatPercent(quota.percentOverdue),
+          color: quota.overdueCount > 0 ? "accent" : "onHeader",
+        },
+      ]}
+    />
+  );
+}
+
 export function QuotaHeader({ quota }: { quota: Quota }): ReactNode {
   const { t } = useTranslation();
-  const { formatCurrency, formatDate, formatPercent } = useFormatters();
+  const { formatDate } = useFormatters();
 
   function getStatusLine(): string {
     const status = t(`statement.quotaStatus.${quota.status}`);
@@ -39,17 +63,7 @@ export function QuotaHeader({ quota }: { quota: Quota }): ReactNode {
         </View>
         <PaidRing percentPaid={quota.percentPaid} />
       </View>
-      <HeaderFacts
-        facts={[
-          { label: t("statement.creditValue"), value: formatCurrency(quota.plan.creditValue) },
-          { label: t("statement.paidAmount"), value: formatCurrency(quota.paidAmount) },
-          {
-            label: t("statement.quotaStatus.overdue"),
-            value: formatPercent(quota.percentOverdue),
-            color: quota.overdueCount > 0 ? "accent" : "onHeader",
-          },
-        ]}
-      />
+      <QuotaFacts quota={quota} />
     </BrandHeader>
   );
 }

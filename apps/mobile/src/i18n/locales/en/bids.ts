@@ -3,6 +3,7 @@ import type { Translations } from "../pt-BR";
 export const bids: Translations["bids"] = {
   title: "Bid offer",
   submittedTitle: "Your bid",
+  historyTitle: "Bids",
   offlineReason: "Placing or cancelling a bid needs a connection.",
   status: {
     submitted: "Submitted",
@@ -66,6 +67,8 @@ export const bids: Translations["bids"] = {
   list: {
     title: "My bids",
     assembly: "Assembly of {{date}}",
+    receiptCount_one: "{{count}} receipt",
+    receiptCount_other: "{{count}} receipts",
   },
   blocked: {
     titles: {

@@ -1,6 +1,7 @@
 export const bids = {
   title: "Ofertar lance",
   submittedTitle: "Seu lance",
+  historyTitle: "Lances",
   offlineReason: "Ofertar ou cancelar um lance precisa de internet.",
   status: {
     submitted: "Ofertado",
@@ -64,6 +65,8 @@ export const bids = {
   list: {
     title: "Meus lances",
     assembly: "Assembleia de {{date}}",
+    receiptCount_one: "{{count}} comprovante",
+    receiptCount_other: "{{count}} comprovantes",
   },
   blocked: {
     titles: {
