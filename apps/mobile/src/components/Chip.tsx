@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { type AccessibilityProps, ScrollView, StyleSheet, View } from "react-native";
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
+import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from "../theme";
 import { Icon, type IconName } from "./Icon";
@@ -7,7 +7,7 @@ import type { ChoiceProps } from "./options";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-interface ChipProps extends Pick<AccessibilityProps, "role" | "aria-checked"> {
+interface ChipProps extends Pick<ViewProps, "role" | "aria-checked" | "onLayout"> {
   label: string;
   isSelected: boolean;
   onPress(): void;
@@ -38,10 +38,22 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }
 
-/** A row of chips that scrolls to the edges of the screen. */
+/** A row of chips that scrolls to the edges of the screen and keeps the selected one in view. */
 export function FilterChips<Value extends string>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const windowWidth = useWindowDimensions().width;
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const selectedLayout = value === null ? undefined : layouts[value];
+
+  useEffect(() => {
+    if (selectedLayout) {
+      scrollView.current?.scrollTo({ x: Math.max(0, selectedLayout.x + (selectedLayout.width - windowWidth) / 2) });
+    }
+  }, [selectedLayout, windowWidth]);
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -56,6 +68,9 @@ export function FilterChips<Value extends string>({ options, value, onChange }: 
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setLayouts((previous) => ({ ...previous, [option.value]: layout }))
+          }
         />
       ))}
     </ScrollView>

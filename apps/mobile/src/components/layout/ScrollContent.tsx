@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
@@ -14,18 +14,22 @@ export function Content({ children, style }: { children: ReactNode; style?: Styl
   return <View style={[styles.content, style]}>{children}</View>;
 }
 
-interface ScrollContentProps {
+interface ScrollContentProps extends Pick<ComponentProps<typeof ScrollView>, "ref" | "onLayout"> {
   /** Spans the screen's width and scrolls with the content. */
   header?: ReactNode;
   onRefresh?: Refresh;
   children: ReactNode;
 }
 
-export function ScrollContent({ header, onRefresh, children }: ScrollContentProps): ReactNode {
+export function ScrollContent({ header, onRefresh, children, ...props }: ScrollContentProps): ReactNode {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.fill, { paddingBottom: bottomInset }]}>
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.fill, { paddingBottom: bottomInset }]}
+      {...props}
+    >
       {header}
       <Content style={styles.fill}>{children}</Content>
     </ScrollView>

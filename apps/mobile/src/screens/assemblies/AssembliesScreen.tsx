@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
 import { AssemblyCalendar } from "./AssemblyCalendar";
 import { listAssemblyDays } from "./assemblyDays";
@@ -18,7 +17,7 @@ import { Skeleton } from "../../components/states/Skeleton";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { getMonthStart, getToday } from "../../lib/dates";
 import type { MemberTabParamList } from "../../navigation/types";
-import { useColors } from "../../theme";
+import { Spinner } from "../../components/states/Spinner";
 
 interface Selection {
   monthStart: string;
@@ -30,7 +29,6 @@ export function AssembliesScreen({
   route,
 }: BottomTabScreenProps<MemberTabParamList, "Assemblies">): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const query = useListAssemblyPagesInfiniteQuery();
   const { error, hasNextPage, isFetching, fetchNextPage } = query;
   const [selection, setSelection] = useState<Selection>({ monthStart: getMonthStart(getToday()) });
@@ -40,6 +38,8 @@ export function AssembliesScreen({
   const monthStart = requestedAssembly ? getMonthStart(requestedAssembly.date) : selection.monthStart;
   // Pages run from the latest assembly backwards.
   const isMonthLoaded = !hasNextPage || assemblies.some(({ date }) => getMonthStart(date) < monthStart);
+  const daySelection = selection.day === undefined ? undefined : selection;
+  const { scrollProps, onTargetLayout } = useScrollIntoView(requestedAssembly ? route.params : daySelection);
 
   useEffect(() => {
     if (!isMonthLoaded && !isFetching && error === undefined) {
@@ -70,11 +70,7 @@ export function AssembliesScreen({
       action={{ label: t("assemblies.empty.viewQuotas"), onPress: () => navigation.navigate("Statement") }}
     />
   );
-  const unloadedMonth = error ? (
-    <ErrorNotice error={error} />
-  ) : (
-    <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
-  );
+  const unloadedMonth = error ? <ErrorNotice error={error} /> : <Spinner />;
   const calendar = (
     <>
       <AssemblyCalendar
@@ -88,6 +84,7 @@ export function AssembliesScreen({
           assemblies={assemblies}
           monthStart={monthStart}
           isSelected={isSelected}
+          onSelectionLayout={onTargetLayout}
           onSelectDay={selectDay}
         />
       ) : (
@@ -101,7 +98,7 @@ export function AssembliesScreen({
       <TabTitle title={t("assemblies.tab")} />
       <QueryContent query={query} skeleton={<Skeleton heights={[340, 140, 110]} />}>
         {() => (
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent onRefresh={query.refetch} {...scrollProps}>
             <StaleDataNotice query={query} offlineReason={t("bids.offlineReason")} />
             {assemblies.length === 0 ? emptyState : calendar}
           </ScrollContent>

@@ -10,16 +10,25 @@ import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
 import { useFormatters } from "../../i18n/formatters";
 import { getCalendarDay } from "../../lib/dates";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { spacing } from "../../theme";
 
 interface MonthAssembliesProps {
   assemblies: Assembly[];
   monthStart: string;
   isSelected(assembly: Assembly): boolean;
   onSelectDay(day: string): void;
+  onSelectionLayout(event: LayoutChangeEvent): void;
 }
 
 /** Selected assemblies come first, so that they are right under the calendar. */
-export function MonthAssemblies({ assemblies, monthStart, isSelected, onSelectDay }: MonthAssembliesProps): ReactNode {
+export function MonthAssemblies({
+  assemblies,
+  monthStart,
+  isSelected,
+  onSelectDay,
+  onSelectionLayout,
+}: MonthAssembliesProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { quotas = [], nextAssembly = null } = useGetStatementQuery().data ?? {};
@@ -43,18 +52,27 @@ export function MonthAssemblies({ assemblies, monthStart, isSelected, onSelectDa
     );
   }
 
-  const otherAssemblies = monthAssemblies.filter((assembly) => !isSelected(assembly));
+  function renderCard(assembly: Assembly): ReactNode {
+    const groupQuotas = quotas.filter(({ groupId }) => groupId === assembly.groupId);
+    return (
+      <AssemblyCard key={assembly.id} assembly={assembly} quotas={groupQuotas} isSelected={isSelected(assembly)} />
+    );
+  }
+
+  const selectedAssemblies = monthAssemblies.filter(isSelected);
   return (
     <>
       <SectionHeader title={t("assemblies.month.title")} caption={t("assemblies.timeZone")} />
-      {[...monthAssemblies.filter(isSelected), ...otherAssemblies].map((assembly) => (
-        <AssemblyCard
-          key={assembly.id}
-          assembly={assembly}
-          quotas={quotas.filter(({ groupId }) => groupId === assembly.groupId)}
-          isSelected={isSelected(assembly)}
-        />
-      ))}
+      {selectedAssemblies.length > 0 && (
+        <View onLayout={onSelectionLayout} style={styles.selection}>
+          {selectedAssemblies.map(renderCard)}
+        </View>
+      )}
+      {monthAssemblies.filter((assembly) => !isSelected(assembly)).map(renderCard)}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  selection: { gap: spacing.md },
+});
