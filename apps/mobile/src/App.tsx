@@ -23,8 +23,9 @@ function AppContent(): ReactNode {
     <AppearanceProvider settings={settings}>
       {/* Cached data that a screen cannot render would fail again, so a restart discards it. */}
       <ErrorBoundary onRestart={() => dispatch(api.util.resetApiState())}>
-        <RootNavigator />
-        <SnackbarHost />
+        <SnackbarHost>
+          <RootNavigator />
+        </SnackbarHost>
       </ErrorBoundary>
     </AppearanceProvider>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { useAppDispatch, useAppSelector } from "../store/hooks";
@@ -8,14 +8,34 @@ import { selectSnackbar, snackbarDismissed } from "../store/snackbarSlice";
 import { radius, spacing } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useIsFocused } from "@react-navigation/native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-// Clears the tab bar and a pinned action.
-const BOTTOM_OFFSET = 76;
+const SetAnchorHeightContext = createContext<(height: number) => void>(() => undefined);
 
-export function SnackbarHost(): ReactNode {
+/** Returns the `onLayout` of a bar at the bottom of the screen. The snackbar stays above it while the screen is focused. */
+export function useSnackbarAnchor(): (event: LayoutChangeEvent) => void {
+  const setAnchorHeight = use(SetAnchorHeightContext);
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    setAnchorHeight(height);
+    return () => setAnchorHeight(0);
+  }, [isFocused, height, setAnchorHeight]);
+
+  return (event) => setHeight(event.nativeEvent.layout.height);
+}
+
+function AnchoredSnackbar({ anchorHeight }: { anchorHeight: number }): ReactNode {
   const dispatch = useAppDispatch();
   const { text, kind, messageCount, isVisible } = useAppSelector(selectSnackbar);
   const isLocked = useAppSelector(selectIsLocked);
+  // Paper adds the bottom inset, which anchorHeight already includes.
+  const bottom = Math.max(0, anchorHeight - useSafeAreaInsets().bottom);
   if (isLocked) {
     return null;
   }
@@ -27,7 +47,7 @@ export function SnackbarHost(): ReactNode {
       duration={kind === "success" ? Snackbar.DURATION_SHORT : Snackbar.DURATION_MEDIUM}
       onDismiss={() => dispatch(snackbarDismissed())}
       pointerEvents="none"
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom }}
       style={styles.snackbar}
     >
       <View style={styles.content}>
@@ -40,8 +60,17 @@ export function SnackbarHost(): ReactNode {
   );
 }
 
+export function SnackbarHost({ children }: { children: ReactNode }): ReactNode {
+  const [anchorHeight, setAnchorHeight] = useState(0);
+  return (
+    <SetAnchorHeightContext value={setAnchorHeight}>
+      {children}
+      <AnchoredSnackbar anchorHeight={anchorHeight} />
+    </SetAnchorHeightContext>
+  );
+}
+
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.button },
   content: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 },

@@ -6,6 +6,7 @@ import { Icon, type IconName } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touchable } from "../components/Touchable";
 import { radius, spacing, useColors } from "../theme";
+import { useSnackbarAnchor } from "../components/SnackbarHost";
 
 export function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -16,10 +17,11 @@ export function buildTabOptions(title: string, icon: IconName): BottomTabNavigat
 
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
+  const anchorSnackbar = useSnackbarAnchor();
   const barStyle = { backgroundColor: colors.surface, borderTopColor: colors.divider, paddingBottom: insets.bottom };
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View role="tablist" onLayout={anchorSnackbar} style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
         const focused = index === state.index;

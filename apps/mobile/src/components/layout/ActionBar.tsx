@@ -4,11 +4,13 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { useBottomInset } from "./useBottomInset";
 import { spacing, useColors } from "../../theme";
+import { useSnackbarAnchor } from "../SnackbarHost";
 
 /** Pins a screen's primary action above the home bar and the keyboard. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const bottomInset = useBottomInset();
+  const anchorSnackbar = useSnackbarAnchor();
   const barStyle = {
     backgroundColor: colors.surface,
     borderTopColor: colors.divider,
@@ -17,7 +19,9 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <KeyboardStickyView offset={{ opened: bottomInset }}>
-      <View style={[styles.bar, barStyle]}>{children}</View>
+      <View onLayout={anchorSnackbar} style={[styles.bar, barStyle]}>
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }
