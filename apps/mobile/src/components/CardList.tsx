@@ -58,7 +58,7 @@ export function CardList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: spacing.lg + bottomInset }}
+      contentContainerStyle={{ flexGrow: items.length === 0 ? 1 : 0, paddingBottom: spacing.lg + bottomInset }}
     />
   );
 }

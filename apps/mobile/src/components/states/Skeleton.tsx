@@ -7,6 +7,8 @@ import { Card, DividedCard } from "../Card";
 import { Content } from "../layout/ScrollContent";
 
 const LIST_ROW_COUNT = 6;
+const CARD_TITLE_HEIGHT = 64;
+const DETAIL_ROW_HEIGHT = 36;
 
 interface ShapeProps {
   width: DimensionValue;
@@ -28,6 +30,15 @@ function TextLines(): ReactNode {
   );
 }
 
+function DetailRows({ rowCount }: { rowCount: number }): ReactNode {
+  return Array.from({ length: rowCount }, (_, index) => (
+    <View key={index} style={styles.detailRow}>
+      <Shape width={index % 2 === 0 ? "50%" : "35%"} height={12} />
+      <Shape width="22%" height={12} />
+    </View>
+  ));
+}
+
 function LoadingRegion({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -44,8 +55,7 @@ export function Skeleton({ heights }: { heights: number[] }): ReactNode {
       {heights.map((minHeight, index) => (
         <Card key={index} style={{ minHeight }}>
           <TextLines />
-          {minHeight > 100 && <Shape width="100%" height={8} />}
-          {minHeight > 100 && <Shape width="30%" height={14} />}
+          <DetailRows rowCount={Math.floor((minHeight - CARD_TITLE_HEIGHT) / DETAIL_ROW_HEIGHT)} />
         </Card>
       ))}
     </LoadingRegion>
@@ -91,5 +101,6 @@ const styles = StyleSheet.create({
   region: { flexShrink: 1, overflow: "hidden" },
   shape: { borderRadius: radius.pill },
   lines: { flexGrow: 1, gap: spacing.sm },
+  detailRow: { flexDirection: "row", justifyContent: "space-between", paddingTop: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
 });

@@ -16,6 +16,7 @@ import { EmptyState } from "../../components/states/EmptyState";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { useDialog } from "../../hooks/useDialog";
 import { DEFAULT_CLIENT_LIST } from "../../sync/OfflineQueries";
+import { View } from "react-native";
 
 type ClientFilter = NonNullable<ListClientsApiArg["filter"]>;
 type ClientSort = NonNullable<ListClientsApiArg["sort"]>;
@@ -41,13 +42,16 @@ function NoClients({ search, filter, onClearSearch }: NoClientsProps): ReactNode
       />
     );
   }
+  // The wrapper keeps the state at the top of the list, where the keyboard does not cover it.
   return (
-    <EmptyState
-      icon="magnify"
-      title={t("portfolio.noResults.title")}
-      message={t("portfolio.noResults.message", { search })}
-      action={{ label: t("common.clearSearch"), onPress: onClearSearch }}
-    />
+    <View>
+      <EmptyState
+        icon="magnify"
+        title={t("portfolio.noResults.title")}
+        message={t("portfolio.noResults.message", { search })}
+        action={{ label: t("common.clearSearch"), onPress: onClearSearch }}
+      />
+    </View>
   );
 }
 

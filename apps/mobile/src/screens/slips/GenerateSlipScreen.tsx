@@ -7,7 +7,7 @@ import { OpenSlipForm } from "./OpenSlipForm";
 import { type SlipSelection, usePreviewSlipQuery } from "../../api";
 import { toApiError } from "../../api/errors";
 import { Screen } from "../../components/layout/Screen";
-import { Content } from "../../components/layout/ScrollContent";
+import { Content, ScrollContent } from "../../components/layout/ScrollContent";
 import { TopBar } from "../../components/layout/TopBar";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { EmptyState } from "../../components/states/EmptyState";
@@ -19,7 +19,7 @@ import type { ScreenProps } from "../../navigation/types";
 const SLIP_TYPES: SlipSelection["type"][] = ["open", "balance", "anticipation"];
 const FORMS = { open: OpenSlipForm, balance: BalanceSlipForm, anticipation: AnticipationSlipForm };
 
-export function GenerateSlipScreen({ route }: ScreenProps<"GenerateSlip">): ReactNode {
+export function GenerateSlipScreen({ navigation, route }: ScreenProps<"GenerateSlip">): ReactNode {
   const { t } = useTranslation();
   const { quotaId } = route.params;
   const [type, setType] = useState(route.params.type);
@@ -41,11 +41,14 @@ export function GenerateSlipScreen({ route }: ScreenProps<"GenerateSlip">): Reac
         />
       </Content>
       {toApiError(eligibleQuery.error).code === "nothing_to_pay" ? (
-        <EmptyState
-          icon="check-decagram-outline"
-          title={t("slips.generate.nothingToPay")}
-          message={t("errors.nothing_to_pay")}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="check-decagram-outline"
+            title={t("slips.generate.nothingToPay")}
+            message={t("errors.nothing_to_pay")}
+            action={{ label: t("slips.detail.viewQuota"), onPress: () => navigation.popTo("QuotaDetail", { quotaId }) }}
+          />
+        </ScrollContent>
       ) : (
         <QueryContent query={quotaQuery} skeleton={skeleton}>
           {({ quota }) => (

@@ -13,6 +13,7 @@ import { usePdfAction } from "../../hooks/usePdfAction";
 import { useSnackbar } from "../../hooks/useSnackbar";
 import { formatTypeableLine } from "../../lib/masks";
 import { spacing } from "../../theme";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 
 interface PaymentCardProps {
   barcode: string;
@@ -25,6 +26,7 @@ export function PaymentCard({ barcode, typeableLine, pdfUrl, providerRef }: Paym
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const { showSuccess } = useSnackbar();
+  const isNarrow = useIsNarrowWindow();
   const pdfButtonProps = { variant: "tonal", size: "small", disabled: !useIsOnline() } as const;
 
   const fileName = `boleto-${providerRef}.pdf`;
@@ -42,7 +44,7 @@ export function PaymentCard({ barcode, typeableLine, pdfUrl, providerRef }: Paym
         <Text variant="caption" color="textSecondary" align="center">
           {t("slips.detail.typeableLine")}
         </Text>
-        <Text variant="bodyStrong" align="center" selectable style={styles.line}>
+        <Text variant={isNarrow ? "bodyStrong" : "heading"} align="center" selectable style={styles.line}>
           {formatTypeableLine(typeableLine)}
         </Text>
       </View>
