@@ -34,8 +34,8 @@ export function Chip({ label, isSelected, trailingIcon, ...props }: ChipProps): 
 }
 
 /** A few chips, which wrap. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+export function ChipRow({ align, children }: { align?: "center"; children: ReactNode }): ReactNode {
+  return <View style={[styles.row, { justifyContent: align }]}>{children}</View>;
 }
 
 /** A row of chips that scrolls to the edges of the screen and keeps the selected one in view. */

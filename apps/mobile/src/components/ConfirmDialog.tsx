@@ -7,16 +7,15 @@ import { Button } from "./Button";
 import { Dialog, type DialogProps } from "./Dialog";
 import { ErrorNotice } from "./states/ErrorNotice";
 import { Text } from "./Text";
+import type { AsyncAction } from "../hooks/useAsyncAction";
 
 interface ConfirmDialogProps extends DialogProps {
   message: string;
   confirmLabel: string;
   dismissLabel?: string;
-  onConfirm(): void;
+  /** The dialog covers the snackbar, so it shows the action's failure itself. */
+  action: Pick<AsyncAction, "run"> & Partial<AsyncAction>;
   isDestructive?: boolean;
-  isLoading?: boolean;
-  /** A failure of the confirmed action. The dialog covers the snackbar, so it shows the failure itself. */
-  error?: unknown;
   children?: ReactNode;
 }
 
@@ -24,10 +23,8 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   dismissLabel,
-  onConfirm,
+  action,
   isDestructive,
-  isLoading,
-  error,
   children,
   ...dialogProps
 }: ConfirmDialogProps): ReactNode {
@@ -36,13 +33,13 @@ export function ConfirmDialog({
     <Dialog {...dialogProps}>
       <Text color="textSecondary">{message}</Text>
       {children}
-      <ErrorNotice error={error} />
+      <ErrorNotice error={action.error} />
       <View style={styles.actions}>
         <Button
           label={confirmLabel}
           variant={isDestructive ? "danger" : "primary"}
-          isLoading={isLoading}
-          onPress={onConfirm}
+          isLoading={action.isRunning}
+          onPress={action.run}
         />
         <Button label={dismissLabel ?? t("common.cancel")} variant="text" onPress={dialogProps.onDismiss} />
       </View>

@@ -28,8 +28,7 @@ export function DiscardSalesDialog({ saleIds, onDiscarded, ...dialogProps }: Dis
       message={t("sales.discard.message")}
       confirmLabel={t("sales.discard.confirm")}
       isDestructive
-      error={deletion.error}
-      onConfirm={deletion.run}
+      action={deletion}
       {...dialogProps}
     />
   );

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../theme";
 import { type StatusAppearance, StatusBadge } from "./StatusBadge";
 import { Text } from "./Text";
+import { Headline } from "./layout/Headline";
 
 interface StatusHeadlineProps extends StatusAppearance {
   label: string;
@@ -14,18 +13,10 @@ interface StatusHeadlineProps extends StatusAppearance {
 /** The top of a screen that reports a request's status: a badge, what it means and what to do next. */
 export function StatusHeadline({ title, message, ...badgeProps }: StatusHeadlineProps): ReactNode {
   return (
-    <View style={styles.headline}>
-      <StatusBadge {...badgeProps} />
+    <Headline badge={<StatusBadge {...badgeProps} />} caption={message}>
       <Text variant="title" align="center" role="heading">
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
-        {message}
-      </Text>
-    </View>
+    </Headline>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { alignItems: "center", gap: spacing.sm, padding: spacing.sm },
-});

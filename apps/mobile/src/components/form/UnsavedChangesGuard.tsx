@@ -27,7 +27,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
       confirmLabel={t("common.unsavedChanges.discard")}
       dismissLabel={t("common.unsavedChanges.keepEditing")}
       isDestructive
-      onConfirm={discardChanges}
+      action={{ run: discardChanges }}
       onDismiss={() => setBlockedAction(null)}
     />
   );

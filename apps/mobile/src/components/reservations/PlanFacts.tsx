@@ -12,7 +12,7 @@ export function PlanFacts({ plan }: { plan: Plan }): ReactNode {
   const { formatPercent } = useFormatters();
   return (
     <>
-      <DetailRow label={t("reservations.creditValue")} value={<Amount cents={plan.creditValue} />} />
+      <DetailRow label={t("statement.creditValue")} value={<Amount cents={plan.creditValue} />} />
       <DetailRow label={t("statement.plan.installment")} value={<Amount cents={plan.installment.amount} />} />
       <DetailRow label={t("statement.plan.term")} value={t("common.months", { count: plan.termMonths })} />
       <DetailRow label={t("statement.plan.adminFee")} value={formatPercent(plan.adminFeePct)} />

@@ -94,9 +94,7 @@ function DeletionAction({ onRequest }: { onRequest(): Promise<unknown> }): React
         message={t("account.deletion.confirmMessage")}
         confirmLabel={t("account.deletion.confirm")}
         isDestructive
-        isLoading={submission.isRunning}
-        error={submission.error}
-        onConfirm={submission.run}
+        action={submission}
         {...dialog.props}
       />
     </ActionBar>

@@ -44,9 +44,7 @@ function RevokeButton({ session }: { session: Session }): ReactNode {
         message={t("account.devices.revokeMessage")}
         confirmLabel={t("account.devices.revoke")}
         isDestructive
-        isLoading={revocation.isRunning}
-        error={revocation.error}
-        onConfirm={revocation.run}
+        action={revocation}
         {...dialog.props}
       />
     </>

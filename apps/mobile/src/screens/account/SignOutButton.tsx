@@ -15,7 +15,7 @@ export function SignOutButton(): ReactNode {
   const dispatch = useAppDispatch();
   const dialog = useDialog();
   const unsentCount = useAppSelector((state) => selectLocalSales(state).length);
-  const signOut = useAsyncAction(() => dispatch(endSession("signedOut")));
+  const signOut = useAsyncAction(() => dispatch(endSession("signedOut")), "inline");
 
   return (
     <>
@@ -24,7 +24,7 @@ export function SignOutButton(): ReactNode {
         title={t("account.signOut.title")}
         message={t("account.signOut.message")}
         confirmLabel={t("account.signOut.confirm")}
-        onConfirm={signOut.run}
+        action={signOut}
         {...dialog.props}
       >
         {unsentCount > 0 && (

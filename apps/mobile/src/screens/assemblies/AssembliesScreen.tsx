@@ -18,6 +18,7 @@ import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { getMonthStart, getToday } from "../../lib/dates";
 import type { MemberTabParamList } from "../../navigation/types";
 import { Spinner } from "../../components/states/Spinner";
+import { useScrollIntoView } from "./useScrollIntoView";
 
 interface Selection {
   monthStart: string;
@@ -67,7 +68,7 @@ export function AssembliesScreen({
       icon="calendar-month-outline"
       title={t("assemblies.empty.title")}
       message={t("assemblies.empty.message")}
-      action={{ label: t("assemblies.empty.viewQuotas"), onPress: () => navigation.navigate("Statement") }}
+      action={{ label: t("statement.viewQuotas"), onPress: () => navigation.navigate("Statement") }}
     />
   );
   const unloadedMonth = error ? <ErrorNotice error={error} /> : <Spinner />;

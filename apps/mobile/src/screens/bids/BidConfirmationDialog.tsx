@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 
@@ -8,10 +8,10 @@ import { Amount } from "../../components/Amount";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { DetailRow } from "../../components/DetailRow";
 import type { DialogProps } from "../../components/Dialog";
-import { useServices } from "../../device/services";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useSnackbar } from "../../hooks/useSnackbar";
 import { useFormatters } from "../../i18n/formatters";
+import { useIdempotencyKey } from "../../hooks/useIdempotencyKey";
 
 interface BidConfirmationDialogProps extends Omit<DialogProps, "title"> {
   quota: Quota;
@@ -19,7 +19,6 @@ interface BidConfirmationDialogProps extends Omit<DialogProps, "title"> {
   percent: string;
 }
 
-/** An instance has one idempotency key, so a retry returns the same bid. A different bid needs a different `key`. */
 export function BidConfirmationDialog({
   quota,
   assembly,
@@ -28,13 +27,13 @@ export function BidConfirmationDialog({
 }: BidConfirmationDialogProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatters();
-  const { crypto } = useServices();
   const { showSuccess } = useSnackbar();
-  const [idempotencyKey] = useState(() => crypto.generateId());
+  const getIdempotencyKey = useIdempotencyKey();
   const [submitBid] = useSubmitBidMutation();
 
   const submission = useAsyncAction(async () => {
-    await submitBid({ quotaId: quota.id, assemblyId: assembly.id, percent, idempotencyKey }).unwrap();
+    const request = { quotaId: quota.id, assemblyId: assembly.id, percent };
+    await submitBid({ ...request, idempotencyKey: getIdempotencyKey(request) }).unwrap();
     dialogProps.onDismiss();
     showSuccess(t("bids.confirmation.success"));
   }, "inline");
@@ -45,9 +44,7 @@ export function BidConfirmationDialog({
       message={t("bids.confirmation.message", { date: formatDate(assembly.bidCutoff, "dayMonthAtTime") })}
       confirmLabel={t("bids.confirmation.submit", { percent: formatPercent(percent) })}
       dismissLabel={t("bids.confirmation.edit")}
-      isLoading={submission.isRunning}
-      error={submission.error}
-      onConfirm={submission.run}
+      action={submission}
       {...dialogProps}
     >
       <Divider bold />

@@ -49,7 +49,8 @@ export function BidForm({ quota, offer, header, assembly }: OfferProps & { assem
       </ActionBar>
       {percent !== null && (
         <BidConfirmationDialog
-          key={`${assembly.id}:${percent}`}
+          // Another percent starts without the error of the previous one.
+          key={percent}
           quota={quota}
           assembly={assembly}
           percent={percent}

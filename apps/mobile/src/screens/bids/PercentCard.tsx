@@ -7,7 +7,7 @@ import { type BidValues, calculateBidValue, parsePercent } from "./bidPercent";
 import type { BidTerms, Quota } from "../../api";
 import { Amount } from "../../components/Amount";
 import { Card } from "../../components/Card";
-import { Chip } from "../../components/Chip";
+import { Chip, ChipRow } from "../../components/Chip";
 import { Text } from "../../components/Text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFormatters } from "../../i18n/formatters";
@@ -88,7 +88,7 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
         color={percent === null || error ? "textSecondary" : "primary"}
         cents={percent === null ? 0 : calculateBidValue(quota.plan.creditValue, percent)}
       />
-      <View style={styles.choices}>
+      <ChipRow align="center">
         {quickChoices.map((choice) => (
           <Chip
             key={choice.percent}
@@ -99,13 +99,13 @@ export function PercentCard({ control, quota, terms }: PercentCardProps): ReactN
             onPress={() => onChange(formatInput(choice.percent))}
           />
         ))}
-      </View>
+      </ChipRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.md },
+  card: { alignItems: "center", gap: spacing.sm },
   field: {
     flexDirection: "row",
     alignItems: "center",
@@ -123,5 +123,4 @@ const styles = StyleSheet.create({
     textAlign: "center",
     includeFontPadding: false,
   },
-  choices: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: spacing.sm },
 });

@@ -71,9 +71,7 @@ export function SubmittedOffer({ quota, offer, header, bid, onRefresh }: Submitt
         confirmLabel={t("bids.cancellation.confirm")}
         dismissLabel={t("bids.cancellation.keep")}
         isDestructive
-        isLoading={cancellation.isRunning}
-        error={cancellation.error}
-        onConfirm={cancellation.run}
+        action={cancellation}
         isVisible={cancellationDialog.props.isVisible && bid.isCancellable}
         onDismiss={cancellationDialog.close}
       />

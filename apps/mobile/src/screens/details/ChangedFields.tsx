@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { EditableDetails } from "./formValues";
-import type { Address } from "../../api";
 import { DividedCard } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Text } from "../../components/Text";
-import { formatCep, formatPhone } from "../../lib/masks";
+import { formatPhone } from "../../lib/masks";
 import { spacing } from "../../theme";
+import { formatAddress } from "../../lib/address";
 
 const FIELDS = [
   { name: "email", labelKey: "fields.email", icon: "email-outline" },
@@ -17,10 +17,6 @@ const FIELDS = [
   { name: "maritalStatus", labelKey: "fields.maritalStatus", icon: "account-heart-outline" },
   { name: "address", labelKey: "details.address", icon: "map-marker-outline" },
 ] as const;
-
-function formatAddress({ street, number, complement, district, city, uf, cep }: Address): string {
-  return [street, number, complement, district, `${city}/${uf}`, formatCep(cep)].filter(Boolean).join(", ");
-}
 
 function formatDetails(details: EditableDetails, t: TFunction): Record<keyof EditableDetails, string> {
   const { email, phone, maritalStatus, address } = details;

@@ -38,9 +38,7 @@ function CancelChangeButton(): ReactNode {
         confirmLabel={t("details.pending.cancelConfirm")}
         dismissLabel={t("details.pending.keep")}
         isDestructive
-        isLoading={cancellation.isRunning}
-        error={cancellation.error}
-        onConfirm={cancellation.run}
+        action={cancellation}
         {...dialog.props}
       />
     </>

@@ -38,9 +38,7 @@ export function SendSlipButton({ quota, clientEmail }: { quota: Quota; clientEma
         title={t("portfolio.sendSlip.title")}
         message={`${t(`portfolio.sendSlip.${isOverdue ? "coversOverdue" : "coversNext"}`)} ${t("portfolio.sendSlip.reusesSlip")}`}
         confirmLabel={t("portfolio.sendSlip.confirm")}
-        isLoading={delivery.isRunning}
-        error={delivery.error}
-        onConfirm={delivery.run}
+        action={delivery}
         {...dialog.props}
       >
         <ListRow

@@ -24,7 +24,7 @@ interface DebitAccountProps {
 
 /** The account of a requested or active direct debit, which the member can cancel. */
 export function DebitAccount({ quotaId, bankAccount, header }: DebitAccountProps): ReactNode {
-  const { t } = useTranslation("translation", { keyPrefix: "preferences.debit" });
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const dialog = useDialog();
   const { showSuccess } = useSnackbar();
@@ -35,7 +35,7 @@ export function DebitAccount({ quotaId, bankAccount, header }: DebitAccountProps
 
   const cancellation = useAsyncAction(async () => {
     storePreferences(await cancelDirectDebit(quotaId).unwrap());
-    showSuccess(t("cancelled"));
+    showSuccess(t("preferences.debit.cancelled"));
   }, "inline");
 
   return (
@@ -43,24 +43,22 @@ export function DebitAccount({ quotaId, bankAccount, header }: DebitAccountProps
       <ScrollContent>
         {header}
         <Card>
-          <DetailRow label={t("bank")} value={bankName ? `${bankCode} · ${bankName}` : bankCode} />
-          <DetailRow label={t("branch")} value={branch} />
-          <DetailRow label={t("account")} value={`${account}-${accountDigit}`} />
+          <DetailRow label={t("preferences.debit.bank")} value={bankName ? `${bankCode} · ${bankName}` : bankCode} />
+          <DetailRow label={t("preferences.debit.branch")} value={branch} />
+          <DetailRow label={t("preferences.debit.account")} value={`${account}-${accountDigit}`} />
         </Card>
-        <Notice icon="barcode" text={t("slipsAvailable")} />
+        <Notice icon="barcode" text={t("preferences.debit.slipsAvailable")} />
       </ScrollContent>
       <ActionBar>
-        <Button label={t("cancel")} variant="tonal" disabled={!isOnline} onPress={dialog.open} />
+        <Button label={t("preferences.debit.cancel")} variant="tonal" disabled={!isOnline} onPress={dialog.open} />
       </ActionBar>
       <ConfirmDialog
-        title={t("cancelTitle")}
-        message={t("cancelMessage")}
-        confirmLabel={t("cancelConfirm")}
-        dismissLabel={t("keep")}
+        title={t("preferences.debit.cancelTitle")}
+        message={t("preferences.debit.cancelMessage")}
+        confirmLabel={t("preferences.debit.cancelConfirm")}
+        dismissLabel={t("preferences.debit.keep")}
         isDestructive
-        isLoading={cancellation.isRunning}
-        error={cancellation.error}
-        onConfirm={cancellation.run}
+        action={cancellation}
         {...dialog.props}
       />
     </>

@@ -29,7 +29,7 @@ const bankAccountSchema = z.object({
 });
 
 export function DebitForm({ preferences, header }: { preferences: PaymentPreferences; header: ReactNode }): ReactNode {
-  const { t } = useTranslation("translation", { keyPrefix: "preferences.debit" });
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { showSuccess } = useSnackbar();
   const { storePreferences } = usePreferencesCache();
@@ -43,7 +43,7 @@ export function DebitForm({ preferences, header }: { preferences: PaymentPrefere
   const submission = useAsyncAction(
     handleSubmit(async (bankAccount) => {
       storePreferences(await requestDirectDebit({ quotaId: preferences.quotaId, bankAccount }).unwrap());
-      showSuccess(t("requested"));
+      showSuccess(t("preferences.debit.requested"));
     }),
     "inline",
   );
@@ -56,8 +56,8 @@ export function DebitForm({ preferences, header }: { preferences: PaymentPrefere
           <FormTextField
             control={control}
             name="bankCode"
-            label={t("bankCode")}
-            hint={BANK_NAMES[bankCode] ?? t("bankCodeHint")}
+            label={t("preferences.debit.bankCode")}
+            hint={BANK_NAMES[bankCode] ?? t("preferences.debit.bankCodeHint")}
             format={formatBankCode}
             keyboardType="number-pad"
             autoComplete="off"
@@ -66,8 +66,8 @@ export function DebitForm({ preferences, header }: { preferences: PaymentPrefere
           <FormTextField
             control={control}
             name="branch"
-            label={t("branch")}
-            hint={t("branchHint")}
+            label={t("preferences.debit.branch")}
+            hint={t("preferences.debit.branchHint")}
             format={formatBranch}
             keyboardType="number-pad"
             autoComplete="off"
@@ -77,7 +77,7 @@ export function DebitForm({ preferences, header }: { preferences: PaymentPrefere
             <FormTextField
               control={control}
               name="account"
-              label={t("account")}
+              label={t("preferences.debit.account")}
               format={formatAccount}
               keyboardType="number-pad"
               autoComplete="off"
@@ -87,7 +87,7 @@ export function DebitForm({ preferences, header }: { preferences: PaymentPrefere
             <FormTextField
               control={control}
               name="accountDigit"
-              label={t("accountDigit")}
+              label={t("preferences.debit.accountDigit")}
               format={formatAccountDigit}
               keyboardType="numbers-and-punctuation"
               autoCapitalize="characters"
@@ -102,7 +102,9 @@ export function DebitForm({ preferences, header }: { preferences: PaymentPrefere
       <ActionBar>
         <ErrorNotice error={submission.error} />
         <Button
-          label={t(preferences.debitStatus === "refused" ? "requestAgain" : "request")}
+          label={t(
+            preferences.debitStatus === "refused" ? "preferences.debit.requestAgain" : "preferences.debit.request",
+          )}
           disabled={!isOnline}
           isLoading={submission.isRunning}
           onPress={submission.run}

@@ -29,7 +29,7 @@ export function PaymentPreferencesScreen({ navigation }: ScreenProps<"PaymentPre
                 title={t("preferences.empty.title")}
                 message={t("preferences.empty.message")}
                 action={{
-                  label: t("preferences.empty.viewQuotas"),
+                  label: t("statement.viewQuotas"),
                   onPress: () => navigation.popTo("MemberTabs", { screen: "Statement" }),
                 }}
               />

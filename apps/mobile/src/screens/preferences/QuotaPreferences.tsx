@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DEBIT_APPEARANCES } from "./debitStatus";
@@ -16,6 +16,7 @@ import { SwitchRow } from "../../components/SwitchRow";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useSnackbar } from "../../hooks/useSnackbar";
+import { useDialog } from "../../hooks/useDialog";
 
 export function QuotaPreferences({ preferences }: { preferences: PaymentPreferences }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function QuotaPreferences({ preferences }: { preferences: PaymentPreferen
   const { showSuccess } = useSnackbar();
   const { storePreferences } = usePreferencesCache();
   const [disableDigitalSlip] = useDisableDigitalSlipMutation();
-  const [isEditingEmail, setIsEditingEmail] = useState(false);
+  const emailDialog = useDialog();
   const { quotaId, groupCode, quotaNumber, digitalSlip, slipEmail, debitStatus } = preferences;
 
   const optOut = useAsyncAction(async () => {
@@ -44,7 +45,7 @@ export function QuotaPreferences({ preferences }: { preferences: PaymentPreferen
           )}
           value={digitalSlip && !optOut.isRunning}
           disabled={!isOnline || optOut.isRunning}
-          onChange={(isEnabled) => (isEnabled ? setIsEditingEmail(true) : optOut.run())}
+          onChange={(isEnabled) => (isEnabled ? emailDialog.open() : optOut.run())}
         />
         {slipEmail !== null && (
           <ListRow
@@ -53,7 +54,7 @@ export function QuotaPreferences({ preferences }: { preferences: PaymentPreferen
             subtitle={slipEmail}
             trailing={<Icon name="pencil-outline" />}
             disabled={!isOnline}
-            onPress={() => setIsEditingEmail(true)}
+            onPress={emailDialog.open}
           />
         )}
         <ListRow
@@ -65,7 +66,7 @@ export function QuotaPreferences({ preferences }: { preferences: PaymentPreferen
           onPress={() => navigation.navigate("DirectDebit", { quotaId })}
         />
       </DividedCard>
-      {isEditingEmail && <SlipEmailDialog preferences={preferences} onDismiss={() => setIsEditingEmail(false)} />}
+      {emailDialog.props.isVisible && <SlipEmailDialog preferences={preferences} onDismiss={emailDialog.close} />}
     </>
   );
 }

@@ -23,7 +23,7 @@ interface SlipEmailDialogProps {
 
 /** Opts in to digital slips or changes their address. It is mounted only while open, so it starts from the saved one. */
 export function SlipEmailDialog({ preferences, onDismiss }: SlipEmailDialogProps): ReactNode {
-  const { t } = useTranslation("translation", { keyPrefix: "preferences.digitalSlip" });
+  const { t } = useTranslation();
   const user = useUser();
   const { showSuccess } = useSnackbar();
   const { storePreferences } = usePreferencesCache();
@@ -38,7 +38,7 @@ export function SlipEmailDialog({ preferences, onDismiss }: SlipEmailDialogProps
     handleSubmit(async (digitalSlipRequest) => {
       storePreferences(await enableDigitalSlip({ quotaId, digitalSlipRequest }).unwrap());
       onDismiss();
-      showSuccess(t(digitalSlip ? "emailSaved" : "enabled"));
+      showSuccess(t(digitalSlip ? "preferences.digitalSlip.emailSaved" : "preferences.digitalSlip.enabled"));
     }),
     "inline",
   );
@@ -46,18 +46,18 @@ export function SlipEmailDialog({ preferences, onDismiss }: SlipEmailDialogProps
   return (
     <ConfirmDialog
       isVisible
-      title={t("title")}
-      message={t(debitStatus === "active" ? "messageWithDebit" : "message")}
-      confirmLabel={t(digitalSlip ? "saveEmail" : "enable")}
-      isLoading={submission.isRunning}
-      error={submission.error}
-      onConfirm={submission.run}
+      title={t("preferences.digitalSlip.title")}
+      message={t(
+        debitStatus === "active" ? "preferences.digitalSlip.messageWithDebit" : "preferences.digitalSlip.message",
+      )}
+      confirmLabel={t(digitalSlip ? "preferences.digitalSlip.saveEmail" : "preferences.digitalSlip.enable")}
+      action={submission}
       onDismiss={onDismiss}
     >
       <FormTextField
         control={control}
         name="slipEmail"
-        label={t("email")}
+        label={t("preferences.digitalSlip.email")}
         autoComplete="email"
         onSubmitEditing={submission.run}
         {...EMAIL_INPUT_PROPS}

@@ -42,9 +42,7 @@ export function ReleaseButton({ reservationId }: { reservationId: string }): Rea
         message={t("reservations.release.message")}
         confirmLabel={t("reservations.release.confirm")}
         isDestructive
-        isLoading={release.isRunning}
-        error={release.error}
-        onConfirm={release.run}
+        action={release}
         {...dialog.props}
       >
         {affectedSales.length > 0 && (

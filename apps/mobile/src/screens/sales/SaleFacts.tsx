@@ -1,18 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Address, SaleClient } from "../../api";
+import type { SaleClient } from "../../api";
 import { DetailRow } from "../../components/DetailRow";
 import { PlanFacts } from "../../components/reservations/PlanFacts";
 import { useQuotaLabels } from "../../components/reservations/useQuotaLabels";
-import { formatCep, formatCpf, formatPhone } from "../../lib/masks";
+import { formatCpf, formatPhone } from "../../lib/masks";
 import type { QuotaSelection } from "../../store/localSale";
-
-function formatAddress({ street, number, complement, district, city, uf, cep }: Address): string {
-  const streetLine = [street, number, complement].filter(Boolean).join(", ");
-  const localityLine = [district, [city, uf].filter(Boolean).join("/")].filter(Boolean).join(", ");
-  return [streetLine, localityLine, formatCep(cep)].filter(Boolean).join("\n");
-}
+import { formatAddress } from "../../lib/address";
 
 /** Rows for a `<Card>`. A field that a draft still lacks shows a dash. */
 export function ClientFacts({ client }: { client: SaleClient }): ReactNode {

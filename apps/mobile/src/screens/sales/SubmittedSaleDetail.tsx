@@ -5,7 +5,6 @@ import { SaleHeadline, SaleSections } from "./SaleSections";
 import { type Milestone, SaleTimeline } from "./SaleTimeline";
 import { type Sale, type SlipSummary, useResendSaleEmailMutation } from "../../api";
 import type { QueryResult } from "../../api/queryResult";
-import { Amount } from "../../components/Amount";
 import { Button } from "../../components/Button";
 import { DividedCard } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
@@ -14,13 +13,14 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { SectionHeader } from "../../components/SectionHeader";
-import { SLIP_APPEARANCES, useSlipDateText } from "../../components/slipStatus";
+import { useSlipDateText } from "../../components/slips/slipStatus";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
-import { type StatusAppearance, StatusLabel } from "../../components/StatusBadge";
+import type { StatusAppearance } from "../../components/StatusBadge";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useSnackbar } from "../../hooks/useSnackbar";
 import { useFormatters } from "../../i18n/formatters";
+import { SlipAmount } from "../../components/slips/SlipAmount";
 
 const EMAIL_APPEARANCES: Record<Sale["emailStatus"], StatusAppearance> = {
   queued: { icon: "email-fast-outline", tone: "info" },
@@ -68,17 +68,11 @@ function EmailRow({ sale: { emailStatus, emailRecipient, emailSentAt } }: { sale
 function FirstSlipRow({ slip }: { slip: SlipSummary }): ReactNode {
   const { t } = useTranslation();
   const dateText = useSlipDateText(slip);
-  const statusLabel = t(slip.status === "issued" ? "slips.list.filters.issued" : `slips.status.${slip.status}`);
   return (
     <ListRow
       title={t("sales.detail.firstSlip", { number: slip.quotaNumber })}
       subtitle={dateText}
-      trailing={
-        <>
-          <Amount cents={slip.amount} />
-          <StatusLabel label={statusLabel} {...SLIP_APPEARANCES[slip.status]} />
-        </>
-      }
+      trailing={<SlipAmount slip={slip} />}
     />
   );
 }

@@ -1,19 +1,17 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
 import { sumItems } from "./lineItems";
 import { SlipForm, SlipTotal, type SlipTypeFormProps } from "./SlipForm";
 import { useSlipDraft } from "./useSlipDraft";
 import { Card } from "../../components/Card";
-import { Chip } from "../../components/Chip";
+import { Chip, ChipRow } from "../../components/Chip";
 import { DetailRow } from "../../components/DetailRow";
 import { Notice } from "../../components/Notice";
 import { Stepper } from "../../components/Stepper";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
-import { spacing } from "../../theme";
 
 const SUGGESTED_COUNTS = [6, 12, 24];
 
@@ -32,7 +30,7 @@ function CountPicker({ count, maxCount, onChange }: CountPickerProps): ReactNode
         {t("slips.anticipation.question", { max: maxCount })}
       </Text>
       <Stepper value={count} max={maxCount} onChange={onChange} />
-      <View style={styles.suggestions}>
+      <ChipRow align="center">
         {suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
@@ -41,7 +39,7 @@ function CountPicker({ count, maxCount, onChange }: CountPickerProps): ReactNode
             onPress={() => onChange(suggestion)}
           />
         ))}
-      </View>
+      </ChipRow>
     </>
   );
 }
@@ -85,7 +83,3 @@ export function AnticipationSlipForm({ quota, fullQuote }: SlipTypeFormProps): R
     </SlipForm>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: spacing.sm },
-});

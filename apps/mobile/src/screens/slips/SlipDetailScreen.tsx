@@ -16,7 +16,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TopBar } from "../../components/layout/TopBar";
 import { Notice } from "../../components/Notice";
-import { SLIP_APPEARANCES, useSlipDateText } from "../../components/slipStatus";
+import { SLIP_APPEARANCES, useSlipDateText } from "../../components/slips/slipStatus";
 import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";

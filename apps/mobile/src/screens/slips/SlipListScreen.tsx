@@ -42,7 +42,7 @@ export function SlipListScreen(): ReactNode {
             title={t(`slips.list.emptyTitles.${filter}`)}
             message={t("slips.list.emptyMessage")}
             action={{
-              label: t("slips.list.viewQuotas"),
+              label: t("statement.viewQuotas"),
               onPress: () => navigation.navigate("MemberTabs", { screen: "Statement" }),
             }}
           />

@@ -3,13 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { SlipSummary } from "../../api";
-import { Amount } from "../../components/Amount";
 import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
-import { SLIP_APPEARANCES, useSlipDateText } from "../../components/slipStatus";
-import { StatusLabel } from "../../components/StatusBadge";
+import { useSlipDateText } from "../../components/slips/slipStatus";
 import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
+import { SlipAmount } from "../../components/slips/SlipAmount";
 
 const TYPE_ICONS: Record<SlipSummary["type"], IconName> = {
   open: "barcode",
@@ -30,15 +29,7 @@ export function SlipRow({ slip }: { slip: SlipSummary }): ReactNode {
       leading={!isNarrow && <IconTile icon={TYPE_ICONS[slip.type]} tone={isPayable ? "primary" : "neutral"} />}
       title={t(`slips.types.${slip.type}`)}
       subtitle={`${t("common.quotaLabel", { group: slip.groupCode, number: slip.quotaNumber })}\n${dateText}`}
-      trailing={
-        <>
-          <Amount cents={slip.amount} />
-          <StatusLabel
-            label={t(isPayable ? "slips.list.filters.issued" : `slips.status.${slip.status}`)}
-            {...SLIP_APPEARANCES[slip.status]}
-          />
-        </>
-      }
+      trailing={<SlipAmount slip={slip} />}
       onPress={() => navigation.navigate("SlipDetail", { slipId: slip.id })}
     />
   );

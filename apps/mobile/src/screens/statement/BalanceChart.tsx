@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from "react-native";
 import { Circle, Line, Polygon, Polyline, Svg } from "react-native-svg";
 
 import { CHART_HEIGHT, closeArea, createChartScale, findNearestPoint, formatCoordinates } from "./chartGeometry";

@@ -41,6 +41,5 @@ export const assemblies: Translations["assemblies"] = {
   empty: {
     title: "No assembly scheduled",
     message: "Your groups' assemblies appear here as soon as the administrator sets the dates.",
-    viewQuotas: "View my quotas",
   },
 };

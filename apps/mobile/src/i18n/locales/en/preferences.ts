@@ -7,7 +7,6 @@ export const preferences: Translations["preferences"] = {
   empty: {
     title: "No quota to pay",
     message: "When you have installments to pay, you can turn on digital slips and direct debit here.",
-    viewQuotas: "View my quotas",
   },
   digitalSlip: {
     title: "Digital slip",

@@ -6,7 +6,6 @@ export const reservations: Translations["reservations"] = {
   quotaNumbers_one: "Quota {{numbers}}",
   quotaNumbers_other: "Quotas {{numbers}}",
   totalCredit: "Total credit",
-  creditValue: "Credit value",
   offlineReason: "Reserving and releasing quotas needs a connection.",
   status: {
     converted: "Converted to a sale",

@@ -81,7 +81,6 @@ export const slips: Translations["slips"] = {
       cancelled: "No cancelled slips",
     },
     emptyMessage: "To generate a slip, open a quota and tap Pay, Anticipate or Pay off.",
-    viewQuotas: "View my quotas",
   },
   detail: {
     titles: {

@@ -4,6 +4,7 @@ export const statement: Translations["statement"] = {
   tab: "Quotas",
   title: "Statement",
   myQuotas: "My quotas",
+  viewQuotas: "View my quotas",
   share: "Share the statement as a PDF",
   outstandingBalance: "Outstanding balance",
   creditValue: "Credit value",

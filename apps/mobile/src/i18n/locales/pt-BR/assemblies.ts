@@ -39,6 +39,5 @@ export const assemblies = {
   empty: {
     title: "Nenhuma assembleia agendada",
     message: "As assembleias dos seus grupos aparecem aqui assim que a administradora marca as datas.",
-    viewQuotas: "Ver minhas cotas",
   },
 };

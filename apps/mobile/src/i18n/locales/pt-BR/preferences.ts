@@ -5,7 +5,6 @@ export const preferences = {
   empty: {
     title: "Nenhuma cota a pagar",
     message: "Quando você tiver parcelas a pagar, poderá ativar aqui o boleto digital e o débito automático.",
-    viewQuotas: "Ver minhas cotas",
   },
   digitalSlip: {
     title: "Boleto digital",

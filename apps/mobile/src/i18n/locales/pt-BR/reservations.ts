@@ -4,7 +4,6 @@ export const reservations = {
   quotaNumbers_one: "Cota {{numbers}}",
   quotaNumbers_other: "Cotas {{numbers}}",
   totalCredit: "Crédito total",
-  creditValue: "Carta de crédito",
   offlineReason: "Reservar e liberar cotas precisa de internet.",
   status: {
     converted: "Convertida em venda",

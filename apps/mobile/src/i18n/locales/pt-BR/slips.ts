@@ -78,7 +78,6 @@ export const slips = {
       cancelled: "Nenhum boleto cancelado",
     },
     emptyMessage: "Para gerar um boleto, abra uma cota e toque em Pagar, Antecipar ou Quitar.",
-    viewQuotas: "Ver minhas cotas",
   },
   detail: {
     titles: {

@@ -2,6 +2,7 @@ export const statement = {
   tab: "Cotas",
   title: "Extrato",
   myQuotas: "Minhas cotas",
+  viewQuotas: "Ver minhas cotas",
   share: "Compartilhar extrato em PDF",
   outstandingBalance: "Saldo devedor",
   creditValue: "Carta de crédito",

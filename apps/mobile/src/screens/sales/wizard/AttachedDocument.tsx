@@ -79,8 +79,7 @@ export function AttachedDocument({ sale, document, onReplace }: AttachedDocument
         message={t("sales.documents.removal.message", { kind })}
         confirmLabel={t("sales.documents.removal.confirm")}
         isDestructive
-        error={removal.error}
-        onConfirm={removal.run}
+        action={removal}
         {...removalDialog.props}
       />
     </>
