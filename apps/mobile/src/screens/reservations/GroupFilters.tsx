@@ -48,7 +48,7 @@ function RangeChip({ name, filter, onChange }: GroupFiltersProps & { name: keyof
   return (
     <>
       <Chip
-        label={range === "any" ? t(`${prefix}.title`) : t(`${prefix}.selected`, { range: t(`${prefix}.${range}`) })}
+        label={t(`${prefix}.${range === "any" ? "title" : range}`)}
         trailingIcon="menu-down"
         isSelected={range !== "any"}
         onPress={dialog.open}

@@ -28,6 +28,7 @@ import type { ScreenProps } from "../../navigation/types";
 import { useAppSelector } from "../../store/hooks";
 import { listSellableQuotas } from "../../store/localSale";
 import { selectLocalSales } from "../../store/localSalesSlice";
+import { useIsOnline } from "../../hooks/useIsOnline";
 
 const QUOTA_APPEARANCES: Record<ReservationQuota["status"] | "inLocalSale", StatusAppearance> = {
   reserved: { icon: "bookmark", tone: "info" },
@@ -88,6 +89,8 @@ function ReservationDetail({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const hasEndedUnsold = reservation.status === "expired" || reservation.status === "released";
   const sellableQuotas = listSellableQuotas(reservation, useAppSelector(selectLocalSales));
 
   return (
@@ -110,6 +113,15 @@ function ReservationDetail({
           <Button
             label={t("reservations.detail.sell")}
             onPress={() => navigation.navigate("SaleWizard", { reservationId: reservation.id })}
+          />
+        </ActionBar>
+      )}
+      {hasEndedUnsold && (
+        <ActionBar>
+          <Button
+            label={t("reservations.new.title")}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate("NewReservation")}
           />
         </ActionBar>
       )}

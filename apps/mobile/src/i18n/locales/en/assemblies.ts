@@ -33,10 +33,10 @@ export const assemblies: Translations["assemblies"] = {
     pending: "The result appears here as soon as it is published.",
   },
   month: {
-    title: "In this month",
-    emptyTitle: "No assembly in this month",
+    title: "This month",
+    emptyTitle: "No assembly this month",
     emptyMessage: "Use the calendar's arrows to see other months.",
-    viewNext: "See the next one, on {{date}}",
+    viewNext: "View the next one, on {{date}}",
   },
   empty: {
     title: "No assembly scheduled",

@@ -46,7 +46,7 @@ export const auth: Translations["auth"] = {
     resetTitle: "Create a new password",
     otherDevices: "Saving signs your other devices out of your account.",
     label: "New password",
-    confirmation: "Repeat the password",
+    confirmation: "Repeat new password",
     save: "Save password",
     saved: "Password saved",
     expired: "The time to create a password with that code is over.",

@@ -5,8 +5,8 @@ export const home: Translations["home"] = {
   creditSold: "Credit sold in {{month}}",
   activeReservations: "Active reservations",
   clients: "Clients",
-  viewAllReservations: "See all {{total}} reservations",
+  viewAllReservations: "View all {{total}} reservations",
   noReservationsHint: "Reserve while you have a signal, so that you can sell without one.",
   refusedSale: "The sale to {{name}} is a draft again.",
-  viewSale: "See the sale",
+  viewSale: "View the sale",
 };

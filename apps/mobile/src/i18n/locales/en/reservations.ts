@@ -58,7 +58,6 @@ export const reservations: Translations["reservations"] = {
     title: "New reservation",
     creditFilter: {
       title: "Credit value",
-      selected: "Credit: {{range}}",
       any: "Any value",
       low: "Up to R$ 100k",
       medium: "R$ 100k to 300k",
@@ -66,7 +65,6 @@ export const reservations: Translations["reservations"] = {
     },
     termFilter: {
       title: "Term",
-      selected: "Term: {{range}}",
       any: "Any term",
       low: "Up to 60 months",
       medium: "61 to 120 months",
@@ -75,7 +73,7 @@ export const reservations: Translations["reservations"] = {
     availableCount_one: "{{count}} available",
     availableCount_other: "{{count}} available",
     moreGroups: "Show more groups",
-    otherGroups: "See other groups",
+    otherGroups: "View other groups",
     noGroups: {
       title: "No groups with available quotas",
       message: "New groups appear here as soon as the administrator opens them.",

@@ -120,7 +120,7 @@ export const sales: Translations["sales"] = {
       unsupportedType: "The file must be a JPEG, PNG or PDF.",
       unexpected: "The document could not be attached. Check the phone's free space and try again.",
     },
-    openSettings: "Open settings",
+    openSettings: "Open phone settings",
     pdfTitle: "PDF document",
     pdfMessage: "It opens in the phone's PDF viewer.",
     openPdf: "Open PDF",

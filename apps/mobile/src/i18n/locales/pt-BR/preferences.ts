@@ -1,7 +1,7 @@
 export const preferences = {
   title: "Preferências de pagamento",
   hint: "Boleto digital e débito automático",
-  offlineReason: "Mudar as preferências precisa de internet.",
+  offlineReason: "Alterar as preferências precisa de internet.",
   empty: {
     title: "Nenhuma cota a pagar",
     message: "Quando você tiver parcelas a pagar, poderá ativar aqui o boleto digital e o débito automático.",

@@ -56,7 +56,6 @@ export const reservations = {
     title: "Nova reserva",
     creditFilter: {
       title: "Valor da carta",
-      selected: "Carta: {{range}}",
       any: "Qualquer valor",
       low: "Até R$ 100 mil",
       medium: "R$ 100 mil a 300 mil",
@@ -64,7 +63,6 @@ export const reservations = {
     },
     termFilter: {
       title: "Prazo",
-      selected: "Prazo: {{range}}",
       any: "Qualquer prazo",
       low: "Até 60 meses",
       medium: "61 a 120 meses",
