@@ -1,9 +1,9 @@
-import { API_URL } from "../support/environment";
 import { credentials, test } from "../support/fixtures";
+import { createApiSession } from "../support/api";
 
 test("account", async ({ app, t }) => {
   await app.signIn("bothProfiles");
-  await app.pressControl(new RegExp(t("auth.profileChoice.member")));
+  await app.chooseProfile("member");
   await app.pressControl(t("account.tab"), "tab");
   await app.captureScreen("account", app.getText(t("common.switchToProfile.seller")));
   await app.pressControl(new RegExp(t("account.theme")));
@@ -11,12 +11,16 @@ test("account", async ({ app, t }) => {
   await app.pressControl(t("account.themes.system"), "radio");
   await app.pressControl(t("account.signOut.action"));
   await app.captureScreen("account-sign-out", app.getText(t("account.signOut.message")));
+  await app.pressControl(t("common.cancel"));
+  await app.pressControl(t("common.switchToProfile.seller"));
+  await app.captureScreen("seller-home-both-profiles", app.getText(t("home.creditSold", { month: "" })));
+  await app.pressControl(t("account.tab"), "tab");
+  await app.captureScreen("account-seller", app.getText(t("common.switchToProfile.member")));
 });
 
 test("password change", async ({ app, t }) => {
   await app.signIn("member");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(t("account.password.change"));
+  await app.openAccountRow(t("account.password.change"));
   await app.captureScreen("account-password", app.getText(t("account.password.currentHint")));
   await app.getField(t("account.password.current")).fill("wrong password");
   await app.saveNewPassword("a new password");
@@ -28,12 +32,10 @@ test("password change", async ({ app, t }) => {
 
 test("devices", async ({ app, request, t }) => {
   await app.signIn("member");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(t("account.devices.title"));
+  await app.openAccountRow(t("account.devices.title"));
   await app.captureScreen("account-devices-empty", app.getText(t("account.devices.emptyTitle")));
   for (const deviceName of ["iPhone 15", "Galaxy A54 5G"]) {
-    const data = { identifier: credentials.logins.member.cpf, password: credentials.password, deviceName };
-    await request.post(`${API_URL}/auth/login`, { data });
+    await createApiSession(request, "member", deviceName);
   }
   await app.captureScreen("account-devices", app.getText("Galaxy A54 5G"));
   await app.pressControl(t("account.devices.revokeDevice", { name: "iPhone 15" }));
@@ -45,8 +47,7 @@ test("devices", async ({ app, request, t }) => {
 
 test("data deletion", async ({ app, t }) => {
   await app.signIn("member");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(t("account.deletion.action"));
+  await app.openAccountRow(t("account.deletion.action"));
   await app.captureScreen("account-deletion", app.getText(t("account.deletion.introduction")));
   await app.pressControl(t("account.deletion.request"));
   await app.captureScreen("account-deletion-confirm", app.getText(t("account.deletion.confirmMessage")));

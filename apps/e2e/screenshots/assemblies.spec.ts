@@ -5,9 +5,11 @@ test("assembly calendar", async ({ app, t }) => {
   await app.signIn("member");
   const nextAssemblyCard = app.getControl(new RegExp(t("assemblies.next", { date: ".*", time: "" })));
   await app.captureScreen("statement-next-assembly", nextAssemblyCard);
-  await nextAssemblyCard.click();
+  await app.pressControl(t("assemblies.tab"), "tab");
   await app.captureScreen("assemblies", app.getText(t("assemblies.calendar.cutoff")));
-  await app.captureScreen("assemblies-actions", app.getControl(t("assemblies.placeBid")));
+  await app.pressControl(t("statement.tab"), "tab");
+  await nextAssemblyCard.click();
+  await app.captureScreen("assemblies-selected", app.getControl(t("assemblies.placeBid")));
   await app.pressControl(t("assemblies.calendar.previousMonth"));
   await app.captureScreen("assemblies-result", app.getText(t("assemblies.result.draw", { count: 1, numbers: "93" })));
   for (let index = 0; index < 4; index += 1) {

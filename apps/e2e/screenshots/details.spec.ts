@@ -2,8 +2,7 @@ import { credentials, test } from "../support/fixtures";
 
 test("details form and its pending review", async ({ app, t }) => {
   await app.signIn("member");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(new RegExp(t("details.title")));
+  await app.openAccountRow(t("details.title"));
   await app.captureScreen("details-applied", app.getText(t("details.readOnly")));
   await app.pressControl(new RegExp(t("fields.maritalStatus")));
   await app.captureScreen("details-marital-status", app.getControl(t("fields.maritalStatuses.divorced"), "radio"));
@@ -29,9 +28,8 @@ test("details form and its pending review", async ({ app, t }) => {
 
 test("pending details change", async ({ app, t }) => {
   await app.signIn("bothProfiles");
-  await app.pressControl(new RegExp(t("auth.profileChoice.member")));
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(new RegExp(t("details.title")));
+  await app.chooseProfile("member");
+  await app.openAccountRow(t("details.title"));
   await app.captureScreen("details-pending", app.getText(t("details.pending.title")));
   await app.pressControl(t("details.pending.cancel"));
   await app.captureScreen("details-cancel", app.getText(t("details.pending.cancelMessage")));
@@ -39,8 +37,7 @@ test("pending details change", async ({ app, t }) => {
 
 test("rejected details change", async ({ app, t }) => {
   await app.signIn("memberWithoutQuotas");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(new RegExp(t("details.title")));
+  await app.openAccountRow(t("details.title"));
   await app.captureScreen("details-rejected", app.getControl(t("details.rejected.action")));
   await app.setOffline(true);
   await app.captureScreen("details-offline", app.getText(t("details.offlineReason")));
@@ -49,8 +46,7 @@ test("rejected details change", async ({ app, t }) => {
 test("details loading and error", async ({ app, page, t }) => {
   await app.failRequests("/me/details");
   await app.signIn("member");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(new RegExp(t("details.title")));
+  await app.openAccountRow(t("details.title"));
   await app.captureScreen("details-error", app.getText(t("errors.internal_error")));
   await app.stallRequests("/me/details");
   await app.pressControl(t("common.retry"));

@@ -18,6 +18,9 @@ test("portfolio", async ({ app, t }) => {
   await app.pressControl(t("common.back"));
   await app.pressControl(t("common.back"));
 
+  await app.setOffline(true);
+  await app.captureScreen("portfolio-offline", app.getText(t("common.offlineTitle")));
+  await app.setOffline(false);
   await app.getField(t("portfolio.searchPlaceholder")).fill("Zuleide");
   await app.captureScreen("portfolio-no-results", app.getText(t("portfolio.noResults.title")));
 });

@@ -2,8 +2,7 @@ import { test } from "../support/fixtures";
 
 test("payment preferences and direct debit", async ({ app, t }) => {
   await app.signIn("member");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(new RegExp(t("preferences.title")));
+  await app.openAccountRow(t("preferences.title"));
   await app.captureScreen("preferences", app.getText(t("preferences.digitalSlip.hint")));
   await app.pressControl(t("preferences.digitalSlip.title"), "switch");
   await app.captureScreen("preferences-slip-email", app.getText(t("preferences.digitalSlip.message")));
@@ -25,9 +24,8 @@ test("payment preferences and direct debit", async ({ app, t }) => {
 
 test("active direct debit", async ({ app, t }) => {
   await app.signIn("bothProfiles");
-  await app.pressControl(new RegExp(t("auth.profileChoice.member")));
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(new RegExp(t("preferences.title")));
+  await app.chooseProfile("member");
+  await app.openAccountRow(t("preferences.title"));
   await app.pressControl(new RegExp(t("preferences.debit.status.active")));
   await app.captureScreen("debit-active", app.getText(t("preferences.debit.headlines.active")));
   await app.pressControl(t("preferences.debit.cancel"));
@@ -36,7 +34,6 @@ test("active direct debit", async ({ app, t }) => {
 
 test("payment preferences without quotas", async ({ app, t }) => {
   await app.signIn("memberWithoutQuotas");
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(new RegExp(t("preferences.title")));
+  await app.openAccountRow(t("preferences.title"));
   await app.captureScreen("preferences-empty", app.getText(t("preferences.empty.title")));
 });

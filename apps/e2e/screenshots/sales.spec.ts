@@ -57,8 +57,7 @@ test("a sale in the outbox", async ({ app, page, seller, t }) => {
   await app.captureScreen("sale-pending", app.getText(t("sales.progress.offline")));
   await app.pressControl(t("common.back"));
   await app.captureScreen("seller-home-offline", app.getText(/Rafael/));
-  await app.pressControl(t("account.tab"), "tab");
-  await app.pressControl(t("account.signOut.action"));
+  await app.openAccountRow(t("account.signOut.action"));
   await app.captureScreen("sign-out-unsent-sales", app.getText(t("sales.signOut.kept")));
   await app.pressControl(t("common.cancel"));
   await app.pressControl(t("sales.tab"), "tab");

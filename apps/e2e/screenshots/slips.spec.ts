@@ -31,6 +31,22 @@ test("installment and anticipation forms", async ({ app, page, t }) => {
   await app.captureScreen("slip-form-loading", page.getByLabel(t("common.loading")));
 });
 
+test("slow and refused slip requests", async ({ app, t }) => {
+  const submitButton = app.getText(t("slips.generate.submit", { amount: "R$" }));
+  await app.signIn("member");
+  await app.openQuota("1042");
+  await app.pressControl(t("statement.actions.payOff"));
+  await app.failRequests("/slips", 409, { code: "slip_amount_changed" });
+  await submitButton.click();
+  await app.captureScreen("slip-form-total-changed", app.getText(t("errors.slip_amount_changed")));
+  await app.stallRequests("/slips");
+  await submitButton.click();
+  await app.captureScreen("slip-form-submitting", submitButton);
+  await app.failRequests("/slips/preview", 409, { code: "nothing_to_pay" });
+  await app.pressControl(t("slips.types.anticipation"), "tab");
+  await app.captureScreen("slip-form-empty", app.getText(t("errors.nothing_to_pay")));
+});
+
 test("slip list and statuses", async ({ app, t }) => {
   await app.signIn("member");
   await app.pressControl(t("slips.tab"), "tab");
@@ -40,4 +56,6 @@ test("slip list and statuses", async ({ app, t }) => {
     await app.captureScreen(`slip-${status}`, app.getControl(t("slips.detail.viewQuota")));
     await app.pressControl(t("common.close"));
   }
+  await app.setOffline(true);
+  await app.captureScreen("slip-list-offline", app.getText(t("common.offlineTitle")));
 });

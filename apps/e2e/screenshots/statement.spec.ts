@@ -1,5 +1,6 @@
 import { API_URL } from "../support/environment";
 import { test } from "../support/fixtures";
+import { executeSql } from "../support/database";
 
 test("statement and quota sections", async ({ app, t }) => {
   await app.signIn("member");
@@ -28,15 +29,28 @@ test("quota statuses", async ({ app, t }) => {
   await app.captureScreen("quota-nothing-to-pay", app.getText(t("statement.installments.noneUnpaid.message")));
 });
 
+test("bids of a cancelled quota", async ({ app, t }) => {
+  await executeSql("UPDATE quotas SET status = 'cancelled' WHERE number = 117 AND status = 'active'");
+  await app.signIn("member");
+  await app.openQuota("1042");
+  await app.captureScreen("quota-cancelled-with-bids", app.getText(t("bids.list.title")));
+  await app.pressControl(new RegExp(t("bids.list.title")));
+  await app.captureScreen("bid-history", app.getText(t("bids.status.lost")));
+});
+
 test("large amounts and a cancelled quota", async ({ app, t }) => {
   await app.signIn("bothProfiles");
-  await app.pressControl(new RegExp(t("auth.profileChoice.member")));
+  await app.chooseProfile("member");
   await app.captureScreen("statement-large-amounts", app.getText(t("statement.myQuotas")));
   await app.openQuota("3015");
   await app.captureScreen("quota-large-amounts", app.getText(t("statement.notices.underReviewTitle")));
+  await app.pressControl(t("statement.sections.history"), "tab");
+  await app.captureScreen("quota-history-large-amounts", app.getText(t("statement.history.hint")));
   await app.pressControl(t("statement.actions.payOff"));
   await app.captureScreen("slip-form-large-amounts", app.getText(t("slips.breakdown.fee")));
-  await app.pressControl(t("common.back"));
+  await app.getText(t("slips.generate.submit", { amount: "R$" })).click();
+  await app.captureScreen("slip-issued-large-amounts", app.getControl(t("slips.detail.copy")));
+  await app.pressControl(t("common.close"));
   await app.pressControl(t("common.back"));
   await app.openQuota("1107");
   await app.captureScreen("quota-cancelled", app.getText(t("statement.notices.cancelledTitle")));
@@ -59,10 +73,11 @@ test("offline statement", async ({ app, t }) => {
   await app.captureScreen("statement-offline", app.getText(t("slips.offlineReason")));
 });
 
-test("loading, error and crash", async ({ app, page, t }) => {
+test("loading, timeout, error and crash", async ({ app, page, t }) => {
   await app.stallRequests("/quotas");
   await app.signIn("member");
   await app.captureScreen("statement-loading", page.getByLabel(t("common.loading")));
+  await app.captureScreen("statement-timeout", app.getText(t("errors.timeout")));
   await app.failRequests("/quotas");
   await page.reload();
   await app.captureScreen("statement-error", app.getText(t("errors.internal_error")));

@@ -90,6 +90,15 @@ export class AppDriver {
     await this.saveNewPassword(password);
   }
 
+  async chooseProfile(profile: "member" | "seller"): Promise<void> {
+    await this.pressControl(new RegExp(this.t(`auth.profileChoice.${profile}`)));
+  }
+
+  async openAccountRow(title: string): Promise<void> {
+    await this.pressControl(this.t("account.tab"), "tab");
+    await this.pressControl(new RegExp(title));
+  }
+
   async openQuota(groupCode: string): Promise<void> {
     await this.pressControl(new RegExp(`${groupCode} · .*%`));
   }

@@ -4,6 +4,9 @@ import { SERVER_ENVIRONMENT } from "./environment";
 
 const SNAPSHOT_PREFIX = "snapshot_";
 
+/** The current date in Brasília. */
+export const TODAY_SQL = "DATE(UTC_TIMESTAMP() - INTERVAL 3 HOUR)";
+
 /** For reading what the app cannot show, and for moving a deadline into the past. */
 export async function executeSql(sql: string, values: (string | number)[] = []): Promise<RowDataPacket[]> {
   const uri = SERVER_ENVIRONMENT.DATABASE_URL.replace("+pymysql", "");

@@ -2,13 +2,13 @@ import { executeSql } from "../support/database";
 import { API_URL } from "../support/environment";
 import { credentials, expect, test } from "../support/fixtures";
 import { runBackOffice } from "../support/server";
+import { createApiSession } from "../support/api";
 
 const { member, memberWithoutPassword } = credentials.logins;
 
 test("a first access by e-mailed code sets the password for later sign-ins", async ({ app }) => {
   await app.completeFirstAccess(memberWithoutPassword, "my first password");
-  await app.pressControl("Conta", "tab");
-  await app.pressControl("Sair da conta");
+  await app.openAccountRow("Sair da conta");
   await app.pressControl("Sair");
 
   await app.signIn("memberWithoutPassword", "my first password");
@@ -28,12 +28,10 @@ test("an e-mailed code signs in without a password", async ({ app }) => {
 test("an open app returns to sign-in when another device changes the password", async ({ app, request }) => {
   await app.signIn("member");
   await expect(app.getText("Minhas cotas")).toBeVisible();
-  const signInResponse = await request.post(`${API_URL}/auth/login`, {
-    data: { identifier: member.cpf, password: credentials.password, deviceName: "Moto G" },
-  });
+  const headers = await createApiSession(request, "member");
 
   await request.put(`${API_URL}/me/password`, {
-    headers: { Authorization: `Bearer ${(await signInResponse.json()).accessToken}` },
+    headers,
     data: { currentPassword: credentials.password, newPassword: "another password" },
   });
 

@@ -4,8 +4,7 @@ import { runBackOffice } from "../support/server";
 
 test.beforeEach(async ({ app }) => {
   await app.signIn("member");
-  await app.pressControl("Conta", "tab");
-  await app.pressControl(/Meus dados/);
+  await app.openAccountRow("Meus dados");
 });
 
 test("acceptance 6: a 7-digit CEP shows a field error and nothing is sent", async ({ app, page }) => {

@@ -1,19 +1,12 @@
-import type { APIRequestContext } from "@playwright/test";
-
 import { API_URL } from "../support/environment";
 import { credentials, expect, test } from "../support/fixtures";
 import { waitForEmail } from "../support/mail";
-
-async function getAuthorizationHeader(request: APIRequestContext, cpf: string): Promise<Record<string, string>> {
-  const data = { identifier: cpf, password: credentials.password, deviceName: "Test" };
-  const { accessToken } = await (await request.post(`${API_URL}/auth/login`, { data })).json();
-  return { Authorization: `Bearer ${accessToken}` };
-}
+import { createApiSession } from "../support/api";
 
 test("acceptance 12: a client of another seller is not found", async ({ request }) => {
-  const ownerHeaders = await getAuthorizationHeader(request, credentials.logins.seller.cpf);
+  const ownerHeaders = await createApiSession(request, "seller");
   const clientPage = await (await request.get(`${API_URL}/portfolio?search=Carla`, { headers: ownerHeaders })).json();
-  const headers = await getAuthorizationHeader(request, credentials.logins.otherSeller.cpf);
+  const headers = await createApiSession(request, "otherSeller");
 
   const response = await request.get(`${API_URL}/portfolio/${clientPage.items[0].id}`, { headers });
 

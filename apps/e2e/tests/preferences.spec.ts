@@ -4,8 +4,7 @@ import { runBackOffice } from "../support/server";
 
 test("a requested direct debit becomes active with the bank's reply", async ({ app }) => {
   await app.signIn("member");
-  await app.pressControl("Conta", "tab");
-  await app.pressControl(/Preferências de pagamento/);
+  await app.openAccountRow("Preferências de pagamento");
   await app.pressControl(/Não cadastrado/);
   await app.getField("Código do banco").fill("001");
   await app.getField("Agência").fill("42");

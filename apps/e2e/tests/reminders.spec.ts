@@ -2,12 +2,17 @@ import { parseDateTime } from "@cotalume/mobile/src/lib/dates";
 
 import { expect, test } from "../support/fixtures";
 import { launchFromNotification, setNotificationPermission, waitForNotification } from "../support/notifications";
+import { executeSql, TODAY_SQL } from "../support/database";
 
 const MINUTE_MS = 60_000;
 
 test.beforeEach(({ page }) => setNotificationPermission(page, "granted"));
 
 test("acceptance 10: opening the app schedules the reminder of a quota due in 3 days", async ({ app, page }) => {
+  // The seed's due day is earlier when the month in which the group started lacks that day.
+  await executeSql(
+    `UPDATE installments SET due_date = ${TODAY_SQL} + INTERVAL 3 DAY WHERE DATEDIFF(due_date, ${TODAY_SQL}) BETWEEN 0 AND 3`,
+  );
   const launchTime = Date.now();
   const fireAt = parseDateTime(launchTime).startOf("day").set({ hour: 9 }).toMillis();
 

@@ -59,8 +59,7 @@ test("an approved sale leads to the new member's first sign-in and statement", a
   await waitForEmail(NEW_CLIENT.email, /veja como acessar/);
 
   await app.pressControl("Voltar");
-  await app.pressControl("Conta", "tab");
-  await app.pressControl("Sair da conta");
+  await app.openAccountRow("Sair da conta");
   await app.pressControl("Sair");
   await app.getControl("Entrar").waitFor();
   await app.completeFirstAccess(NEW_CLIENT);

@@ -1,9 +1,7 @@
 import type { AppDriver } from "../support/AppDriver";
-import { executeSql } from "../support/database";
+import { executeSql, TODAY_SQL } from "../support/database";
 import { expect, test } from "../support/fixtures";
 import { runBackOffice } from "../support/server";
-
-const TODAY_SQL = "DATE(UTC_TIMESTAMP() - INTERVAL 3 HOUR)";
 
 async function issueSlipForInstallment5(app: AppDriver): Promise<string> {
   await app.pressControl("Pagar");

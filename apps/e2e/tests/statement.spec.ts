@@ -24,7 +24,7 @@ test("the statement is shared as a PDF", async ({ app, page }) => {
 
 test("a 240-month plan renders only the rows near the screen", async ({ app, page }) => {
   await app.signIn("bothProfiles");
-  await app.pressControl(/^Consorciado/);
+  await app.chooseProfile("member");
   await app.openQuota("3015");
   await app.pressControl("Todas", "radio");
 
