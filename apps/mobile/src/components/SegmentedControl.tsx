@@ -9,7 +9,7 @@ import { Touchable } from "./Touchable";
 export function SegmentedControl<Value extends string>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.neutralContainer }]}>
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.segmentTrack }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.indicator, isSelected && { backgroundColor: colors.surface }]}>
+            <View style={[styles.indicator, isSelected && { backgroundColor: colors.segmentIndicator }]}>
               <Text
                 variant="bodyStrong"
                 color={isSelected ? "text" : "textSecondary"}
