@@ -62,7 +62,10 @@ export function MonthAssemblies({
   const selectedAssemblies = monthAssemblies.filter(isSelected);
   return (
     <>
-      <SectionHeader title={t("assemblies.month.title")} caption={t("assemblies.timeZone")} />
+      <SectionHeader
+        title={t("assemblies.month.title", { month: formatDate(monthStart, "month") })}
+        caption={t("assemblies.timeZone")}
+      />
       {selectedAssemblies.length > 0 && (
         <View onLayout={onSelectionLayout} style={styles.selection}>
           {selectedAssemblies.map(renderCard)}

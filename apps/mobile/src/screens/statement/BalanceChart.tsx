@@ -7,7 +7,7 @@ import { CHART_HEIGHT, closeArea, createChartScale, findNearestPoint, formatCoor
 import type { BalanceHistory, BalancePoint } from "../../api";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
-import { useColors } from "../../theme";
+import { spacing, useColors } from "../../theme";
 
 interface BalanceChartProps {
   history: BalanceHistory;

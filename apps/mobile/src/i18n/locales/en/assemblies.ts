@@ -33,7 +33,7 @@ export const assemblies: Translations["assemblies"] = {
     pending: "The result appears here as soon as it is published.",
   },
   month: {
-    title: "This month",
+    title: "In {{month}}",
     emptyTitle: "No assembly this month",
     emptyMessage: "Use the calendar's arrows to see other months.",
     viewNext: "View the next one, on {{date}}",

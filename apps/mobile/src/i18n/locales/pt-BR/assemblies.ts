@@ -31,7 +31,7 @@ export const assemblies = {
     pending: "O resultado aparece aqui assim que for publicado.",
   },
   month: {
-    title: "Neste mês",
+    title: "Em {{month}}",
     emptyTitle: "Nenhuma assembleia neste mês",
     emptyMessage: "Use as setas do calendário para ver outros meses.",
     viewNext: "Ver a próxima, em {{date}}",
