@@ -24,7 +24,8 @@ export default defineConfig({
   reporter: "list",
   use: {
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium would emulate one, which is slower than its software renderer.
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
     viewport: { width: 390, height: 844 },
     locale: "pt-BR",
     // Far from Brasília, so that a date read in the device's time zone would be wrong.
