@@ -1,5 +1,5 @@
-import { credentials, test } from "../support/fixtures";
 import { createApiSession } from "../support/api";
+import { credentials, test } from "../support/fixtures";
 
 test("account", async ({ app, t }) => {
   await app.signIn("bothProfiles");

@@ -1,6 +1,6 @@
+import { executeSql } from "../support/database";
 import { API_URL } from "../support/environment";
 import { test } from "../support/fixtures";
-import { executeSql } from "../support/database";
 
 test("statement and quota sections", async ({ app, t }) => {
   await app.signIn("member");

@@ -1,8 +1,8 @@
+import { createApiSession } from "../support/api";
 import { executeSql } from "../support/database";
 import { API_URL } from "../support/environment";
 import { credentials, expect, test } from "../support/fixtures";
 import { runBackOffice } from "../support/server";
-import { createApiSession } from "../support/api";
 
 const { member, memberWithoutPassword } = credentials.logins;
 

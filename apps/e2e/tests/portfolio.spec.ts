@@ -1,7 +1,7 @@
+import { createApiSession } from "../support/api";
 import { API_URL } from "../support/environment";
 import { credentials, expect, test } from "../support/fixtures";
 import { waitForEmail } from "../support/mail";
-import { createApiSession } from "../support/api";
 
 test("acceptance 12: a client of another seller is not found", async ({ request }) => {
   const ownerHeaders = await createApiSession(request, "seller");

@@ -1,8 +1,8 @@
 import { parseDateTime } from "@cotalume/mobile/src/lib/dates";
 
+import { executeSql, TODAY_SQL } from "../support/database";
 import { expect, test } from "../support/fixtures";
 import { launchFromNotification, setNotificationPermission, waitForNotification } from "../support/notifications";
-import { executeSql, TODAY_SQL } from "../support/database";
 
 const MINUTE_MS = 60_000;
 

@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { selectIsLocked } from "../store/lockSlice";
@@ -8,8 +10,6 @@ import { selectSnackbar, snackbarDismissed } from "../store/snackbarSlice";
 import { radius, spacing } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
-import { useIsFocused } from "@react-navigation/native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const SetAnchorHeightContext = createContext<(height: number) => void>(() => undefined);
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
+import { Headline } from "./layout/Headline";
 import { type StatusAppearance, StatusBadge } from "./StatusBadge";
 import { Text } from "./Text";
-import { Headline } from "./layout/Headline";
 
 interface StatusHeadlineProps extends StatusAppearance {
   label: string;

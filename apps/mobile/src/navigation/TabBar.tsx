@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "../components/Icon";
+import { useSnackbarAnchor } from "../components/SnackbarHost";
 import { Text } from "../components/Text";
 import { Touchable } from "../components/Touchable";
 import { radius, spacing, useColors } from "../theme";
-import { useSnackbarAnchor } from "../components/SnackbarHost";
 
 export function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {

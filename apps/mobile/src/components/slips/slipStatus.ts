@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import type { SlipSummary } from "../../api";
-import type { StatusAppearance } from "../StatusBadge";
 import { useFormatters } from "../../i18n/formatters";
+import type { StatusAppearance } from "../StatusBadge";
 
 export const SLIP_APPEARANCES: Record<SlipSummary["status"], StatusAppearance> = {
   issued: { icon: "clock-outline", tone: "warning" },

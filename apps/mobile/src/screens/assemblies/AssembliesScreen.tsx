@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AssemblyCalendar } from "./AssemblyCalendar";
 import { listAssemblyDays } from "./assemblyDays";
 import { MonthAssemblies } from "./MonthAssemblies";
+import { useScrollIntoView } from "./useScrollIntoView";
 import { type Assembly, useListAssemblyPagesInfiniteQuery } from "../../api";
 import { mergePages } from "../../api/pagination";
 import { Screen } from "../../components/layout/Screen";
@@ -14,11 +15,10 @@ import { EmptyState } from "../../components/states/EmptyState";
 import { ErrorNotice } from "../../components/states/ErrorNotice";
 import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
+import { Spinner } from "../../components/states/Spinner";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { getMonthStart, getToday } from "../../lib/dates";
 import type { MemberTabParamList } from "../../navigation/types";
-import { Spinner } from "../../components/states/Spinner";
-import { useScrollIntoView } from "./useScrollIntoView";
 
 interface Selection {
   monthStart: string;

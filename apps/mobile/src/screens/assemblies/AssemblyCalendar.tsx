@@ -7,11 +7,11 @@ import { CalendarDay, useMarkedDates } from "./CalendarDay";
 import type { Assembly } from "../../api";
 import { Card } from "../../components/Card";
 import { IconButton } from "../../components/IconButton";
+import { Legend } from "../../components/Legend";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
 import { getMonthStart } from "../../lib/dates";
 import { spacing } from "../../theme";
-import { Legend } from "../../components/Legend";
 
 // The library reads its theme only on mount, so it holds nothing that changes with the appearance.
 const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };

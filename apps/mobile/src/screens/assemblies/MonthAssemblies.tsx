@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { AssemblyCard } from "./AssemblyCard";
 import { listMonthAssemblies } from "./assemblyDays";
@@ -10,7 +11,6 @@ import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
 import { useFormatters } from "../../i18n/formatters";
 import { getCalendarDay } from "../../lib/dates";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
 
 interface MonthAssembliesProps {

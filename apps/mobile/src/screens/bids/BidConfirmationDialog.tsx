@@ -9,9 +9,9 @@ import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { DetailRow } from "../../components/DetailRow";
 import type { DialogProps } from "../../components/Dialog";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useIdempotencyKey } from "../../hooks/useIdempotencyKey";
 import { useSnackbar } from "../../hooks/useSnackbar";
 import { useFormatters } from "../../i18n/formatters";
-import { useIdempotencyKey } from "../../hooks/useIdempotencyKey";
 
 interface BidConfirmationDialogProps extends Omit<DialogProps, "title"> {
   quota: Quota;

@@ -7,9 +7,9 @@ import type { EditableDetails } from "./formValues";
 import { DividedCard } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Text } from "../../components/Text";
+import { formatAddress } from "../../lib/address";
 import { formatPhone } from "../../lib/masks";
 import { spacing } from "../../theme";
-import { formatAddress } from "../../lib/address";
 
 const FIELDS = [
   { name: "email", labelKey: "fields.email", icon: "email-outline" },

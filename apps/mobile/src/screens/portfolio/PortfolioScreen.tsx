@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useDebounce } from "use-debounce";
 
 import { ClientRow } from "./ClientRow";
@@ -16,7 +17,6 @@ import { EmptyState } from "../../components/states/EmptyState";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { useDialog } from "../../hooks/useDialog";
 import { DEFAULT_CLIENT_LIST } from "../../sync/OfflineQueries";
-import { View } from "react-native";
 
 type ClientFilter = NonNullable<ListClientsApiArg["filter"]>;
 type ClientSort = NonNullable<ListClientsApiArg["sort"]>;

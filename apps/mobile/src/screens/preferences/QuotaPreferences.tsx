@@ -14,9 +14,9 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { StatusLabel } from "../../components/StatusBadge";
 import { SwitchRow } from "../../components/SwitchRow";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDialog } from "../../hooks/useDialog";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useSnackbar } from "../../hooks/useSnackbar";
-import { useDialog } from "../../hooks/useDialog";
 
 export function QuotaPreferences({ preferences }: { preferences: PaymentPreferences }): ReactNode {
   const { t } = useTranslation();

@@ -23,12 +23,12 @@ import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { type StatusAppearance, StatusBadge } from "../../components/StatusBadge";
 import { Text } from "../../components/Text";
 import { useActiveReservations } from "../../hooks/useActiveReservations";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useFormatters } from "../../i18n/formatters";
 import type { ScreenProps } from "../../navigation/types";
 import { useAppSelector } from "../../store/hooks";
 import { listSellableQuotas } from "../../store/localSale";
 import { selectLocalSales } from "../../store/localSalesSlice";
-import { useIsOnline } from "../../hooks/useIsOnline";
 
 const QUOTA_APPEARANCES: Record<ReservationQuota["status"] | "inLocalSale", StatusAppearance> = {
   reserved: { icon: "bookmark", tone: "info" },

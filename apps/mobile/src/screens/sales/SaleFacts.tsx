@@ -5,9 +5,9 @@ import type { SaleClient } from "../../api";
 import { DetailRow } from "../../components/DetailRow";
 import { PlanFacts } from "../../components/reservations/PlanFacts";
 import { useQuotaLabels } from "../../components/reservations/useQuotaLabels";
+import { formatAddress } from "../../lib/address";
 import { formatCpf, formatPhone } from "../../lib/masks";
 import type { QuotaSelection } from "../../store/localSale";
-import { formatAddress } from "../../lib/address";
 
 /** Rows for a `<Card>`. A field that a draft still lacks shows a dash. */
 export function ClientFacts({ client }: { client: SaleClient }): ReactNode {

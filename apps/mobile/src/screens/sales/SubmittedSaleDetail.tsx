@@ -13,6 +13,7 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { SectionHeader } from "../../components/SectionHeader";
+import { SlipAmount } from "../../components/slips/SlipAmount";
 import { useSlipDateText } from "../../components/slips/slipStatus";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import type { StatusAppearance } from "../../components/StatusBadge";
@@ -20,7 +21,6 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useSnackbar } from "../../hooks/useSnackbar";
 import { useFormatters } from "../../i18n/formatters";
-import { SlipAmount } from "../../components/slips/SlipAmount";
 
 const EMAIL_APPEARANCES: Record<Sale["emailStatus"], StatusAppearance> = {
   queued: { icon: "email-fast-outline", tone: "info" },

@@ -8,12 +8,12 @@ import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
 import { useServices } from "../../device/services";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePdfAction } from "../../hooks/usePdfAction";
 import { useSnackbar } from "../../hooks/useSnackbar";
 import { formatTypeableLine } from "../../lib/masks";
 import { spacing } from "../../theme";
-import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 
 interface PaymentCardProps {
   barcode: string;

@@ -6,9 +6,9 @@ import type { SlipSummary } from "../../api";
 import type { IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
+import { SlipAmount } from "../../components/slips/SlipAmount";
 import { useSlipDateText } from "../../components/slips/slipStatus";
 import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
-import { SlipAmount } from "../../components/slips/SlipAmount";
 
 const TYPE_ICONS: Record<SlipSummary["type"], IconName> = {
   open: "barcode",

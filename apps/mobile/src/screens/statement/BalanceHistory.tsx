@@ -9,12 +9,12 @@ import { Amount } from "../../components/Amount";
 import { Card } from "../../components/Card";
 import { DetailRow } from "../../components/DetailRow";
 import { Content } from "../../components/layout/ScrollContent";
+import { Legend } from "../../components/Legend";
 import { EmptyState } from "../../components/states/EmptyState";
 import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/formatters";
-import { Legend } from "../../components/Legend";
 
 function HistoryCard({ quota, history }: { quota: Quota; history: History }): ReactNode {
   const { t } = useTranslation();

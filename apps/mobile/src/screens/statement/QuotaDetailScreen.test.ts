@@ -1,9 +1,9 @@
 import { pressControl, renderApp } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
+import { buildBidOffer, submittedBid } from "@cotalume/fakes/fixtures/bids";
 import { buildStatement } from "@cotalume/fakes/fixtures/statement";
 import { member } from "@cotalume/fakes/fixtures/users";
 import { screen, waitFor } from "@testing-library/react-native";
-import { buildBidOffer, submittedBid } from "@cotalume/fakes/fixtures/bids";
 
 async function openQuota(quotaOverrides, device = new FakeDevice(member)) {
   device.api.setResponse("getStatement", buildStatement(quotaOverrides));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BidHistoryLink } from "./BidHistoryLink";
 import { QuotaActions } from "./QuotaActions";
 import { QuotaNotices } from "./QuotaNotices";
 import { QuotaSections } from "./QuotaSections";
@@ -14,7 +15,6 @@ import { StaleDataNotice } from "../../components/states/StaleDataNotice";
 import { usePdfAction } from "../../hooks/usePdfAction";
 import { useQuota } from "../../hooks/useQuota";
 import type { ScreenProps } from "../../navigation/types";
-import { BidHistoryLink } from "./BidHistoryLink";
 
 function ShareStatementButton({ quota }: { quota: Quota }): ReactNode {
   const { t } = useTranslation();
