@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Switch } from "react-native-paper";
 
-import { spacing } from "../theme";
+import { spacing, useColors } from "../theme";
 import { ListRow, type ListRowProps } from "./ListRow";
 
 interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "leading" | "disabled"> {
@@ -10,6 +10,13 @@ interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "lead
 }
 
 export function SwitchRow({ value, onChange, disabled, ...props }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  // Paper takes only the colours of the "on" state from the theme.
+  const offColors = {
+    thumbColor: colors.outline,
+    trackColor: { false: colors.neutralContainer, true: colors.primary },
+  };
+
   return (
     <ListRow
       trailing={
@@ -19,6 +26,7 @@ export function SwitchRow({ value, onChange, disabled, ...props }: SwitchRowProp
           onValueChange={onChange}
           disabled={disabled}
           hitSlop={spacing.md}
+          {...(!value && offColors)}
         />
       }
       {...props}

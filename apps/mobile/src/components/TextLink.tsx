@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
   },
   label: { flexShrink: 1 },
 });

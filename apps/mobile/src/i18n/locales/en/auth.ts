@@ -50,7 +50,7 @@ export const auth: Translations["auth"] = {
     save: "Save password",
     saved: "Password saved",
     expired: "The time to create a password with that code is over.",
-    restart: "Go back and get a new code",
+    restart: "Get a new code",
   },
   startupError: {
     title: "We could not open your data",
@@ -58,7 +58,7 @@ export const auth: Translations["auth"] = {
     discardSession: "Sign out and in again",
   },
   profileChoice: {
-    title: "Which profile do you want?",
+    title: "Choose a profile",
     hint: "You can switch profiles at any time.",
     member: "Statement, slips and bids for your quotas",
     seller: "Reservations, sales and your portfolio",
