@@ -8,7 +8,7 @@ import { test } from "../support/fixtures";
 async function openOffer(app: AppDriver, t: TFunction, groupCode = "1042"): Promise<void> {
   await app.signIn("member");
   await app.openQuota(groupCode);
-  await app.pressControl(t("statement.actions.bid"));
+  await app.pressControl(new RegExp(`^(${t("statement.actions.bid")}|${t("bids.historyTitle")})$`));
 }
 
 test("bid form, receipt and cancellation", async ({ app, t }) => {
