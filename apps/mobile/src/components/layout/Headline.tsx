@@ -15,7 +15,7 @@ interface HeadlineProps {
 export function Headline({ badge, caption, children }: HeadlineProps): ReactNode {
   return (
     <View accessible style={styles.headline}>
-      {badge}
+      <View style={styles.badge}>{badge}</View>
       {children}
       <Text color="textSecondary" align="center">
         {caption}
@@ -26,4 +26,5 @@ export function Headline({ badge, caption, children }: HeadlineProps): ReactNode
 
 const styles = StyleSheet.create({
   headline: { alignItems: "center", gap: spacing.xs, paddingBottom: spacing.sm },
+  badge: { marginBottom: spacing.xs },
 });

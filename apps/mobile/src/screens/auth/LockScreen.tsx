@@ -43,7 +43,8 @@ export function LockScreen({ navigation }: ScreenProps<"Lock">): ReactNode {
   useEffect(() => showInitialPrompt(), []);
   useFocusEffect(exitOnBackPress);
 
-  const nextStep = t(failure === "noScreenLock" ? "lock.passwordMessage" : "lock.message");
+  const needsPassword = failure === "noScreenLock";
+  const nextStep = t(needsPassword ? "lock.passwordMessage" : "lock.message");
   return (
     <AuthLayout>
       <EmptyState
@@ -53,8 +54,18 @@ export function LockScreen({ navigation }: ScreenProps<"Lock">): ReactNode {
         message={failure === null ? nextStep : `${t(`lock.failures.${failure}`)} ${nextStep}`}
       />
       <ErrorNotice error={unlock.error} />
-      <Button label={t("lock.unlock")} icon="fingerprint" isLoading={unlock.isRunning} onPress={unlock.run} />
-      <Button label={t("lock.usePassword")} variant="tonal" onPress={() => navigation.navigate("SignIn")} />
+      <Button
+        label={t("lock.unlock")}
+        icon="fingerprint"
+        variant={needsPassword ? "tonal" : "primary"}
+        isLoading={unlock.isRunning}
+        onPress={unlock.run}
+      />
+      <Button
+        label={t("lock.usePassword")}
+        variant={needsPassword ? "primary" : "tonal"}
+        onPress={() => navigation.navigate("SignIn")}
+      />
     </AuthLayout>
   );
 }

@@ -7,6 +7,7 @@ import type { EditableDetails } from "./formValues";
 import { DividedCard } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { Text } from "../../components/Text";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { formatAddress } from "../../lib/address";
 import { formatPhone } from "../../lib/masks";
 import { spacing } from "../../theme";
@@ -35,6 +36,7 @@ interface ChangedFieldsProps {
 
 export function ChangedFields({ registered, requested }: ChangedFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const oldValues = formatDetails(registered, t);
   const newValues = formatDetails(requested, t);
 
@@ -42,7 +44,7 @@ export function ChangedFields({ registered, requested }: ChangedFieldsProps): Re
     <DividedCard>
       {FIELDS.filter(({ name }) => oldValues[name] !== newValues[name]).map(({ name, labelKey, icon }) => (
         <View key={name} accessible style={styles.row}>
-          <IconTile icon={icon} />
+          {!isNarrow && <IconTile icon={icon} />}
           <View style={styles.text}>
             <Text variant="caption" color="textSecondary">
               {t(labelKey)}
