@@ -4,6 +4,7 @@ import { Button as PaperButton } from "react-native-paper";
 
 import { MIN_TOUCH_SIZE, radius, spacing, typography, useColors } from "../theme";
 import { type IconName, renderIcon } from "./Icon";
+import { renderSpinner } from "./states/Spinner";
 
 const PAPER_MODES = { primary: "contained", danger: "contained", tonal: "contained-tonal", text: "text" } as const;
 
@@ -33,8 +34,7 @@ export function Button({
   return (
     <PaperButton
       mode={PAPER_MODES[variant]}
-      icon={icon && (({ color }) => renderIcon(icon, 20, color))}
-      loading={isLoading}
+      icon={isLoading ? renderSpinner : icon && (({ color }) => renderIcon(icon, 20, color))}
       accessibilityLabel={label}
       maxFontSizeMultiplier={1.2}
       style={[styles.button, style]}

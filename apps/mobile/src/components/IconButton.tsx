@@ -4,6 +4,7 @@ import { IconButton as PaperIconButton } from "react-native-paper";
 
 import { type ColorName, MIN_TOUCH_SIZE, radius, useColors } from "../theme";
 import type { IconName } from "./Icon";
+import { renderSpinner } from "./states/Spinner";
 
 interface IconButtonProps {
   icon: IconName;
@@ -15,14 +16,21 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ label, color = "text", containerColor, isLoading, ...props }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  color = "text",
+  containerColor,
+  isLoading,
+  ...props
+}: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <PaperIconButton
       accessibilityLabel={label}
       iconColor={colors[color]}
       containerColor={containerColor && colors[containerColor]}
-      loading={isLoading}
+      icon={isLoading ? renderSpinner : icon}
       style={styles.button}
       {...props}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { spacing, useColors } from "../../theme";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
@@ -30,6 +31,7 @@ export function TopBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
+  const isNarrow = useIsNarrowWindow();
   const color = tone === "brand" ? "onHeader" : "text";
 
   return (
@@ -40,7 +42,13 @@ export function TopBar({
         color={color}
         onPress={onNavigate ?? (() => navigation.goBack())}
       />
-      <Text variant="barTitle" color={color} role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <Text
+        variant={isNarrow ? "heading" : "barTitle"}
+        color={color}
+        role="heading"
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
       {trailing}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
 import { useItemDescription } from "./lineItems";
@@ -9,6 +9,7 @@ import { Amount } from "../../components/Amount";
 import { DetailRow } from "../../components/DetailRow";
 import { ListRow } from "../../components/ListRow";
 import { TextLink } from "../../components/TextLink";
+import { spacing } from "../../theme";
 
 function ChargesPerInstallment({ items }: { items: LineItem[] }): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +24,8 @@ function ChargesPerInstallment({ items }: { items: LineItem[] }): ReactNode {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View>
+        <View style={styles.charges}>
+          {" "}
           {items.map((item) => (
             <View key={item.seq} accessible>
               <Divider bold />
@@ -56,7 +58,9 @@ export function SlipBreakdown({ breakdown, items, subtotalLabel }: SlipBreakdown
           value={<Amount cents={breakdown.upcomingAmount} />}
         />
       )}
-      {breakdown.overdueCount > 0 && (
+      {breakdown.overdueCount === 0 ? (
+        <DetailRow label={t("slips.breakdown.lateCharges")} value={<Amount cents={0} />} />
+      ) : (
         <>
           <DetailRow
             label={t("slips.breakdown.overdue", { count: breakdown.overdueCount })}
@@ -77,3 +81,7 @@ export function SlipBreakdown({ breakdown, items, subtotalLabel }: SlipBreakdown
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  charges: { marginBottom: -spacing.md },
+});

@@ -36,6 +36,7 @@ export const slips: Translations["slips"] = {
     overdue_other: "{{count}} overdue installments",
     fee: "Late fee of 2%",
     interest: "Interest of 1% a month",
+    lateCharges: "Late fee and interest",
     showCharges: "Show charges per installment",
     hideCharges: "Hide charges per installment",
     itemCharges: "Fee {{fee}} · interest {{interest}}",

@@ -34,6 +34,7 @@ export const slips = {
     overdue_other: "{{count}} parcelas em atraso",
     fee: "Multa de 2%",
     interest: "Juros de 1% ao mês",
+    lateCharges: "Multa e juros",
     showCharges: "Ver encargos por parcela",
     hideCharges: "Ocultar encargos por parcela",
     itemCharges: "Multa {{fee}} · juros {{interest}}",
