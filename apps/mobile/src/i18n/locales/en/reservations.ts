@@ -8,7 +8,7 @@ export const reservations: Translations["reservations"] = {
   totalCredit: "Total credit",
   offlineReason: "Reserving and releasing quotas needs a connection.",
   status: {
-    converted: "Converted to a sale",
+    converted: "Converted",
     expired: "Expired",
     released: "Released",
   },
