@@ -20,15 +20,21 @@ SEND_TASK_NAME = "send_due_emails"
 logger = logging.getLogger(__name__)
 
 
-def queue_email(recipient: str, content: EmailContent, *, recipient_cpf: str) -> OutgoingEmail:
+def queue_email(recipient: str, content: EmailContent, *, recipient_cpf: str, is_bulk: bool = False) -> OutgoingEmail:
+    """With is_bulk, the e-mail waits for the periodic run, so that a burst does not fill the task queue."""
     settings = get_settings()
     message = build_message(content, recipient, settings.smtp_sender, settings.administrator)
     email = OutgoingEmail(
-        recipient=recipient, recipient_cpf=recipient_cpf, subject=content.subject, message=message.as_bytes()
+        recipient=recipient,
+        recipient_cpf=recipient_cpf,
+        subject=content.subject,
+        message=message.as_bytes(),
+        is_bulk=is_bulk,
     )
     db.session.add(email)
     db.session.flush()
-    run_after_commit(lambda: get_celery().send_task(SEND_TASK_NAME))
+    if not is_bulk:
+        run_after_commit(lambda: get_celery().send_task(SEND_TASK_NAME))
     return email
 
 
@@ -69,7 +75,7 @@ def lock_next_due_email() -> OutgoingEmail | None:
     return db.session.scalar(
         select(OutgoingEmail)
         .where(OutgoingEmail.status == EmailStatus.QUEUED, OutgoingEmail.next_attempt_at <= get_current_time())
-        .order_by(OutgoingEmail.next_attempt_at)
+        .order_by(OutgoingEmail.is_bulk, OutgoingEmail.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)
         .execution_options(populate_existing=True)

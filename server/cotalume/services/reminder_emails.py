@@ -82,7 +82,7 @@ def queue_contract_reminders(contract_id: UUID) -> None:
     if slip_email := db.session.scalar(query):
         for reminder in fetch_unsent_reminders([contract]):
             content = prepare_reminder_content(contract, reminder)
-            queue_email(slip_email, content, recipient_cpf=contract.approved_member.cpf)
+            queue_email(slip_email, content, recipient_cpf=contract.approved_member.cpf, is_bulk=True)
             db.session.add(SentReminder(contract_id=contract_id, kind=reminder.kind, fire_at=reminder.fire_at))
     db.session.commit()
 
