@@ -36,6 +36,7 @@ class SlipCancelReason(StrEnum):
     INSTALLMENTS_CHANGED = auto()
     CONTRACT_ENDED = auto()
     BANK_REJECTED = auto()
+    UNDERPAID = auto()
 
 
 class SlipNotFoundError(NotFoundError):

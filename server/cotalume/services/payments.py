@@ -15,7 +15,7 @@ from cotalume.domain.payments import (
     PaymentReport,
     assess_payment,
 )
-from cotalume.domain.slips import SlipType
+from cotalume.domain.slips import SlipCancelReason, SlipStatus, SlipType
 from cotalume.services.contracts import list_unpaid_installments, lock_contract
 from cotalume.services.events import publish_contract_change
 from cotalume.services.settlement import settle_installments
@@ -57,6 +57,9 @@ def apply_to_slip(report: PaymentReport, slip: Slip | None) -> dict[ExceptionRea
         slip.paid_at = slip.paid_at or report.paid_at
         is_anticipated = slip.type == SlipType.ANTICIPATION
         settle_installments(slip.contract, installments, report.paid_at, is_anticipated=is_anticipated)
+    elif slip.status in (SlipStatus.ISSUED, SlipStatus.EXPIRED):
+        # The bank closes a slip on its first payment, whatever the amount.
+        slip.cancel_reason = SlipCancelReason.UNDERPAID
     return assessment.unapplied_cents_by_reason
 
 

@@ -104,6 +104,23 @@ def test_shortfall_settles_nothing(contract):
     assert (get_installment(contract, 5).status, get_exceptions(payment)) == ("overdue", {"shortfall": 1_729_99})
 
 
+def test_shortfall_cancels_the_slip(contract):
+    slip = create_open_slip(contract, [5])
+
+    pay_slip(slip, amount_cents=slip.amount_cents - 1)
+
+    assert (slip.status, slip.cancel_reason) == ("cancelled", "underpaid")
+
+
+def test_shortfall_after_a_full_payment_leaves_the_slip_paid(contract):
+    slip = create_open_slip(contract, [5])
+    pay_slip(slip)
+
+    pay_slip(slip, amount_cents=1)
+
+    assert (slip.status, slip.cancel_reason) == ("paid", None)
+
+
 def test_late_payment_settles_the_slip_and_records_an_exception(contract, clock):
     slip = create_open_slip(contract, [5])
     clock.shift(timedelta(days=4))

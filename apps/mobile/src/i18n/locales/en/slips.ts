@@ -114,6 +114,8 @@ export const slips: Translations["slips"] = {
       contract_ended: "This slip's quota was cancelled. Do not pay it.",
       bank_rejected:
         "The bank refused to register this slip ({{reason}}). Check your details or contact the administrator, then generate another.",
+      underpaid:
+        "The bank closed this slip after a payment below its amount. Contact the administrator before paying again.",
     },
   },
 };

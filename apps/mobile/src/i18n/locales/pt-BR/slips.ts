@@ -110,6 +110,8 @@ export const slips = {
       contract_ended: "A cota deste boleto foi cancelada. Não o pague.",
       bank_rejected:
         "O banco recusou o registro deste boleto ({{reason}}). Confira seus dados ou fale com a administradora, e gere outro.",
+      underpaid:
+        "O banco encerrou este boleto após um pagamento abaixo do valor. Fale com a administradora antes de pagar de novo.",
     },
   },
 };
