@@ -44,5 +44,9 @@ class PaymentException(Entity):
     resolved_at: Mapped[datetime | None]
     # The quota and installment numbers, kept for audits when resolution is applied.
     applied_to: Mapped[str | None] = mapped_column(Text)
+    applied_contract_id: Mapped[UUID | None] = mapped_column(ForeignKey("contracts.id"))
+    # Less than unapplied_cents when a remainder became a new exception.
+    applied_cents: Mapped[int] = mapped_column(default=0)
 
     payment: Mapped[Payment] = relationship(back_populates="exceptions")
+    applied_contract: Mapped[Contract | None] = relationship()

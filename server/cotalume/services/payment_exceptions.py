@@ -103,6 +103,8 @@ def apply_exception(exception_id: UUID, application: PaymentApplication) -> int:
     is_anticipated = payment.slip is not None and payment.slip.type == SlipType.ANTICIPATION
     settle_installments(contract, installments, payment.paid_at, is_anticipated=is_anticipated)
     exception.applied_to = f"{contract.quota.label}: {format_number_ranges(application.seqs)}"
+    exception.applied_contract = contract
+    exception.applied_cents = exception.unapplied_cents - remainder_cents
     if remainder_cents:
         db.session.add(
             PaymentException(payment=payment, reason=ExceptionReason.SURPLUS, unapplied_cents=remainder_cents)

@@ -100,16 +100,33 @@ def record_payment(report: PaymentReport) -> Payment:
     return payment
 
 
-def add_contract_ended_exceptions(contract: Contract) -> int:
-    """Put what was paid on a voided contract under review, unless it already is or was refunded. Return the cents."""
-    total_cents = 0
-    for payment in db.session.scalars(select(Payment).where(Payment.contract_id == contract.id)).all():
-        retained_cents = payment.amount_cents - sum(
-            exception.unapplied_cents
-            for exception in payment.exceptions
-            if exception.resolution in (None, ExceptionResolution.REFUNDED)
+def calculate_retained_cents(payment: Payment, contract: Contract) -> int:
+    """Return the part of payment that is credited to contract."""
+    if payment.contract_id != contract.id:
+        return sum(
+            exception.applied_cents for exception in payment.exceptions if exception.applied_contract is contract
         )
-        if retained_cents:
+
+    retained_cents = payment.amount_cents
+    for exception in payment.exceptions:
+        target = exception.applied_contract
+        if exception.resolution in (None, ExceptionResolution.REFUNDED):
+            retained_cents -= exception.unapplied_cents
+        # Voiding the target turned its applied_cents into another exception of this payment.
+        elif target is not None and target is not contract and target.voided_at is None:
+            retained_cents -= exception.applied_cents
+    return retained_cents
+
+
+def add_contract_ended_exceptions(contract: Contract) -> int:
+    """Put the money that is credited to a voided contract under review. Return the cents."""
+    own_payments = db.session.scalars(select(Payment).where(Payment.contract_id == contract.id)).all()
+    applied_payments = db.session.scalars(
+        select(Payment).join(Payment.exceptions).where(PaymentException.applied_contract_id == contract.id)
+    ).all()
+    total_cents = 0
+    for payment in {*own_payments, *applied_payments}:
+        if retained_cents := calculate_retained_cents(payment, contract):
             payment.exceptions.append(
                 PaymentException(reason=ExceptionReason.CONTRACT_ENDED, unapplied_cents=retained_cents)
             )

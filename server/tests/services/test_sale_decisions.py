@@ -5,14 +5,17 @@ import pytest
 from cotalume.database.base import db
 from cotalume.database.users import Address, User
 from cotalume.domain.clock import get_current_time
+from cotalume.domain.payment_exceptions import PaymentApplication
 from cotalume.domain.sales import ClientEmailMismatchError, SaleAlreadyDecidedError
 from cotalume.services.emails import send_due_emails
+from cotalume.services.payment_exceptions import apply_exception, list_exceptions
 from cotalume.services.sale_decisions import approve_sale, reject_sale
 from cotalume.services.statement import get_member_statement
 from cotalume.services.users import get_user_by_cpf
+from tests.factories.contracts import create_contract
 from tests.factories.reservations import create_available_quotas
 from tests.factories.sales import CLIENT, create_sale
-from tests.factories.slips import pay_slip
+from tests.factories.slips import create_balance_slip, pay_slip
 from tests.factories.users import MemberFactory, SellerFactory
 from tests.support.smtp import get_body
 
@@ -150,6 +153,51 @@ def test_rejection_lists_each_cent_paid_in_one_exception(sale, amount_cents, exp
     reject_sale(sale.id, REASON)
 
     assert {exception.reason: exception.unapplied_cents for exception in payment.exceptions} == expected_exceptions
+
+
+def apply_payment(payment, contract, seq):
+    [exception] = payment.exceptions
+    quota = (contract.quota.group.code, contract.quota.number)
+    apply_exception(exception.id, PaymentApplication(frozenset([seq]), quota, waives_shortfall=True))
+    db.session.expire_all()
+
+
+def list_open_exceptions():
+    return [(exception.reason, exception.unapplied_cents) for exception in list_exceptions(is_closed=False)]
+
+
+@pytest.mark.parametrize(
+    ("amount_cents", "expected_exceptions"),
+    [
+        (1_000_00, []),
+        (3_933_34, [("contract_ended", 1_966_67)]),
+        (4_000_00, [("surplus", 66_66), ("contract_ended", 1_966_67)]),
+    ],
+)
+def test_rejection_omits_money_applied_to_another_quota(sale, amount_cents, expected_exceptions):
+    apply_payment(pay_slip(sale.first_slips[0], amount_cents), create_contract(), seq=19)
+
+    reject_sale(sale.id, REASON)
+
+    assert list_open_exceptions() == expected_exceptions
+
+
+def test_rejection_lists_money_applied_from_another_quota(sale):
+    apply_payment(pay_slip(create_balance_slip(create_contract()), 1_000_00), sale.contracts[0], seq=1)
+
+    reject_sale(sale.id, REASON)
+
+    assert list_open_exceptions() == [("contract_ended", 1_000_00)]
+
+
+@pytest.mark.parametrize("slip_index", [0, 1])
+@pytest.mark.parametrize("contract_index", [0, 1])
+def test_rejection_lists_money_applied_within_the_sale_once(sale, slip_index, contract_index):
+    apply_payment(pay_slip(sale.first_slips[slip_index], 1_000_00), sale.contracts[contract_index], seq=1)
+
+    reject_sale(sale.id, REASON)
+
+    assert list_open_exceptions() == [("contract_ended", 1_000_00)]
 
 
 @pytest.mark.parametrize("decide_first", DECISIONS)
