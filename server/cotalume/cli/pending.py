@@ -15,6 +15,7 @@ def list_pending_work() -> None:
         ("Sales to review", work.sale_count, "sales list"),
         ("Profile changes", work.profile_change_count, "details list"),
         ("Direct debit requests", work.debit_request_count, "debits list"),
+        ("Direct debits to stop", work.debit_cancellation_count, "debits list --status cancelled"),
         ("Deletion requests", work.deletion_request_count, "deletions list"),
         ("Assemblies without a result", work.assembly_result_count, "assemblies list"),
         ("Unpaid winning bids", work.bid_payment_count, "bids list"),

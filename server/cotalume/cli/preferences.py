@@ -1,5 +1,6 @@
 """Commands for direct debit."""
 
+from datetime import datetime
 from functools import partial
 from uuid import UUID
 
@@ -8,28 +9,25 @@ import click
 from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_table
 from cotalume.cli.parameters import ParsedType
-from cotalume.database.preferences import PaymentPreferences
+from cotalume.database.contracts import Contract
 from cotalume.domain.contacts import parse_text
 from cotalume.domain.formatting import format_cpf, format_datetime
-from cotalume.domain.preferences import MAX_REFUSAL_REASON_LENGTH, DebitStatus
-from cotalume.services import preferences
+from cotalume.domain.preferences import MAX_REFUSAL_REASON_LENGTH, BankAccount, DebitStatus
+from cotalume.services import debit_cancellations, preferences
 
 REFUSAL_REASON = ParsedType("text", partial(parse_text, max_length=MAX_REFUSAL_REASON_LENGTH))
-STATUSES_BY_NAME = {
-    "requested": DebitStatus.REQUESTED,
-    "active": DebitStatus.ACTIVE,
-    "refused": DebitStatus.REFUSED,
-    "cancelled": DebitStatus.NONE,
-}
+STATUS_NAMES = ("requested", "active", "refused", "cancelled")
 
 commands = CommandGroup("debits", help="List direct debits and record the banks' replies.")
 
 
-def build_debit_row(debit: PaymentPreferences) -> list[object]:
-    member, quota, account = debit.contract.approved_member, debit.contract.quota, debit.bank_account
+def build_debit_row(
+    request_id: UUID | None, changed_at: datetime | None, contract: Contract, account: BankAccount | None
+) -> list[object]:
+    member, quota = contract.approved_member, contract.quota
     return [
-        debit.debit_request_id,
-        debit.debit_changed_at and format_datetime(debit.debit_changed_at),
+        request_id,
+        changed_at and format_datetime(changed_at),
         quota.label,
         quota.status,
         member.name,
@@ -38,13 +36,25 @@ def build_debit_row(debit: PaymentPreferences) -> list[object]:
     ]
 
 
+def fetch_debit_rows(status_name: str) -> list[list[object]]:
+    if status_name == "cancelled":
+        return [
+            build_debit_row(debit.id, debit.created_at, debit.contract, debit.bank_account)
+            for debit in debit_cancellations.list_cancellations()
+        ]
+    return [
+        build_debit_row(debit.debit_request_id, debit.debit_changed_at, debit.contract, debit.bank_account)
+        for debit in preferences.list_debits(DebitStatus(status_name))
+    ]
+
+
 @commands.command("list")
-@click.option("--status", "status_name", type=click.Choice(STATUSES_BY_NAME), default="requested", show_default=True)
+@click.option("--status", "status_name", type=click.Choice(STATUS_NAMES), default="requested", show_default=True)
 def list_debits(status_name: str) -> None:
-    """List direct debits, oldest first."""
+    """List direct debits, oldest first. A cancelled one is listed until `record-stop`."""
     print_table(
         ["ID", "Since", "Quota", "Quota status", "Member", "CPF", "Bank / branch / account"],
-        [build_debit_row(debit) for debit in preferences.list_debits(STATUSES_BY_NAME[status_name])],
+        fetch_debit_rows(status_name),
         f"There are no {status_name} direct debits.",
     )
 
@@ -60,3 +70,11 @@ def record_reply(request_id: UUID, reply: str, reason: str | None) -> None:
         raise click.UsageError("--reason requires reply=refused")
     debit = preferences.record_debit_reply(request_id, status, reason)
     click.echo(f"The direct debit of {debit.contract.quota.label} is {status}.")
+
+
+@commands.command("record-stop")
+@click.argument("request_id", type=click.UUID)
+def record_stop(request_id: UUID) -> None:
+    """Record that a cancelled direct debit was stopped at the bank."""
+    quota = debit_cancellations.record_debit_stop(request_id)
+    click.echo(f"The cancelled direct debit of {quota.label} is stopped.")

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from cotalume.database.base import Base
+from cotalume.database.base import Base, Entity
 from cotalume.database.columns import JsonSnapshot
 from cotalume.database.contracts import Contract
 from cotalume.domain.clock import get_current_time
@@ -23,7 +23,6 @@ class PaymentPreferences(Base):
     debit_status: Mapped[DebitStatus] = mapped_column(default=DebitStatus.NONE, index=True)
     # New for each request, so that the bank's reply about one account is never recorded on another.
     debit_request_id: Mapped[UUID | None] = mapped_column(unique=True)
-    # Kept after a cancellation, which the back office passes on to the bank.
     bank_account: Mapped[BankAccount | None] = mapped_column(JsonSnapshot(BankAccount))
     debit_refusal_reason: Mapped[str | None] = mapped_column(String(MAX_REFUSAL_REASON_LENGTH))
     debit_changed_at: Mapped[datetime | None]
@@ -34,3 +33,18 @@ class PaymentPreferences(Base):
         self.debit_status = status
         self.debit_refusal_reason = refusal_reason
         self.debit_changed_at = get_current_time()
+
+
+class DebitCancellation(Entity):
+    """A debit that the back office must still stop at the bank. id is its debit_request_id.
+
+    It has its own copy of the account, because the member can request another debit in the meantime.
+    """
+
+    __tablename__ = "debit_cancellations"
+
+    contract_id: Mapped[UUID] = mapped_column(ForeignKey("contracts.id"))
+    bank_account: Mapped[BankAccount] = mapped_column(JsonSnapshot(BankAccount))
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    contract: Mapped[Contract] = relationship()

@@ -17,6 +17,9 @@ class DebitStatus(StrEnum):
     REFUSED = auto()
 
 
+OPEN_DEBIT_STATUSES = (DebitStatus.REQUESTED, DebitStatus.ACTIVE)
+
+
 class QuotaNotPayableError(ConflictError):
     code = "quota_not_payable"
     message_template = "a quota with status={status} has no payment preferences"
@@ -30,6 +33,11 @@ class DirectDebitExistsError(ConflictError):
 class DebitRequestNotFoundError(NotFoundError):
     code = "debit_request_not_found"
     message_template = "request_id={request_id} awaits no reply; it may have been answered or cancelled"
+
+
+class DebitCancellationNotFoundError(NotFoundError):
+    code = "debit_cancellation_not_found"
+    message_template = "request_id={request_id} is not a cancelled debit, or its stop is already recorded"
 
 
 @dataclass(frozen=True)

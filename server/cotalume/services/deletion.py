@@ -21,6 +21,7 @@ from cotalume.domain.events import Topic
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.mail.deletion import build_deletion_receipt_content
 from cotalume.services.contracts import list_contracts
+from cotalume.services.debit_cancellations import cancel_contract_debit
 from cotalume.services.emails import erase_user_emails, queue_email
 from cotalume.services.events import publish_invalidation
 from cotalume.services.preferences import is_direct_debit_active
@@ -106,6 +107,8 @@ def complete_deletion(request_id: UUID) -> DeletionResult:
     request = get_open_request(request_id)
 
     quotas_with_active_debit = [contract.quota for contract in contracts if is_direct_debit_active(contract)]
+    for contract in contracts:
+        cancel_contract_debit(contract)
     erase_user_data(user, contracts)
     request.status = DeletionStatus.DONE
     publish_invalidation([contract.seller_id for contract in contracts if contract.seller_id], [Topic.PORTFOLIO])

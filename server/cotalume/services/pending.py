@@ -11,7 +11,7 @@ from cotalume.database.deletion import DeletionRequest
 from cotalume.database.details import ProfileChange
 from cotalume.database.emails import OutgoingEmail
 from cotalume.database.payments import PaymentException
-from cotalume.database.preferences import PaymentPreferences
+from cotalume.database.preferences import DebitCancellation, PaymentPreferences
 from cotalume.database.sales import Sale
 from cotalume.domain.deletion import DeletionStatus
 from cotalume.domain.details import ProfileChangeStatus
@@ -26,6 +26,7 @@ class PendingWork:
     sale_count: int
     profile_change_count: int
     debit_request_count: int
+    debit_cancellation_count: int
     deletion_request_count: int
     assembly_result_count: int
     bid_payment_count: int
@@ -44,6 +45,7 @@ def count_pending_work() -> PendingWork:
         sale_count=count_rows(Sale.status == SaleStatus.SUBMITTED),
         profile_change_count=count_rows(ProfileChange.status == ProfileChangeStatus.PENDING),
         debit_request_count=count_rows(PaymentPreferences.debit_status == DebitStatus.REQUESTED),
+        debit_cancellation_count=db.session.scalars(select(func.count(DebitCancellation.id))).one(),
         deletion_request_count=count_rows(DeletionRequest.status == DeletionStatus.RECEIVED),
         assembly_result_count=count_rows(match_assemblies_awaiting_result()),
         bid_payment_count=count_rows(match_bids_awaiting_payment()),

@@ -20,6 +20,7 @@ from cotalume.domain.preferences import (
 )
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES
 from cotalume.services.contracts import lock_contract, lock_member_contract, select_approved_contracts
+from cotalume.services.debit_cancellations import cancel_debit
 from cotalume.services.events import publish_invalidation
 
 
@@ -96,16 +97,15 @@ def request_direct_debit(member_id: UUID, quota_id: UUID, bank_account: BankAcco
 def cancel_direct_debit(member_id: UUID, quota_id: UUID) -> PaymentPreferences:
     preferences = lock_preferences(member_id, quota_id)
     if preferences.debit_status != DebitStatus.NONE:
-        preferences.set_debit_status(DebitStatus.NONE)
+        cancel_debit(preferences)
     return commit_preferences(preferences)
 
 
 def list_debits(status: DebitStatus) -> list[PaymentPreferences]:
-    """With status none, list the debits that members cancelled."""
     contract_loader = joinedload(PaymentPreferences.contract)
     query = (
         select(PaymentPreferences)
-        .where(PaymentPreferences.debit_status == status, PaymentPreferences.debit_request_id.is_not(None))
+        .where(PaymentPreferences.debit_status == status)
         .options(
             contract_loader.joinedload(Contract.member),
             contract_loader.joinedload(Contract.quota).joinedload(Quota.group),

@@ -12,6 +12,7 @@ from cotalume.domain.events import Topic
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaNotCancellableError, QuotaNotSoldError, QuotaStatus
 from cotalume.domain.statement import QuotaStatement, StatementInstallment
 from cotalume.services.bids import cancel_contract_bids
+from cotalume.services.debit_cancellations import cancel_contract_debit
 from cotalume.services.events import publish_contract_change, publish_invalidation
 from cotalume.services.installments import fetch_installments
 from cotalume.services.quotas import get_quota_by_number, lock_quotas
@@ -54,6 +55,7 @@ def cancel_quota(group_code: str, quota_number: int) -> Quota:
     quota.status = QuotaStatus.CANCELLED
     cancel_contract_slips(contract)
     cancel_contract_bids(contract)
+    cancel_contract_debit(contract)
     publish_contract_change(contract)
     publish_invalidation([contract.approved_member.id], [Topic.ASSEMBLIES, Topic.PREFERENCES])
     db.session.commit()

@@ -10,6 +10,7 @@ from cotalume.database.contracts import Contract, Installment
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaStatus
 from cotalume.domain.slips import SlipCancelReason
 from cotalume.services.bids import cancel_contract_bids
+from cotalume.services.debit_cancellations import cancel_contract_debit
 from cotalume.services.slip_issuance import cancel_overlapping_slips
 
 
@@ -17,6 +18,7 @@ def update_payoff_status(contract: Contract) -> None:
     if contract.oldest_unpaid_due_date is None and contract.quota.status in PAYABLE_QUOTA_STATUSES:
         contract.quota.status = QuotaStatus.PAID_OFF
         cancel_contract_bids(contract)
+        cancel_contract_debit(contract)
 
 
 def settle_installments(
