@@ -17,6 +17,7 @@ MAX_FILENAME_LENGTH = 100
 EXTENSIONS_BY_MIME = {"image/jpeg": ".jpg", "image/png": ".png", "application/pdf": ".pdf"}
 # Longer than a reservation, so an upload is never deleted while its sale can still be accepted.
 UNATTACHED_DOCUMENT_LIFETIME = timedelta(days=7)
+INTERRUPTED_UPLOAD_LIFETIME = timedelta(hours=1)
 
 
 class DocumentKind(StrEnum):

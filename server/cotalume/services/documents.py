@@ -11,6 +11,7 @@ from cotalume.database.base import db
 from cotalume.database.documents import Document
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.documents import (
+    INTERRUPTED_UPLOAD_LIFETIME,
     UNATTACHED_DOCUMENT_LIFETIME,
     DocumentIdReusedError,
     DocumentNotFoundError,
@@ -20,7 +21,14 @@ from cotalume.domain.documents import (
     detect_mime,
     verify_document_size,
 )
-from cotalume.services.document_storage import generate_storage_key, get_document_path, write_document_file
+from cotalume.services.document_storage import (
+    delete_marker,
+    delete_partial_files,
+    generate_storage_key,
+    get_document_path,
+    list_marked_storage_keys,
+    write_document_file,
+)
 
 
 def upload_document(seller_id: UUID, upload: DocumentUpload) -> Document:
@@ -46,6 +54,7 @@ def upload_document(seller_id: UUID, upload: DocumentUpload) -> Document:
         raise DocumentIdReusedError(document_id=upload.id)
     write_document_file(document.storage_key, upload.content)
     db.session.commit()
+    delete_marker(document.storage_key)
     return document
 
 
@@ -83,3 +92,13 @@ def delete_unattached_documents() -> None:
         get_document_path(document.storage_key).unlink(missing_ok=True)
         db.session.delete(document)
         db.session.commit()
+
+
+def delete_interrupted_uploads() -> None:
+    """Only marked files are candidates, so running against an empty or outdated database deletes no document."""
+    cutoff = get_current_time() - INTERRUPTED_UPLOAD_LIFETIME
+    delete_partial_files(cutoff)
+    for storage_key in list_marked_storage_keys(cutoff):
+        if db.session.scalar(select(Document.id).where(Document.storage_key == storage_key)) is None:
+            get_document_path(storage_key).unlink(missing_ok=True)
+        delete_marker(storage_key)

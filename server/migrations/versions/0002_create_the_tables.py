@@ -17,6 +17,7 @@ def upgrade() -> None:
         sa.Column("subject", sa.String(length=255), nullable=False),
         sa.Column("message", mysql.MEDIUMBLOB(), nullable=True),
         sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("is_bulk", sa.Boolean(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("last_error", sa.String(length=255), nullable=True),
@@ -26,9 +27,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_outgoing_emails_recipient_cpf"), "outgoing_emails", ["recipient_cpf"], unique=False)
     op.create_index(
-        op.f("ix_outgoing_emails_status_next_attempt_at"),
+        op.f("ix_outgoing_emails_status_is_bulk_next_attempt_at"),
         "outgoing_emails",
-        ["status", "next_attempt_at"],
+        ["status", "is_bulk", "next_attempt_at"],
         unique=False,
     )
     op.create_table(
@@ -263,6 +264,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("reservation_id", "quota_id"),
     )
     op.create_table(
+        "debit_cancellations",
+        sa.Column("id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("contract_id", mysql.BINARY(length=16), nullable=False),
+        sa.Column("bank_account", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["contract_id"], ["contracts.id"], name=op.f("fk_debit_cancellations_contract_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "installments",
         sa.Column("contract_id", mysql.BINARY(length=16), nullable=False),
         sa.Column("seq", sa.SmallInteger(), autoincrement=False, nullable=False),
@@ -409,6 +419,11 @@ def upgrade() -> None:
         sa.Column("resolution", sa.String(length=32), nullable=True),
         sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("applied_to", sa.Text(), nullable=True),
+        sa.Column("applied_contract_id", mysql.BINARY(length=16), nullable=True),
+        sa.Column("applied_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["applied_contract_id"], ["contracts.id"], name=op.f("fk_payment_exceptions_applied_contract_id")
+        ),
         sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_payment_exceptions_payment_id")),
         sa.PrimaryKeyConstraint("id"),
     )
