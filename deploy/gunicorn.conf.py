@@ -2,7 +2,7 @@
 
 import gc
 
-wsgi_app = "cotalume.app:create_verified_app()"
+wsgi_app = "cotalume.app:create_api_app()"
 bind = "0.0.0.0:8000"
 # A threaded worker would hold one thread per WebSocket.
 worker_class = "gevent"

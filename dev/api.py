@@ -2,7 +2,7 @@
 
 from flask_cors import CORS
 
-from cotalume.app import create_verified_app
+from cotalume.app import create_api_app
 
-app = create_verified_app()
+app = create_api_app()
 CORS(app, max_age=600)

@@ -5,6 +5,7 @@ import logging
 from flask import Flask
 
 from cotalume.config import Settings, load_settings
+from cotalume.database.outages import enable_request_timeouts
 from cotalume.database.schema import check_schema_revision
 from cotalume.extensions import init_celery, init_database, init_jwt, init_socketio
 from cotalume.http import init_http
@@ -29,4 +30,11 @@ def create_verified_app() -> Flask:
     app = create_app()
     with app.app_context():
         check_schema_revision()
+    return app
+
+
+def create_api_app() -> Flask:
+    app = create_verified_app()
+    with app.app_context():
+        enable_request_timeouts()
     return app

@@ -23,6 +23,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         "isolation_level": "READ COMMITTED",
         "pool_pre_ping": True,
         "pool_size": 30,
+        "pool_timeout": 10,
         # An overflow connection is closed after each use, and opening one stalls the worker while TLS is set up.
         "max_overflow": 0,
     }

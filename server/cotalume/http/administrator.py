@@ -5,7 +5,7 @@ from cotalume.domain.administrator import Administrator
 from cotalume.http.routing import Access, Blueprint
 from cotalume.http.schemas.administrator import AdministratorSchema
 
-blueprint = Blueprint("administrator")
+blueprint = Blueprint("administrator", common_errors=())
 
 
 @blueprint.get("/administrator", access=Access.PUBLIC)

@@ -1,10 +1,13 @@
 """Turns every failure into the API's one error shape."""
 
+import logging
 from typing import Any
 
 from flask import Flask, Response, jsonify
+from sqlalchemy.exc import SQLAlchemyError
 from werkzeug.exceptions import HTTPException, UnprocessableEntity
 
+from cotalume.database.outages import find_retryable_error
 from cotalume.domain.errors import ApplicationError
 from cotalume.http.schemas.base import to_api_name
 
@@ -17,6 +20,9 @@ HTTP_ERROR_CODES = {
     422: "validation_failed",
     500: "internal_error",
 }
+RETRY_AFTER_SECONDS = 5
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_response(status_code: int, code: str, message: str, details: dict[str, object]) -> Response:
@@ -28,6 +34,16 @@ def build_error_response(status_code: int, code: str, message: str, details: dic
 def handle_application_error(error: ApplicationError) -> Response:
     details = {to_api_name(name): value for name, value in error.details.items()}
     return build_error_response(error.status_code, error.code, str(error), details)
+
+
+def handle_database_error(error: SQLAlchemyError) -> Response:
+    retryable_error = find_retryable_error(error)
+    if retryable_error is None:
+        raise error
+    logger.warning("code=%s caused by %s", retryable_error.code, error.args[0])
+    response = handle_application_error(retryable_error)
+    response.headers["Retry-After"] = str(RETRY_AFTER_SECONDS)
+    return response
 
 
 def handle_validation_error(error: UnprocessableEntity) -> Response:
@@ -44,5 +60,6 @@ def handle_http_error(error: HTTPException) -> Response:
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApplicationError, handle_application_error)
+    app.register_error_handler(SQLAlchemyError, handle_database_error)
     app.register_error_handler(UnprocessableEntity, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_error)

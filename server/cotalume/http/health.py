@@ -4,7 +4,7 @@ from cotalume.http.routing import Access, Blueprint
 from cotalume.http.schemas.health import ReadinessSchema
 from cotalume.services import health
 
-blueprint = Blueprint("health")
+blueprint = Blueprint("health", common_errors=())
 
 
 @blueprint.get("/health", access=Access.PUBLIC)

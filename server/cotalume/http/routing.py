@@ -9,6 +9,7 @@ import flask_smorest
 from pydantic.alias_generators import to_camel
 
 from cotalume.domain.errors import ApplicationError
+from cotalume.domain.outages import DatabaseUnavailableError, ResourceBusyError
 from cotalume.domain.sessions import InvalidSessionError
 from cotalume.domain.users import RoleRequiredError
 
@@ -26,6 +27,7 @@ ACCESS_ERRORS: dict[Access, list[type[ApplicationError]]] = {
     Access.MEMBER: [InvalidSessionError, RoleRequiredError],
     Access.SELLER: [InvalidSessionError, RoleRequiredError],
 }
+DATABASE_ERRORS = (DatabaseUnavailableError, ResourceBusyError)
 
 
 def build_error_responses(errors: Sequence[type[ApplicationError]]) -> dict[int, object]:
@@ -41,8 +43,9 @@ def build_error_responses(errors: Sequence[type[ApplicationError]]) -> dict[int,
 class Blueprint(flask_smorest.Blueprint):
     """The blueprint's name is the OpenAPI tag, and each view's name is its operationId."""
 
-    def __init__(self, name: str) -> None:
+    def __init__(self, name: str, common_errors: Sequence[type[ApplicationError]] = DATABASE_ERRORS) -> None:
         super().__init__(name, __name__)
+        self.common_errors = common_errors
         self.access_by_endpoint: dict[str, Access] = {}
         self.error_codes: set[str] = set()
 
@@ -56,7 +59,7 @@ class Blueprint(flask_smorest.Blueprint):
         errors: Sequence[type[ApplicationError]] = (),
         **options: Any,
     ) -> None:
-        all_errors = [*ACCESS_ERRORS[access], *errors]
+        all_errors = [*ACCESS_ERRORS[access], *errors, *self.common_errors]
         self.access_by_endpoint[f"{self.name}.{view_func.__name__}"] = access
         self.error_codes.update(error.code for error in all_errors)
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 from socketio import Manager
+from sqlalchemy import create_engine
 
 from cotalume.database.base import db
 from cotalume.domain.events import Topic
@@ -9,6 +10,7 @@ from cotalume.extensions import get_socketio
 from cotalume.services.events import publish_invalidation
 from cotalume.services.sessions import sign_out
 from tests.support.client import create_session_tokens
+from tests.support.smtp import find_free_port
 
 
 @pytest.fixture
@@ -79,3 +81,10 @@ def test_connection_of_a_revoked_session_is_refused(connect_socket, tokens):
     sign_out(tokens.refresh_token)
 
     assert not connect_socket({"accessToken": tokens.access_token}).is_connected()
+
+
+def test_connection_without_the_database_is_refused(connect_socket, tokens, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setitem(db.engines, None, create_engine(f"mysql+pymysql://127.0.0.1:{find_free_port()}"))
+
+        assert not connect_socket({"accessToken": tokens.access_token}).is_connected()
