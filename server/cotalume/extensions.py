@@ -1,10 +1,13 @@
 """Sets up the Flask extensions that the services use."""
 
+import json
+
 import jwt
 from celery import Celery
 from flask import Flask, current_app
 from flask_jwt_extended import JWTManager
 from flask_socketio import SocketIO
+from redis import Redis
 from socketio import RedisManager
 from sqlalchemy import event
 
@@ -13,7 +16,21 @@ from cotalume.database import import_models
 from cotalume.database.base import db
 from cotalume.database.redaction import redact_driver_error
 
-REDIS_TIMEOUT_SECONDS = 1
+# A request that notifies Redis waits this long while Redis hangs.
+REDIS_TIMEOUT_SECONDS = 0.5
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS, "socket_timeout": REDIS_TIMEOUT_SECONDS}
+
+
+class EventQueue(RedisManager):
+    """Publishes with a timeout. RedisManager shares its client with the subscription, which must have none."""
+
+    def __init__(self, url: str, channel: str) -> None:
+        super().__init__(url, channel=channel, redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS})
+        self.publisher = Redis.from_url(url, **REDIS_TIMEOUT_OPTIONS)
+
+    def _publish(self, data: object) -> None:
+        """The method that python-socketio's PubSubManager leaves to its subclasses."""
+        self.publisher.publish(self.channel, json.dumps(data))
 
 
 def init_database(app: Flask, settings: Settings) -> None:
@@ -45,7 +62,9 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            # For publishing only. The worker reconnects according to broker_connection_max_retries.
+            "max_retries": 0,
+            **REDIS_TIMEOUT_OPTIONS,
         },
         broker_connection_max_retries=None,
         task_ignore_result=True,
@@ -55,11 +74,7 @@ def init_celery(app: Flask, settings: Settings) -> None:
 
 
 def init_socketio(app: Flask, settings: Settings) -> None:
-    queue = RedisManager(
-        settings.redis_url,
-        channel=f"{settings.redis_key_prefix}events",
-        redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
-    )
+    queue = EventQueue(settings.redis_url, channel=f"{settings.redis_key_prefix}events")
     # Sockets authenticate with a token, never a cookie, so their origin grants nothing.
     SocketIO(app, client_manager=queue, async_mode="gevent", transports=["websocket"], cors_allowed_origins="*")
 

@@ -23,9 +23,9 @@ def run_callbacks(session: Session) -> None:
     try:
         for callback in session.info.pop(CALLBACKS_KEY, []):
             callback()
-    except Exception:
+    except Exception as error:
         # The data is committed, and callbacks only notify Redis: the app refetches and mail is polled without them.
-        logger.exception("after-commit callback failed; skipping the remaining callbacks")
+        logger.warning("after-commit callback failed with %r; skipping the remaining callbacks", error)
 
 
 @event.listens_for(db.session, "after_rollback")

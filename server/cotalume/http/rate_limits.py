@@ -8,7 +8,7 @@ from flask_limiter.util import get_remote_address
 
 from cotalume.config import Settings
 from cotalume.domain.errors import ApplicationError
-from cotalume.extensions import REDIS_TIMEOUT_SECONDS
+from cotalume.extensions import REDIS_TIMEOUT_OPTIONS
 from cotalume.http.authentication import get_current_user_id
 from cotalume.http.errors import handle_application_error
 from cotalume.services.keyed_hashes import hash_identifier
@@ -20,7 +20,8 @@ class RateLimitedError(ApplicationError):
     message_template = "too many requests; retry_after_seconds={retry_after_seconds}"
 
 
-limiter = Limiter(get_remote_address, strategy="moving-window", in_memory_fallback_enabled=True)
+# Only the first failure switches to the fallback; without swallow_errors, the requests in progress would fail.
+limiter = Limiter(get_remote_address, strategy="moving-window", in_memory_fallback_enabled=True, swallow_errors=True)
 
 
 def handle_rate_limit_exceeded(error: RateLimitExceeded) -> Response:
@@ -53,11 +54,7 @@ limit_client_emails = limiter.limit("3 per hour", key_func=get_user_resource_key
 def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config.update(
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={
-            "key_prefix": f"{settings.redis_key_prefix}limits",
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        },
+        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{settings.redis_key_prefix}limits", **REDIS_TIMEOUT_OPTIONS},
     )
     limiter.init_app(app)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit_exceeded)

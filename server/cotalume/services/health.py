@@ -9,7 +9,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from cotalume.config import get_settings
 from cotalume.database.base import db
-from cotalume.extensions import REDIS_TIMEOUT_SECONDS
+from cotalume.extensions import REDIS_TIMEOUT_OPTIONS
 
 logger = logging.getLogger(__name__)
 
@@ -30,9 +30,7 @@ def probe_database() -> bool:
 
 def probe_redis() -> bool:
     try:
-        with Redis.from_url(
-            get_settings().redis_url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS, socket_timeout=REDIS_TIMEOUT_SECONDS
-        ) as client:
+        with Redis.from_url(get_settings().redis_url, **REDIS_TIMEOUT_OPTIONS) as client:
             return bool(client.ping())
     except RedisError as error:
         logger.warning("Redis is unavailable: %s", error)
