@@ -12,6 +12,7 @@ from cotalume.domain.preferences import DebitStatus
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.services.deletion import erase_retained_addresses
 from tests.factories.contracts import create_contract
+from tests.factories.preferences import DirectDebitFactory
 from tests.factories.sales import create_sale
 from tests.factories.slips import create_balance_slip, pay_slip
 from tests.factories.users import ADDRESS, MemberFactory
@@ -95,7 +96,7 @@ def test_completion_erases_only_the_payment_preferences_of_the_user(member, dele
 
 
 def test_completion_names_the_direct_debit_to_cancel(member, deletion_request):
-    db.session.add(PaymentPreferences(contract=create_contract(member, number=7), debit_status=DebitStatus.ACTIVE))
+    DirectDebitFactory(contract=create_contract(member, number=7), debit_status=DebitStatus.ACTIVE)
 
     assert "Cota 7 with the bank" in complete_deletion(deletion_request).output
 
