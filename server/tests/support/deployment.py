@@ -47,13 +47,16 @@ class Deployment:
     def start_worker(self):
         return self.start_process("celery", "--app", "cotalume.worker", "worker", "--pool", "threads")
 
-    def call_api(self, method, path, body=None, access_token=None):
+    def send_request(self, method, path, body=None, access_token=None):
         headers = {"Content-Type": "application/json"}
         if access_token is not None:
             headers["Authorization"] = f"Bearer {access_token}"
         with closing(HTTPConnection(*self.api_socket.getsockname(), timeout=TIMEOUT_SECONDS)) as connection:
             connection.request(method, path, body and json.dumps(body), headers)
             response = connection.getresponse()
-            content = response.read()
-        assert response.status < 300, content
+            return response.status, response.read()
+
+    def call_api(self, method, path, body=None, access_token=None):
+        status_code, content = self.send_request(method, path, body, access_token)
+        assert status_code < 300, content
         return json.loads(content) if content else None
