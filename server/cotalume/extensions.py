@@ -1,6 +1,7 @@
 """Sets up the Flask extensions that the services use."""
 
 import json
+from functools import cached_property
 
 import jwt
 from celery import Celery
@@ -24,9 +25,9 @@ REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS, "socke
 class EventQueue(RedisManager):
     """Publishes with a timeout. RedisManager shares its client with the subscription, which must have none."""
 
-    def __init__(self, url: str, channel: str) -> None:
-        super().__init__(url, channel=channel, redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS})
-        self.publisher = Redis.from_url(url, **REDIS_TIMEOUT_OPTIONS)
+    @cached_property
+    def publisher(self) -> Redis:
+        return Redis.from_url(self.redis_url, **REDIS_TIMEOUT_OPTIONS)
 
     def _publish(self, data: object) -> None:
         """The method that python-socketio's PubSubManager leaves to its subclasses."""
@@ -74,7 +75,11 @@ def init_celery(app: Flask, settings: Settings) -> None:
 
 
 def init_socketio(app: Flask, settings: Settings) -> None:
-    queue = EventQueue(settings.redis_url, channel=f"{settings.redis_key_prefix}events")
+    queue = EventQueue(
+        settings.redis_url,
+        channel=f"{settings.redis_key_prefix}events",
+        redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+    )
     # Sockets authenticate with a token, never a cookie, so their origin grants nothing.
     SocketIO(app, client_manager=queue, async_mode="gevent", transports=["websocket"], cors_allowed_origins="*")
 

@@ -7,11 +7,13 @@ from typing import Any
 
 import flask_smorest
 from pydantic.alias_generators import to_camel
+from webargs.flaskparser import FlaskParser
 
 from cotalume.domain.errors import ApplicationError
 from cotalume.domain.outages import DatabaseUnavailableError, ResourceBusyError
 from cotalume.domain.sessions import InvalidSessionError
 from cotalume.domain.users import RoleRequiredError
+from cotalume.http.json_provider import OrjsonParser
 
 
 class Access(StrEnum):
@@ -42,6 +44,8 @@ def build_error_responses(errors: Sequence[type[ApplicationError]]) -> dict[int,
 
 class Blueprint(flask_smorest.Blueprint):
     """The blueprint's name is the OpenAPI tag, and each view's name is its operationId."""
+
+    ARGUMENTS_PARSER: FlaskParser = OrjsonParser()
 
     def __init__(self, name: str, common_errors: Sequence[type[ApplicationError]] = DATABASE_ERRORS) -> None:
         super().__init__(name, __name__)
