@@ -38,13 +38,14 @@ def redis_outage(request, app, settings, monkeypatch):
 
 @pytest.fixture
 def deployment(app, settings, hanging_url, tmp_path):
-    """The limiter is global, so it needs a process of its own."""
+    """The limiter is global, so it needs a process of its own. Without Redis, each worker counts separately."""
     environment = build_environment(
         settings,
         DATABASE_URL=settings.database_url,
         REDIS_URL=hanging_url,
         SECRET_KEY=settings.secret_key.get_secret_value(),
         DOCUMENTS_DIRECTORY=str(tmp_path),
+        WEB_CONCURRENCY="1",
     )
     with socket.create_server(("127.0.0.1", 0)) as api_socket:
         deployment = Deployment(environment, tmp_path, api_socket)

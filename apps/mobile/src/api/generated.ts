@@ -479,6 +479,7 @@ export type Error = {
     | "code_attempts_exceeded"
     | "code_expired"
     | "current_password_required"
+    | "database_unavailable"
     | "details_unchanged"
     | "direct_debit_exists"
     | "document_id_reused"
@@ -508,6 +509,7 @@ export type Error = {
     | "reservation_id_reused"
     | "reservation_not_active"
     | "reservation_not_found"
+    | "resource_busy"
     | "role_required"
     | "sale_id_reused"
     | "sale_not_found"
@@ -1056,8 +1058,8 @@ export type Slip = {
   breakdown: SlipBreakdown;
   beneficiary: Beneficiary;
   cancelReason:
-    | ("replaced" | "installments_changed" | "contract_ended" | "bank_rejected" | null)
-    | ("replaced" | "installments_changed" | "contract_ended" | "bank_rejected" | null);
+    | ("replaced" | "installments_changed" | "contract_ended" | "bank_rejected" | "underpaid" | null)
+    | ("replaced" | "installments_changed" | "contract_ended" | "bank_rejected" | "underpaid" | null);
   bankRejection: string | null;
   /** Null unless the status is issued. */
   typeableLine: string | null;
