@@ -15,6 +15,7 @@ from sqlalchemy import event
 from cotalume.config import Settings
 from cotalume.database import import_models
 from cotalume.database.base import db
+from cotalume.database.outages import close_session
 from cotalume.database.redaction import redact_driver_error
 
 # A request that notifies Redis waits this long while Redis hangs.
@@ -47,6 +48,7 @@ def init_database(app: Flask, settings: Settings) -> None:
     }
     import_models()
     db.init_app(app)
+    app.teardown_appcontext(close_session)
     with app.app_context():
         event.listen(db.engine, "handle_error", redact_driver_error)
 

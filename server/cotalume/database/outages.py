@@ -1,8 +1,10 @@
 """Bounds how long a request waits for the database, and tells temporary failures from bugs."""
 
+from contextlib import suppress
+
 from pymysql.constants import CR, ER
 from sqlalchemy import event
-from sqlalchemy.exc import DBAPIError, SQLAlchemyError
+from sqlalchemy.exc import DBAPIError, OperationalError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from cotalume.database.base import db
@@ -35,6 +37,12 @@ def enable_request_timeouts() -> None:
     """Only for the API's processes: commands and tasks run long statements and can wait for each other."""
     event.listen(db.engine, "do_connect", add_timeouts, named=True)
     db.engine.dispose()
+
+
+def close_session(error: BaseException | None) -> None:
+    """A connection lost during Flask-SQLAlchemy's own teardown would replace the finished response with a 500."""
+    with suppress(OperationalError):
+        db.session.close()
 
 
 def find_retryable_error(error: SQLAlchemyError) -> RetryableError | None:

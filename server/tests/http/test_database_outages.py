@@ -79,6 +79,12 @@ def test_connection_lost_before_the_commit_returns_503_and_stores_nothing(member
     assert (get_error(response), list_rows(PaymentPreferences)) == ((503, "database_unavailable", "5"), [])
 
 
+def test_connection_lost_after_the_last_statement_keeps_the_response(member_client, monkeypatch):
+    monkeypatch.setattr(preferences, "list_preferences", lambda member_id: kill_connection() or [])
+
+    assert member_client.get("/payment-prefs").status_code == 200
+
+
 def test_write_to_a_locked_quota_returns_503(member_client, quota_id, replace_engine, monkeypatch):
     monkeypatch.setattr(outages, "LOCK_TIMEOUT_SECONDS", 1)
     replace_engine(db.engine.url)
