@@ -1,11 +1,13 @@
 import pytest
 
+from cotalume.database.deletion import DeletionRequest
 from cotalume.database.preferences import DebitCancellation
 from cotalume.domain.preferences import OPEN_DEBIT_STATUSES, BankAccount, DebitStatus
-from cotalume.services.deletion import complete_deletion, request_deletion
+from cotalume.services.deletion import complete_deletion
 from cotalume.services.preferences import cancel_direct_debit, request_direct_debit
 from tests.factories.preferences import DirectDebitFactory
 from tests.factories.slips import create_balance_slip, create_open_slip, pay_slip
+from tests.support.client import create_client
 from tests.support.commands import run_command
 from tests.support.database import list_rows
 
@@ -25,7 +27,9 @@ def cancel_as_member(contract):
 
 
 def erase_member(contract):
-    complete_deletion(request_deletion(contract.member_id).id)
+    create_client(contract.member).post("/me/deletion")
+    [request] = list_rows(DeletionRequest)
+    complete_deletion(request.id)
 
 
 @pytest.fixture
