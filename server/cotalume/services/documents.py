@@ -87,13 +87,6 @@ def lock_next_expired_upload() -> Document | None:
     )
 
 
-def delete_unattached_documents() -> None:
-    while document := lock_next_expired_upload():
-        get_document_path(document.storage_key).unlink(missing_ok=True)
-        db.session.delete(document)
-        db.session.commit()
-
-
 def delete_interrupted_uploads() -> None:
     """Only marked files are candidates, so running against an empty or outdated database deletes no document."""
     cutoff = get_current_time() - INTERRUPTED_UPLOAD_LIFETIME
@@ -102,3 +95,11 @@ def delete_interrupted_uploads() -> None:
         if db.session.scalar(select(Document.id).where(Document.storage_key == storage_key)) is None:
             get_document_path(storage_key).unlink(missing_ok=True)
         delete_marker(storage_key)
+
+
+def delete_unattached_documents() -> None:
+    while document := lock_next_expired_upload():
+        get_document_path(document.storage_key).unlink(missing_ok=True)
+        db.session.delete(document)
+        db.session.commit()
+    delete_interrupted_uploads()

@@ -7,7 +7,7 @@ from celery import Celery
 from flask import Flask
 
 from cotalume.services.deletion import erase_retained_addresses
-from cotalume.services.documents import delete_interrupted_uploads, delete_unattached_documents
+from cotalume.services.documents import delete_unattached_documents
 from cotalume.services.emails import send_due_emails
 from cotalume.services.one_time_codes import delete_expired_codes
 from cotalume.services.reminder_emails import queue_reminder_emails
@@ -15,7 +15,6 @@ from cotalume.services.reservations import expire_reservations
 
 INTERVALS_BY_TASK: dict[Callable[[], object], timedelta] = {
     delete_expired_codes: timedelta(minutes=1),
-    delete_interrupted_uploads: timedelta(hours=1),
     delete_unattached_documents: timedelta(hours=1),
     erase_retained_addresses: timedelta(hours=1),
     expire_reservations: timedelta(minutes=1),

@@ -7,7 +7,7 @@ from cotalume.database.base import db
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.documents import INTERRUPTED_UPLOAD_LIFETIME
 from cotalume.services import documents
-from cotalume.services.documents import delete_interrupted_uploads
+from cotalume.services.documents import delete_unattached_documents
 from tests.factories.sales import create_document
 
 
@@ -37,7 +37,7 @@ def test_cleanup_deletes_a_file_whose_row_was_not_committed(seller, directory):
     interrupt_upload(seller, db.session, "commit")
     set_file_ages(directory, INTERRUPTED_UPLOAD_LIFETIME)
 
-    delete_interrupted_uploads()
+    delete_unattached_documents()
 
     assert list_suffixes(directory) == []
 
@@ -48,7 +48,7 @@ def test_cleanup_deletes_a_partial_file(seller, directory):
         interrupt_upload(seller, os, "fsync")
     set_file_ages(directory, INTERRUPTED_UPLOAD_LIFETIME)
 
-    delete_interrupted_uploads()
+    delete_unattached_documents()
 
     assert list_suffixes(directory) == []
 
@@ -57,7 +57,7 @@ def test_cleanup_keeps_a_file_whose_row_was_committed(seller, directory):
     interrupt_upload(seller, documents, "delete_marker")
     set_file_ages(directory, INTERRUPTED_UPLOAD_LIFETIME)
 
-    delete_interrupted_uploads()
+    delete_unattached_documents()
 
     assert list_suffixes(directory) == [".jpg"]
 
@@ -66,7 +66,7 @@ def test_cleanup_keeps_an_upload_that_may_be_in_progress(seller, directory):
     interrupt_upload(seller, db.session, "commit")
     set_file_ages(directory, INTERRUPTED_UPLOAD_LIFETIME / 2)
 
-    delete_interrupted_uploads()
+    delete_unattached_documents()
 
     assert list_suffixes(directory) == [".jpg", ".unconfirmed"]
 
@@ -76,6 +76,6 @@ def test_cleanup_keeps_a_completed_upload_that_the_database_lacks(seller, direct
     db.session.commit()
     set_file_ages(directory, INTERRUPTED_UPLOAD_LIFETIME)
 
-    delete_interrupted_uploads()
+    delete_unattached_documents()
 
     assert list_suffixes(directory) == [".jpg"]
