@@ -3,6 +3,7 @@ import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View
 
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from "../theme";
 import { Icon, type IconName } from "./Icon";
+import { scrollToOffset } from "./layout/scrollToOffset";
 import type { ChoiceProps } from "./options";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -47,7 +48,7 @@ export function FilterChips<Value extends string>({ options, value, onChange }: 
 
   useEffect(() => {
     if (selectedLayout) {
-      scrollView.current?.scrollTo({ x: Math.max(0, selectedLayout.x + (selectedLayout.width - windowWidth) / 2) });
+      void scrollToOffset(scrollView, { x: Math.max(0, selectedLayout.x + (selectedLayout.width - windowWidth) / 2) });
     }
   }, [selectedLayout, windowWidth]);
 

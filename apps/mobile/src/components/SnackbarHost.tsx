@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -34,8 +35,10 @@ function AnchoredSnackbar({ anchorHeight }: { anchorHeight: number }): ReactNode
   const dispatch = useAppDispatch();
   const { text, kind, messageCount, isVisible } = useAppSelector(selectSnackbar);
   const isLocked = useAppSelector(selectIsLocked);
-  // Paper adds the bottom inset, which anchorHeight already includes.
-  const bottom = Math.max(0, anchorHeight - useSafeAreaInsets().bottom);
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottomInset = useSafeAreaInsets().bottom;
+  // Paper adds the bottom inset, which both heights already include.
+  const bottom = Math.max(0, anchorHeight - bottomInset) + Math.max(0, keyboardHeight - bottomInset);
   if (isLocked) {
     return null;
   }

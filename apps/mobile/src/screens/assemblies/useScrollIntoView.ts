@@ -1,6 +1,7 @@
 import { type ComponentRef, type Ref, useEffect, useRef, useState } from "react";
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from "react-native";
 
+import { scrollToOffset } from "../../components/layout/scrollToOffset";
 import { spacing } from "../../theme";
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
@@ -19,7 +20,7 @@ export function useScrollIntoView(trigger: object | undefined): ScrollIntoView {
   useEffect(() => {
     if (trigger && target && viewportHeight > 0) {
       const overflow = target.y + target.height + spacing.md - viewportHeight;
-      ref.current?.scrollTo({ y: Math.max(0, Math.min(overflow, target.y)) });
+      void scrollToOffset(ref, { y: Math.max(0, Math.min(overflow, target.y)) });
     }
   }, [trigger, target, viewportHeight]);
 
