@@ -10,6 +10,7 @@ from cotalume.database.base import db
 from cotalume.database.contracts import Contract, Installment
 from cotalume.database.payments import Payment, PaymentException
 from cotalume.database.quotas import Quota
+from cotalume.database.slips import Slip
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.formatting import format_number_ranges
 from cotalume.domain.payment_exceptions import (
@@ -85,6 +86,11 @@ def get_unpaid_installments(contract: Contract, seqs: Collection[int]) -> list[I
     return installments
 
 
+def is_anticipated_by(slip: Slip, installments: Sequence[Installment]) -> bool:
+    covers_installments = {installment.id for installment in installments} <= set(slip.installment_ids)
+    return slip.type == SlipType.ANTICIPATION and covers_installments
+
+
 def apply_exception(exception_id: UUID, application: PaymentApplication) -> int:
     """Settle installments with the unapplied amount. Return the remainder, which becomes a new surplus exception."""
     exception = get_exception(exception_id)
@@ -100,7 +106,7 @@ def apply_exception(exception_id: UUID, application: PaymentApplication) -> int:
         paid_at=payment.paid_at,
         waives_shortfall=application.waives_shortfall,
     )
-    is_anticipated = payment.slip is not None and payment.slip.type == SlipType.ANTICIPATION
+    is_anticipated = payment.slip is not None and is_anticipated_by(payment.slip, installments)
     settle_installments(contract, installments, payment.paid_at, is_anticipated=is_anticipated)
     exception.applied_to = f"{contract.quota.label}: {format_number_ranges(application.seqs)}"
     exception.applied_contract = contract

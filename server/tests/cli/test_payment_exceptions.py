@@ -10,7 +10,7 @@ from cotalume.services.installments import fetch_installments
 from cotalume.services.payment_exceptions import list_exceptions
 from cotalume.services.payments import record_payment
 from tests.factories.contracts import create_overdue_contract
-from tests.factories.slips import create_open_slip, pay_slip
+from tests.factories.slips import create_anticipation_slip, create_open_slip, pay_slip
 from tests.support.commands import run_command
 
 INSTALLMENT_CENTS = 1_666_67
@@ -116,6 +116,15 @@ def test_remainder_becomes_a_surplus(shortfall):
     run_close_command(shortfall, "applied", "--installment", 7)
 
     assert list_open_amounts() == [("surplus", 1_729_99 - INSTALLMENT_CENTS)]
+
+
+@pytest.mark.parametrize(("seq", "expected_status"), [(180, "anticipated"), (5, "paid")])
+def test_anticipation_payment_anticipates_only_the_installments_of_its_slip(contract, seq, expected_status):
+    [exception] = pay_slip(create_anticipation_slip(contract, 1), 1_000_00).exceptions
+
+    run_close_command(exception, "applied", "--installment", seq, "--waive-shortfall")
+
+    assert get_installment(contract, seq).status == expected_status
 
 
 def test_apply_keeps_the_late_charges_of_the_paid_slip(contract, clock):

@@ -6,9 +6,10 @@ from cotalume.database.base import db
 from cotalume.database.users import Address, User
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.payment_exceptions import PaymentApplication
+from cotalume.domain.payments import ExceptionResolution
 from cotalume.domain.sales import ClientEmailMismatchError, SaleAlreadyDecidedError
 from cotalume.services.emails import send_due_emails
-from cotalume.services.payment_exceptions import apply_exception, list_exceptions
+from cotalume.services.payment_exceptions import apply_exception, close_exception, list_exceptions
 from cotalume.services.sale_decisions import approve_sale, reject_sale
 from cotalume.services.statement import get_member_statement
 from cotalume.services.users import get_user_by_cpf
@@ -164,6 +165,15 @@ def apply_payment(payment, contract, seq):
 
 def list_open_exceptions():
     return [(exception.reason, exception.unapplied_cents) for exception in list_exceptions(is_closed=False)]
+
+
+def test_rejection_omits_refunded_money(sale):
+    [surplus] = pay_slip(sale.first_slips[0], 2_000_00).exceptions
+    close_exception(surplus.id, ExceptionResolution.REFUNDED)
+
+    reject_sale(sale.id, REASON)
+
+    assert list_open_exceptions() == [("contract_ended", 1_966_67)]
 
 
 @pytest.mark.parametrize(
