@@ -10,9 +10,8 @@ from cotalume.cli.output import print_fields, print_table
 from cotalume.cli.parameters import DATE, ParsedType
 from cotalume.database.assemblies import Assembly
 from cotalume.domain.assemblies import MAX_LOCATION_LENGTH
-from cotalume.domain.contacts import parse_text
 from cotalume.domain.formatting import format_datetime, format_number_ranges
-from cotalume.domain.parsing import parse_datetime
+from cotalume.domain.parsing import parse_datetime, parse_text
 from cotalume.services import assemblies, assembly_results
 
 DATETIME = ParsedType("datetime", parse_datetime)

@@ -1,20 +1,15 @@
 """Commands for changes of registration details."""
 
-from functools import partial
 from uuid import UUID
 
 import click
 
 from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_table
-from cotalume.cli.parameters import ParsedType
+from cotalume.cli.parameters import REASON
 from cotalume.database.details import ProfileChange
-from cotalume.domain.contacts import parse_text
-from cotalume.domain.details import MAX_REJECT_REASON_LENGTH
 from cotalume.domain.formatting import format_cpf, format_datetime, format_phone
 from cotalume.services import details
-
-REJECT_REASON = ParsedType("text", partial(parse_text, max_length=MAX_REJECT_REASON_LENGTH))
 
 commands = CommandGroup("details", help="Review members' changes of registration details.")
 
@@ -59,7 +54,7 @@ def apply_change(change_id: UUID) -> None:
 
 @commands.command("reject")
 @click.argument("change_id", type=click.UUID)
-@click.option("--reason", type=REJECT_REASON, required=True, help="Shown to the member.")
+@click.option("--reason", type=REASON, required=True, help="Shown to the member.")
 def reject_change(change_id: UUID, reason: str) -> None:
     """Reject a pending change."""
     change = details.reject_change(change_id, reason)

@@ -1,21 +1,18 @@
 """Commands for direct debit."""
 
 from datetime import datetime
-from functools import partial
 from uuid import UUID
 
 import click
 
 from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_table
-from cotalume.cli.parameters import ParsedType
+from cotalume.cli.parameters import REASON
 from cotalume.database.contracts import Contract
-from cotalume.domain.contacts import parse_text
 from cotalume.domain.formatting import format_cpf, format_datetime
-from cotalume.domain.preferences import MAX_REFUSAL_REASON_LENGTH, BankAccount, DebitStatus
+from cotalume.domain.preferences import BankAccount, DebitStatus
 from cotalume.services import debit_cancellations, preferences
 
-REFUSAL_REASON = ParsedType("text", partial(parse_text, max_length=MAX_REFUSAL_REASON_LENGTH))
 STATUS_NAMES = ("requested", "active", "refused", "cancelled")
 
 commands = CommandGroup("debits", help="List direct debits and record the banks' replies.")
@@ -62,7 +59,7 @@ def list_debits(status_name: str) -> None:
 @commands.command("record-reply")
 @click.argument("request_id", type=click.UUID)
 @click.argument("reply", type=click.Choice(["active", "refused"]))
-@click.option("--reason", type=REFUSAL_REASON, help="The bank's reason for a refusal. Shown to the member.")
+@click.option("--reason", type=REASON, help="The bank's reason for a refusal. Shown to the member.")
 def record_reply(request_id: UUID, reply: str, reason: str | None) -> None:
     """Record the bank's reply to a direct debit request."""
     status = DebitStatus(reply)

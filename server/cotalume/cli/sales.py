@@ -1,23 +1,19 @@
 """Commands for sales."""
 
-from functools import partial
 from uuid import UUID
 
 import click
 
 from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_fields, print_table
-from cotalume.cli.parameters import ParsedType
+from cotalume.cli.parameters import REASON
 from cotalume.database.sales import Sale
-from cotalume.domain.contacts import parse_text
 from cotalume.domain.formatting import format_cpf, format_currency, format_date, format_datetime, format_phone
-from cotalume.domain.sales import MAX_REJECT_REASON_LENGTH, ClientEmailMismatchError, SaleStatus
+from cotalume.domain.sales import ClientEmailMismatchError, SaleStatus
 from cotalume.services import sale_decisions
 from cotalume.services.document_storage import get_document_path
 from cotalume.services.sales import get_sale
 from cotalume.services.users import find_user_by_cpf
-
-REJECT_REASON = ParsedType("text", partial(parse_text, max_length=MAX_REJECT_REASON_LENGTH))
 
 commands = CommandGroup("sales", help="Review, approve and reject sales.")
 
@@ -112,7 +108,7 @@ def approve_sale(sale_id: UUID, is_confirmed: bool) -> None:
 
 @commands.command("reject")
 @click.argument("sale_id", type=click.UUID)
-@click.option("--reason", type=REJECT_REASON, required=True, help="Shown to the seller.")
+@click.option("--reason", type=REASON, required=True, help="Shown to the seller.")
 def reject_sale(sale_id: UUID, reason: str) -> None:
     """Reject a sale, cancel its slips and free its quotas."""
     unapplied_cents = sale_decisions.reject_sale(sale_id, reason)

@@ -8,8 +8,9 @@ from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_table
 from cotalume.cli.parameters import CPF, EMAIL, ParsedType
 from cotalume.domain.business_codes import parse_code
-from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_phone, parse_text
+from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_phone
 from cotalume.domain.formatting import format_cpf, format_phone
+from cotalume.domain.parsing import parse_text
 from cotalume.domain.sellers import MAX_SELLER_CODE_LENGTH
 from cotalume.services import sellers
 

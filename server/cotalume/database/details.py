@@ -10,7 +10,8 @@ from cotalume.database.base import Entity
 from cotalume.database.columns import JsonSnapshot
 from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time
-from cotalume.domain.details import MAX_REJECT_REASON_LENGTH, ContactDetails, ProfileChangeStatus
+from cotalume.domain.details import ContactDetails, ProfileChangeStatus
+from cotalume.domain.parsing import MAX_REASON_LENGTH
 
 
 class ProfileChange(Entity):
@@ -20,7 +21,7 @@ class ProfileChange(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     payload: Mapped[ContactDetails] = mapped_column(JsonSnapshot(ContactDetails))
     status: Mapped[ProfileChangeStatus] = mapped_column(default=ProfileChangeStatus.PENDING, index=True)
-    reject_reason: Mapped[str | None] = mapped_column(String(MAX_REJECT_REASON_LENGTH))
+    reject_reason: Mapped[str | None] = mapped_column(String(MAX_REASON_LENGTH))
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     decided_at: Mapped[datetime | None]
     pending_marker: Mapped[bool | None] = mapped_column(Computed("if(status = 'pending', 1, null)", persisted=True))

@@ -11,7 +11,8 @@ from cotalume.database.columns import JsonSnapshot
 from cotalume.database.contracts import Contract
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.contacts import MAX_EMAIL_LENGTH
-from cotalume.domain.preferences import MAX_REFUSAL_REASON_LENGTH, BankAccount, DebitStatus
+from cotalume.domain.parsing import MAX_REASON_LENGTH
+from cotalume.domain.preferences import BankAccount, DebitStatus
 
 
 class PaymentPreferences(Base):
@@ -24,7 +25,7 @@ class PaymentPreferences(Base):
     # New for each request, so that the bank's reply about one account is never recorded on another.
     debit_request_id: Mapped[UUID | None] = mapped_column(unique=True)
     bank_account: Mapped[BankAccount | None] = mapped_column(JsonSnapshot(BankAccount))
-    debit_refusal_reason: Mapped[str | None] = mapped_column(String(MAX_REFUSAL_REASON_LENGTH))
+    debit_refusal_reason: Mapped[str | None] = mapped_column(String(MAX_REASON_LENGTH))
     debit_changed_at: Mapped[datetime | None]
 
     contract: Mapped[Contract] = relationship()

@@ -19,7 +19,8 @@ from cotalume.domain.clock import get_current_time
 from cotalume.domain.documents import DocumentKind
 from cotalume.domain.emails import EmailStatus
 from cotalume.domain.formatting import format_quotas_label, format_short_id
-from cotalume.domain.sales import MAX_REJECT_REASON_LENGTH, SaleClient, SaleStatus
+from cotalume.domain.parsing import MAX_REASON_LENGTH
+from cotalume.domain.sales import SaleClient, SaleStatus
 from cotalume.domain.slips import SlipType
 
 
@@ -31,7 +32,7 @@ class Sale(Entity):
     reservation_id: Mapped[UUID] = mapped_column(ForeignKey("reservations.id"))
     client: Mapped[SaleClient] = mapped_column(JsonSnapshot(SaleClient))
     status: Mapped[SaleStatus] = mapped_column(default=SaleStatus.SUBMITTED, index=True)
-    reject_reason: Mapped[str | None] = mapped_column(String(MAX_REJECT_REASON_LENGTH))
+    reject_reason: Mapped[str | None] = mapped_column(String(MAX_REASON_LENGTH))
     # The latest proposal e-mail. It is empty only inside the transaction that submits the sale.
     email_id: Mapped[UUID | None] = mapped_column(ForeignKey("outgoing_emails.id"))
     accepted_at: Mapped[datetime]

@@ -78,13 +78,3 @@ def parse_state_code(text: str) -> str:
     if state_code not in STATE_CODES:
         raise ValueError("uf must be a Brazilian state code")
     return state_code
-
-
-def parse_text(text: str, max_length: int, min_length: int = 1) -> str:
-    """Return one line of free text with its white space collapsed."""
-    line = " ".join(text.split())
-    if not min_length <= len(line) <= max_length:
-        raise ValueError(f"length={len(line)} is outside min_length={min_length} to max_length={max_length}")
-    if not line.isprintable():
-        raise ValueError("text contains a control character")
-    return line

@@ -8,7 +8,6 @@ from cotalume.domain.contacts import PostalAddress
 from cotalume.domain.errors import InvalidInputError, NotFoundError
 from cotalume.domain.users import MaritalStatus
 
-MAX_REJECT_REASON_LENGTH = 255
 # Members open the app about once a month.
 DECISION_DISPLAY_PERIOD = timedelta(days=45)
 

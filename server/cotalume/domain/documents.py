@@ -76,7 +76,7 @@ class DocumentUpload:
     content: bytes
 
 
-def verify_document_size(content: bytes) -> None:
+def validate_document_size(content: bytes) -> None:
     if len(content) > MAX_DOCUMENT_BYTES:
         raise DocumentTooLargeError(max_size_bytes=MAX_DOCUMENT_BYTES)
 

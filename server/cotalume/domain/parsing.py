@@ -1,4 +1,4 @@
-"""Amounts and dates as operators and spreadsheets write them. Each parser raises ValueError."""
+"""Amounts, dates and free text as people and spreadsheets write them. Each parser raises ValueError."""
 
 import re
 from datetime import date, datetime, time
@@ -8,6 +8,8 @@ from cotalume.domain.clock import BUSINESS_TIME_ZONE
 
 MIN_YEAR = 1900
 MAX_YEAR = 2099
+# The back office's reason for a rejection or a refusal.
+MAX_REASON_LENGTH = 255
 BRAZILIAN_AMOUNT_PATTERN = re.compile(r"([0-9]{1,3}(?:\.[0-9]{3})+(?=,)|[0-9]+)(?:,([0-9]{1,2}))?")
 DECIMAL_POINT_AMOUNT_PATTERN = re.compile(r"([0-9]+)\.([0-9]{1,2})")
 BRAZILIAN_DATE_PATTERN = re.compile(r"(?P<day>[0-9]{1,2})[/.-](?P<month>[0-9]{1,2})[/.-](?P<year>[0-9]{4})")
@@ -52,3 +54,13 @@ def parse_datetime(text: str) -> datetime:
         raise ValueError(f"datetime={text!r} must be written as dd/mm/yyyy hh:mm or yyyy-mm-dd hh:mm")
     time_of_day = time(int(match["hour"]), int(match["minute"]))
     return datetime.combine(parse_date(match["date"]), time_of_day, BUSINESS_TIME_ZONE)
+
+
+def parse_text(text: str, max_length: int, min_length: int = 1) -> str:
+    """Return one line of free text with its white space collapsed."""
+    line = " ".join(text.split())
+    if not min_length <= len(line) <= max_length:
+        raise ValueError(f"length={len(line)} is outside min_length={min_length} to max_length={max_length}")
+    if not line.isprintable():
+        raise ValueError("text contains a control character")
+    return line

@@ -49,6 +49,11 @@ class PaymentAssessment:
     unapplied_cents_by_reason: dict[ExceptionReason, int]
 
 
+def validate_payment_date(paid_at: date, today: date) -> None:
+    if paid_at > today:
+        raise FuturePaymentDateError(paid_at=paid_at, today=today)
+
+
 def assess_payment(
     report: PaymentReport, slip_amount_cents: int, slip_due_date: date, unpaid_cents: int
 ) -> PaymentAssessment:

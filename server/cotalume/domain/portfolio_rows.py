@@ -18,10 +18,9 @@ from cotalume.domain.contacts import (
     parse_email,
     parse_phone,
     parse_state_code,
-    parse_text,
 )
 from cotalume.domain.formatting import LOCALE
-from cotalume.domain.parsing import parse_amount_cents, parse_date
+from cotalume.domain.parsing import parse_amount_cents, parse_date, parse_text
 
 MEMBER_FIELDS = ("name", "email", "phone", "cep", "street", "number", "complement", "district", "city", "uf")
 # A time with a UTC offset is left in place and refused, because its date depends on the time zone.

@@ -7,7 +7,6 @@ from enum import StrEnum, auto
 from cotalume.domain.errors import ConflictError, NotFoundError
 
 MAX_ACCOUNT_LENGTH = 20
-MAX_REFUSAL_REASON_LENGTH = 255
 
 
 class DebitStatus(StrEnum):

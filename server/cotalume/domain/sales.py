@@ -14,7 +14,6 @@ FIRST_INSTALLMENT_DELAY = timedelta(days=3)
 WITHDRAWAL_PERIOD = timedelta(days=7)
 # The acceptance time comes from an offline phone, whose clock or time zone can be wrong.
 DEVICE_CLOCK_TOLERANCE = timedelta(hours=12)
-MAX_REJECT_REASON_LENGTH = 255
 
 
 class SaleStatus(StrEnum):

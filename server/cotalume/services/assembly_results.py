@@ -25,8 +25,8 @@ from cotalume.domain.formatting import format_datetime
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.services.assemblies import get_assembly, lock_scheduled_assembly, publish_assembly_change
 from cotalume.services.bids import cancel_contract_bids
+from cotalume.services.contracts import get_current_contract
 from cotalume.services.events import publish_contract_change
-from cotalume.services.quota_management import get_current_contract
 from cotalume.services.quotas import get_quota_by_number, lock_quotas
 
 

@@ -24,7 +24,7 @@ from cotalume.domain.bids import (
     allocate_bid_payment,
 )
 from cotalume.domain.clock import get_business_date, get_today
-from cotalume.domain.payments import FuturePaymentDateError
+from cotalume.domain.payments import validate_payment_date
 from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES
 from cotalume.domain.slips import SlipCancelReason
 from cotalume.services.bids import lock_bid
@@ -74,8 +74,7 @@ def validate_bid_payment(bid: Bid, paid_at: date) -> None:
         raise BidAlreadyPaidError(paid_at=bid.paid_at)
     if bid.contract.quota.status not in PAYABLE_QUOTA_STATUSES:
         raise BidWithoutBalanceError(status=bid.contract.quota.status)
-    if paid_at > get_today():
-        raise FuturePaymentDateError(paid_at=paid_at, today=get_today())
+    validate_payment_date(paid_at, get_today())
     if paid_at < (assembly_day := get_business_date(bid.assembly.date)):
         raise BidPaymentTooEarlyError(paid_at=paid_at, assembly_day=assembly_day)
 

@@ -11,7 +11,7 @@ from cotalume.database.base import db
 from cotalume.database.contracts import Contract, Installment
 from cotalume.database.quotas import Group, Quota
 from cotalume.domain.installments import calculate_due_dates, calculate_installment_amounts
-from cotalume.domain.quotas import QuotaNotFoundError
+from cotalume.domain.quotas import QuotaNotFoundError, QuotaNotSoldError
 from cotalume.services.quotas import lock_quotas
 
 
@@ -59,6 +59,13 @@ def get_member_contract(member_id: UUID, quota_id: UUID) -> Contract:
 
 def get_visible_contract(user_id: UUID, quota_id: UUID) -> Contract:
     return get_contract(quota_id, match_visible_contracts(user_id))
+
+
+def get_current_contract(quota: Quota) -> Contract:
+    contract = db.session.scalar(select(Contract).where(Contract.quota_id == quota.id, Contract.voided_at.is_(None)))
+    if contract is None:
+        raise QuotaNotSoldError(quota=f"{quota.group.code}/{quota.number}", status=quota.status)
+    return contract
 
 
 def lock_contract(contract: Contract) -> Contract:

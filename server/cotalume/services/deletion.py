@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import joinedload
 
 from cotalume.database.base import db
-from cotalume.database.contracts import Contract
+from cotalume.database.contracts import Contract, match_ended_contracts
 from cotalume.database.deletion import DeletionRequest
 from cotalume.database.details import ProfileChange
 from cotalume.database.preferences import PaymentPreferences
@@ -18,7 +18,6 @@ from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time
 from cotalume.domain.deletion import DeletionAlreadyCompletedError, DeletionRequestNotFoundError, DeletionStatus
 from cotalume.domain.events import Topic
-from cotalume.domain.quotas import QuotaStatus
 from cotalume.mail.deletion import build_deletion_receipt_content
 from cotalume.services.contracts import list_contracts
 from cotalume.services.debit_cancellations import cancel_contract_debit
@@ -76,7 +75,7 @@ def match_users_with_debt() -> ColumnElement[bool]:
         select(Contract.id)
         .join(Contract.quota)
         .where(Contract.member_id == User.id, Contract.oldest_unpaid_due_date.is_not(None))
-        .where(Contract.voided_at.is_(None), Quota.status != QuotaStatus.CANCELLED)
+        .where(~match_ended_contracts())
         .exists()
     )
 

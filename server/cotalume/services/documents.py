@@ -19,7 +19,7 @@ from cotalume.domain.documents import (
     DocumentUpload,
     build_display_filename,
     detect_mime,
-    verify_document_size,
+    validate_document_size,
 )
 from cotalume.services.document_storage import (
     delete_marker,
@@ -33,7 +33,7 @@ from cotalume.services.document_storage import (
 
 def upload_document(seller_id: UUID, upload: DocumentUpload) -> Document:
     """A repeated upload keeps its row and storage key, and postpones the cleanup."""
-    verify_document_size(upload.content)
+    validate_document_size(upload.content)
     mime = detect_mime(upload.content)
     digest = sha256(upload.content).hexdigest()
     statement = insert(Document).values(

@@ -24,9 +24,8 @@ from cotalume.domain.payment_exceptions import (
 )
 from cotalume.domain.payments import ExceptionReason, ExceptionResolution
 from cotalume.domain.slips import SlipType
-from cotalume.services.contracts import list_unpaid_installments, lock_contract
+from cotalume.services.contracts import get_current_contract, list_unpaid_installments, lock_contract
 from cotalume.services.events import publish_contract_change
-from cotalume.services.quota_management import get_current_contract
 from cotalume.services.quotas import get_quota_by_number
 from cotalume.services.settlement import settle_installments
 

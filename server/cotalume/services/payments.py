@@ -11,9 +11,9 @@ from cotalume.domain.payments import (
     DuplicatePaymentError,
     ExceptionReason,
     ExceptionResolution,
-    FuturePaymentDateError,
     PaymentReport,
     assess_payment,
+    validate_payment_date,
 )
 from cotalume.domain.slips import SlipCancelReason, SlipStatus, SlipType
 from cotalume.services.contracts import list_unpaid_installments, lock_contract
@@ -89,8 +89,7 @@ def add_payment(report: PaymentReport) -> Payment | None:
 
 
 def record_payment(report: PaymentReport) -> Payment:
-    if report.paid_at > get_today():
-        raise FuturePaymentDateError(paid_at=report.paid_at, today=get_today())
+    validate_payment_date(report.paid_at, get_today())
     payment = add_payment(report)
     if payment is None:
         raise DuplicatePaymentError(

@@ -2,16 +2,15 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import select
-
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
 from cotalume.database.quotas import Quota
 from cotalume.domain.clock import get_today
 from cotalume.domain.events import Topic
-from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaNotCancellableError, QuotaNotSoldError, QuotaStatus
+from cotalume.domain.quotas import PAYABLE_QUOTA_STATUSES, QuotaNotCancellableError, QuotaStatus
 from cotalume.domain.statement import QuotaStatement, StatementInstallment
 from cotalume.services.bids import cancel_contract_bids
+from cotalume.services.contracts import get_current_contract
 from cotalume.services.debit_cancellations import cancel_contract_debit
 from cotalume.services.events import publish_contract_change, publish_invalidation
 from cotalume.services.installments import fetch_installments
@@ -26,13 +25,6 @@ class ContractDetails:
     contract: Contract
     statement: QuotaStatement
     installments: list[StatementInstallment]
-
-
-def get_current_contract(quota: Quota) -> Contract:
-    contract = db.session.scalar(select(Contract).where(Contract.quota_id == quota.id, Contract.voided_at.is_(None)))
-    if contract is None:
-        raise QuotaNotSoldError(quota=f"{quota.group.code}/{quota.number}", status=quota.status)
-    return contract
 
 
 def get_contract_details(group_code: str, quota_number: int) -> ContractDetails:

@@ -8,7 +8,7 @@ from cotalume.database.base import db
 from cotalume.database.remittances import SlipRegistration
 from cotalume.database.slips import Slip, SlipNumber
 from cotalume.domain.slips import UnknownProviderRefError
-from cotalume.services.quota_management import get_current_contract
+from cotalume.services.contracts import get_current_contract
 from cotalume.services.quotas import get_quota_by_number
 
 

@@ -6,12 +6,11 @@ import pytest
 from cotalume.domain.clock import get_today
 from cotalume.domain.payments import PaymentReport
 from cotalume.domain.quotas import QuotaStatus
-from cotalume.services.installments import fetch_installments
-from cotalume.services.payment_exceptions import list_exceptions
 from cotalume.services.payments import record_payment
 from tests.factories.contracts import create_overdue_contract
 from tests.factories.slips import create_anticipation_slip, create_open_slip, pay_slip
 from tests.support.commands import run_command
+from tests.support.payments import get_installment, list_open_exceptions
 
 INSTALLMENT_CENTS = 1_666_67
 
@@ -38,14 +37,6 @@ def unknown_reference(app):
 
 def run_close_command(exception, *arguments):
     return run_command("exceptions", "close", exception.id, *arguments)
-
-
-def get_installment(contract, seq):
-    return fetch_installments(contract, get_today())[seq - 1]
-
-
-def list_open_amounts():
-    return [(exception.reason, exception.unapplied_cents) for exception in list_exceptions(is_closed=False)]
 
 
 def test_list_shows_an_open_exception(unknown_reference):
@@ -101,7 +92,7 @@ def test_waived_shortfall_settles_on_the_payment_date(contract, shortfall, clock
 def test_waived_shortfall_leaves_no_exception(shortfall):
     run_close_command(shortfall, "applied", "--installment", 5, "--waive-shortfall")
 
-    assert list_open_amounts() == []
+    assert list_open_exceptions() == []
 
 
 def test_overdue_installment_outside_the_slip_has_late_charges_up_to_the_payment_date(shortfall, clock):
@@ -109,13 +100,13 @@ def test_overdue_installment_outside_the_slip_has_late_charges_up_to_the_payment
 
     run_close_command(shortfall, "applied", "--installment", 6)
 
-    assert list_open_amounts() == [("surplus", 1_729_99 - (INSTALLMENT_CENTS + 33_33 + 13_33))]
+    assert list_open_exceptions() == [("surplus", 1_729_99 - (INSTALLMENT_CENTS + 33_33 + 13_33))]
 
 
 def test_remainder_becomes_a_surplus(shortfall):
     run_close_command(shortfall, "applied", "--installment", 7)
 
-    assert list_open_amounts() == [("surplus", 1_729_99 - INSTALLMENT_CENTS)]
+    assert list_open_exceptions() == [("surplus", 1_729_99 - INSTALLMENT_CENTS)]
 
 
 @pytest.mark.parametrize(("seq", "expected_status"), [(180, "anticipated"), (5, "paid")])
@@ -134,7 +125,7 @@ def test_apply_keeps_the_late_charges_of_the_paid_slip(contract, clock):
 
     run_close_command(exception, "applied", "--installment", 5)
 
-    assert list_open_amounts() == []
+    assert list_open_exceptions() == []
 
 
 def test_closed_list_names_the_settled_installments(contract, shortfall):

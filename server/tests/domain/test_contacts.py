@@ -1,6 +1,7 @@
 import pytest
 
-from cotalume.domain.contacts import parse_cep, parse_cpf, parse_email, parse_phone, parse_text
+from cotalume.domain.contacts import parse_cep, parse_cpf, parse_email, parse_phone
+from cotalume.domain.parsing import parse_text
 
 
 @pytest.mark.parametrize("text", ["012.345.678-90", "01234567890", " 012.345.678-90 ", " 01234567890 "])

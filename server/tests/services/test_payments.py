@@ -9,20 +9,16 @@ from cotalume.database.quotas import Quota
 from cotalume.domain.clock import get_current_time, get_today
 from cotalume.domain.payments import DuplicatePaymentError, PaymentReport
 from cotalume.domain.quotas import QuotaStatus
-from cotalume.services.installments import fetch_installments
 from cotalume.services.payments import add_payment, record_payment
 from tests.factories.contracts import create_overdue_contract
 from tests.factories.slips import create_anticipation_slip, create_balance_slip, create_open_slip, pay_slip
 from tests.support.database import list_rows
+from tests.support.payments import get_installment
 
 
 @pytest.fixture
 def contract(app):
     return create_overdue_contract()
-
-
-def get_installment(contract, seq):
-    return fetch_installments(contract, get_today())[seq - 1]
 
 
 def get_exceptions(payment):

@@ -9,7 +9,7 @@ from cotalume.domain.payment_exceptions import PaymentApplication
 from cotalume.domain.payments import ExceptionResolution
 from cotalume.domain.sales import ClientEmailMismatchError, SaleAlreadyDecidedError
 from cotalume.services.emails import send_due_emails
-from cotalume.services.payment_exceptions import apply_exception, close_exception, list_exceptions
+from cotalume.services.payment_exceptions import apply_exception, close_exception
 from cotalume.services.sale_decisions import approve_sale, reject_sale
 from cotalume.services.statement import get_member_statement
 from cotalume.services.users import get_user_by_cpf
@@ -18,6 +18,7 @@ from tests.factories.reservations import create_available_quotas
 from tests.factories.sales import CLIENT, create_sale
 from tests.factories.slips import create_balance_slip, pay_slip
 from tests.factories.users import MemberFactory, SellerFactory
+from tests.support.payments import list_open_exceptions
 from tests.support.smtp import get_body
 
 REASON = "Documento ilegível"
@@ -161,10 +162,6 @@ def apply_payment(payment, contract, seq):
     quota = (contract.quota.group.code, contract.quota.number)
     apply_exception(exception.id, PaymentApplication(frozenset([seq]), quota, waives_shortfall=True))
     db.session.expire_all()
-
-
-def list_open_exceptions():
-    return [(exception.reason, exception.unapplied_cents) for exception in list_exceptions(is_closed=False)]
 
 
 def test_rejection_omits_refunded_money(sale):

@@ -4,7 +4,8 @@ from functools import partial
 
 from marshmallow import post_load
 
-from cotalume.domain.contacts import MAX_ADDRESS_LENGTHS, PostalAddress, parse_cep, parse_state_code, parse_text
+from cotalume.domain.contacts import MAX_ADDRESS_LENGTHS, PostalAddress, parse_cep, parse_state_code
+from cotalume.domain.parsing import parse_text
 from cotalume.http.schemas.base import RequestSchema
 from cotalume.http.schemas.fields import ParsedString
 

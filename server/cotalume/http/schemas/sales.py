@@ -6,9 +6,10 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
-from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_cpf, parse_text
+from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_cpf
 from cotalume.domain.documents import MAX_SALE_DOCUMENT_COUNT
 from cotalume.domain.emails import EmailStatus
+from cotalume.domain.parsing import parse_text
 from cotalume.domain.reservations import MAX_RESERVED_QUOTA_COUNT
 from cotalume.domain.sales import SaleClient, SaleStatus, SaleSubmission
 from cotalume.http.schemas.base import PageQuerySchema, PageSchema, RequestSchema, ResponseSchema

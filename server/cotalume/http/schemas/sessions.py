@@ -4,8 +4,9 @@ from functools import partial
 
 from marshmallow import fields, validate
 
-from cotalume.domain.contacts import MAX_EMAIL_LENGTH, parse_text
+from cotalume.domain.contacts import MAX_EMAIL_LENGTH
 from cotalume.domain.one_time_codes import parse_one_time_code
+from cotalume.domain.parsing import parse_text
 from cotalume.domain.passwords import MAX_PASSWORD_LENGTH
 from cotalume.domain.sessions import MAX_DEVICE_NAME_LENGTH, parse_identifier
 from cotalume.http.schemas.base import RequestSchema, ResponseSchema
