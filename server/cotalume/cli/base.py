@@ -1,7 +1,7 @@
 """The application context and error reporting that every command shares."""
 
 import click
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 
 from cotalume.database.schema import check_schema_revision
 from cotalume.domain.errors import ApplicationError
@@ -20,6 +20,10 @@ class AppCommand(click.Command):
                 return super().invoke(ctx)
         except ApplicationError as error:
             raise click.ClickException(str(error)) from error
+        except IntegrityError as error:
+            raise click.ClickException(
+                f"a concurrent write conflicted with this one; run it again: {error.orig}"
+            ) from error
         except OperationalError as error:
             raise click.ClickException(f"the database at DATABASE_URL failed: {error.orig}") from error
 

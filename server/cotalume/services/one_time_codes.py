@@ -25,6 +25,9 @@ from cotalume.services.sessions import add_session
 from cotalume.services.tokens import SessionTokens
 from cotalume.services.users import find_user_by_identifier, lock_user_by_identifier
 
+# Each UPDATE makes SQLAlchemy scan the loaded rows, so one large batch would take quadratic time.
+DELETION_BATCH_SIZE = 50
+
 
 def hash_code(code: str, user: User | None) -> str:
     """The hash includes the recipient, so changing or erasing the e-mail address invalidates the code."""
@@ -82,7 +85,8 @@ def verify_code(identifier: str, code: str, device_name: str) -> SessionTokens:
 def delete_expired_codes() -> None:
     """Cancelling their mail keeps a delivery retry from sending a code that no longer works."""
     query = select(OneTimeCode).where(OneTimeCode.expires_at <= get_current_time()).with_for_update(skip_locked=True)
-    for stored_code in db.session.scalars(query).all():
-        cancel_code_email(stored_code)
-        db.session.delete(stored_code)
-    db.session.commit()
+    while stored_codes := db.session.scalars(query.limit(DELETION_BATCH_SIZE)).all():
+        for stored_code in stored_codes:
+            cancel_code_email(stored_code)
+            db.session.delete(stored_code)
+        db.session.commit()
