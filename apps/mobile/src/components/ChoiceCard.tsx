@@ -8,7 +8,7 @@ import { SelectionRow } from "./SelectionRow";
 
 const BORDER_WIDTH = 2;
 
-interface ChoiceCardProps extends Pick<ListRowProps, "title" | "subtitle" | "trailing" | "onPress"> {
+interface ChoiceCardProps extends Pick<ListRowProps, "title" | "subtitle" | "badge" | "trailing" | "onPress"> {
   isSelected: boolean;
   /** Shown under the row while the card is selected. */
   children?: ReactNode;

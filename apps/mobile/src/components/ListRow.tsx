@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type AccessibilityProps, StyleSheet, View } from "react-native";
 
+import { useIsNarrowWindow } from "../hooks/useIsNarrowWindow";
 import { type ColorName, spacing } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -12,6 +13,8 @@ export interface ListRowProps extends Pick<AccessibilityProps, "role" | "aria-ch
   subtitleColor?: ColorName;
   /** Shown under the title and the subtitle. */
   footer?: ReactNode;
+  /** Takes the place of `trailing`, or moves under the text in a narrow window. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** A pressable row has a chevron by default. */
   trailing?: ReactNode;
@@ -24,11 +27,14 @@ export function ListRow({
   subtitle,
   subtitleColor = "textSecondary",
   footer,
+  badge,
   leading,
   onPress,
   trailing = onPress && <Icon name="chevron-right" />,
   ...pressableProps
 }: ListRowProps): ReactNode {
+  const isBadgeUnderText = useIsNarrowWindow() && badge !== undefined;
+  const trailingContent = isBadgeUnderText ? trailing : (badge ?? trailing);
   const content = (
     <>
       {leading}
@@ -40,8 +46,9 @@ export function ListRow({
           </Text>
         )}
         {footer}
+        {isBadgeUnderText && <View style={styles.badge}>{badge}</View>}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailingContent && <View style={styles.trailing}>{trailingContent}</View>}
     </>
   );
 
@@ -58,5 +65,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 56, paddingVertical: spacing.md },
   text: { flex: 1 },
+  badge: { alignItems: "flex-start", marginTop: spacing.xs },
   trailing: { alignItems: "flex-end", maxWidth: "55%" },
 });

@@ -16,7 +16,7 @@ export function ReservationRow({ reservation }: { reservation: Reservation }): R
     <ListRow
       title={formatGroupSummary(reservation.group.code, quotas)}
       subtitle={formatQuotas(quotas)}
-      trailing={<ReservationBadge reservation={reservation} />}
+      badge={<ReservationBadge reservation={reservation} />}
       onPress={() => navigation.navigate("ReservationDetail", { reservationId: reservation.id })}
     />
   );

@@ -26,7 +26,7 @@ export function QuotaActions({ quota }: { quota: Quota }): ReactNode {
       />
       <QuickAction
         icon="gavel"
-        label={t(quota.status === "active" ? "statement.actions.bid" : "bids.historyTitle")}
+        label={t(quota.status === "active" && !disabled ? "statement.actions.bid" : "bids.historyTitle")}
         onPress={() => navigation.navigate("BidOffer", { quotaId: quota.id })}
       />
       <QuickAction

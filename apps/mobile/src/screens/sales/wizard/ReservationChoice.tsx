@@ -35,7 +35,7 @@ export function ReservationChoice({
     <ChoiceCard
       title={formatGroupSummary(code, sellableQuotas)}
       subtitle={t("statement.card.creditValue", { amount: formatCurrency(plan.creditValue) })}
-      trailing={<ReservationBadge reservation={reservation} />}
+      badge={<ReservationBadge reservation={reservation} />}
       isSelected={selectedQuotas !== undefined}
       onPress={() => onChange(selectedQuotas ?? sellableQuotas)}
     >
