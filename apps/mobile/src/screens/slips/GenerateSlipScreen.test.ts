@@ -27,7 +27,7 @@ describe("the payoff form", () => {
 
     await pressControl("Ver encargos por parcela");
 
-    expect(screen.getByText("15/11 · 54 dias de atraso Multa R$ 33,33 · juros R$ 30,00")).toBeOnTheScreen();
+    expect(screen.getByText("15/11 · 54 dias de atraso Multa R$ 33,33 · Juros R$ 30,00")).toBeOnTheScreen();
   });
 
   test("says that paying off does not release the credit", async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { LineItem } from "../../api";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useFormatters } from "../../i18n/formatters";
 
 export function sumItems(items: LineItem[], field: "amount" | "fee" | "interest" | "total"): number {
@@ -11,12 +12,17 @@ export function sumItems(items: LineItem[], field: "amount" | "fee" | "interest"
 export function useItemDescription(): (item: LineItem) => string {
   const { t } = useTranslation();
   const { formatCurrency, formatDate } = useFormatters();
+  const separator = useIsNarrowWindow() ? "\n" : " · ";
 
   return (item) => {
     if (item.daysOverdue === 0) {
       return t("slips.dueOn", { date: formatDate(item.dueDate) });
     }
-    const delay = `${formatDate(item.dueDate, "dayMonth")} · ${t("common.daysOverdue", { count: item.daysOverdue })}`;
-    return `${delay}\n${t("slips.breakdown.itemCharges", { fee: formatCurrency(item.fee), interest: formatCurrency(item.interest) })}`;
+    const delay = [formatDate(item.dueDate, "dayMonth"), t("common.daysOverdue", { count: item.daysOverdue })];
+    const charges = [
+      t("slips.breakdown.itemFee", { amount: formatCurrency(item.fee) }),
+      t("slips.breakdown.itemInterest", { amount: formatCurrency(item.interest) }),
+    ];
+    return `${delay.join(separator)}\n${charges.join(separator)}`;
   };
 }

@@ -26,7 +26,7 @@ export const slips: Translations["slips"] = {
     title: "Generate slip",
     totalLabel: "{{label}} · Group {{group}}, quota {{number}}",
     submit: "Issue slip for {{amount}}",
-    fixedAmount: "The amount is fixed until the due date",
+    fixedAmount: "The amount is fixed until then",
     nothingToPay: "Nothing to pay here",
   },
   breakdown: {
@@ -39,7 +39,8 @@ export const slips: Translations["slips"] = {
     lateCharges: "Late fee and interest",
     showCharges: "Show charges per installment",
     hideCharges: "Hide charges per installment",
-    itemCharges: "Fee {{fee}} · interest {{interest}}",
+    itemFee: "Fee {{amount}}",
+    itemInterest: "Interest {{amount}}",
   },
   open: {
     total: "Total",

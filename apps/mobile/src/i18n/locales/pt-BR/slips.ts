@@ -37,7 +37,8 @@ export const slips = {
     lateCharges: "Multa e juros",
     showCharges: "Ver encargos por parcela",
     hideCharges: "Ocultar encargos por parcela",
-    itemCharges: "Multa {{fee}} · juros {{interest}}",
+    itemFee: "Multa {{amount}}",
+    itemInterest: "Juros {{amount}}",
   },
   open: {
     total: "Total a pagar",
