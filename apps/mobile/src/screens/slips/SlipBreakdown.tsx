@@ -25,7 +25,6 @@ function ChargesPerInstallment({ items }: { items: LineItem[] }): ReactNode {
       />
       {isExpanded && (
         <View style={styles.charges}>
-          {" "}
           {items.map((item) => (
             <View key={item.seq} accessible>
               <Divider bold />
