@@ -59,6 +59,14 @@ export default defineConfig([
       "import/no-restricted-paths": ["error", { zones: [...layerZones, { target: "apps/mobile", from: "dev" }] }],
       "no-restricted-imports": ["error", { patterns: ["@cotalume/*"] }],
       "no-restricted-globals": ["error", { name: "crypto", message: "Hermes has no crypto; use the crypto service." }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: "Text outside <Text> renders in a browser but crashes on a phone.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         { property: "toRelative", message: "Hermes has no Intl.RelativeTimeFormat." },
