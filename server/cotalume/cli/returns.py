@@ -17,7 +17,10 @@ commands = CommandGroup("returns", help="Import the bank's CNAB 240 return files
 @commands.command("import")
 @click.argument("path", metavar="FILE", type=INPUT_FILE)
 def import_return(path: Path) -> None:
-    """Record a return file's registrations, rejections and payments. Repeating it changes nothing."""
+    """Record a return file's registrations, rejections and payments.
+
+    Repeating it records nothing twice, and completes an import that was interrupted.
+    """
     summary = returns.import_return(path.read_bytes())
     if summary.entry_count == 0:
         click.echo("The return file has no entries.")

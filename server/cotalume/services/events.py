@@ -11,7 +11,9 @@ from cotalume.database.emails import OutgoingEmail
 from cotalume.database.hooks import run_after_commit
 from cotalume.database.sales import Sale
 from cotalume.database.sessions import AuthSession, match_active_sessions
+from cotalume.database.slips import Slip
 from cotalume.domain.events import Topic
+from cotalume.domain.slips import SlipType
 from cotalume.extensions import get_socketio
 
 CONTRACT_TOPICS = (Topic.STATEMENT, Topic.SLIPS, Topic.BIDS, Topic.REMINDERS, Topic.PORTFOLIO)
@@ -35,9 +37,16 @@ def publish_invalidation(user_ids: Iterable[UUID], topics: Iterable[Topic]) -> N
         run_after_commit(lambda: get_socketio().emit("invalidate", payload, to=rooms))
 
 
-def publish_contract_change(contract: Contract) -> None:
-    user_ids = [user_id for user_id in (contract.member_id, contract.seller_id) if user_id is not None]
+def publish_contract_change(*contracts: Contract) -> None:
+    user_ids = [user_id for contract in contracts for user_id in (contract.member_id, contract.seller_id) if user_id]
     publish_invalidation(user_ids, CONTRACT_TOPICS)
+
+
+def publish_slip_change(*slips: Slip) -> None:
+    """A sale shows its seller the status of its first slips."""
+    publish_contract_change(*(slip.contract for slip in slips))
+    if seller_ids := [slip.contract.seller_id for slip in slips if slip.type == SlipType.FIRST]:
+        publish_invalidation(filter(None, seller_ids), [Topic.SALES])
 
 
 def publish_email_change(email: OutgoingEmail) -> None:

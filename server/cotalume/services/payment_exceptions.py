@@ -24,10 +24,10 @@ from cotalume.domain.payment_exceptions import (
 )
 from cotalume.domain.payments import ExceptionReason, ExceptionResolution
 from cotalume.domain.slips import SlipType
-from cotalume.services.contracts import get_current_contract, list_unpaid_installments, lock_contract
+from cotalume.services.contracts import get_current_contract, lock_contract
 from cotalume.services.events import publish_contract_change
 from cotalume.services.quotas import get_quota_by_number
-from cotalume.services.settlement import settle_installments
+from cotalume.services.settlement import find_unpaid_installments, settle_installments
 
 
 def list_exceptions(*, is_closed: bool) -> Sequence[PaymentException]:
@@ -78,8 +78,8 @@ def lock_target_contract(payment: Payment, application: PaymentApplication) -> C
     return contract
 
 
-def get_unpaid_installments(contract: Contract, seqs: Collection[int]) -> list[Installment]:
-    installments = [installment for installment in list_unpaid_installments(contract) if installment.seq in seqs]
+def get_unpaid_installments(contract: Contract, seqs: Collection[int]) -> Sequence[Installment]:
+    installments = find_unpaid_installments(contract, seqs)
     if missing_seqs := set(seqs) - {installment.seq for installment in installments}:
         raise InstallmentsNotUnpaidError(seqs=sorted(missing_seqs))
     return installments

@@ -1,6 +1,9 @@
 """Recording the money that the bank received."""
 
+from collections.abc import Collection
+
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
@@ -16,17 +19,17 @@ from cotalume.domain.payments import (
     validate_payment_date,
 )
 from cotalume.domain.slips import SlipCancelReason, SlipStatus, SlipType
-from cotalume.services.contracts import list_unpaid_installments, lock_contract
-from cotalume.services.events import publish_contract_change
-from cotalume.services.settlement import settle_installments
+from cotalume.services.events import publish_slip_change
+from cotalume.services.quotas import lock_quotas
+from cotalume.services.settlement import find_unpaid_installments, settle_installments
 
 
-def lock_slip_by_provider_ref(provider_ref: str) -> Slip | None:
-    slip = db.session.scalar(select(Slip).where(Slip.provider_ref == provider_ref))
-    if slip is not None:
-        lock_contract(slip.contract)
-        db.session.refresh(slip)
-    return slip
+def lock_slips(provider_refs: Collection[str]) -> dict[str, Slip]:
+    """Lock the slips' quotas, then load the slips by provider_ref. An unknown one is omitted."""
+    is_requested = Slip.provider_ref.in_(provider_refs)
+    lock_quotas(db.session.scalars(select(Contract.quota_id).join(Slip).where(is_requested)).all())
+    query = select(Slip).where(is_requested).options(joinedload(Slip.contract).joinedload(Contract.quota))
+    return {slip.provider_ref: slip for slip in db.session.scalars(query.execution_options(populate_existing=True))}
 
 
 def is_payment_recorded(report: PaymentReport) -> bool:
@@ -47,9 +50,7 @@ def apply_to_slip(report: PaymentReport, slip: Slip | None) -> dict[ExceptionRea
         return {ExceptionReason.CONTRACT_ENDED: report.amount_cents}
 
     late_charges_by_seq = {item.seq: item.fee_cents + item.interest_cents for item in slip.items}
-    installments = [
-        installment for installment in list_unpaid_installments(slip.contract) if installment.seq in late_charges_by_seq
-    ]
+    installments = find_unpaid_installments(slip.contract, late_charges_by_seq.keys())
     unpaid_cents = sum(installment.amount_cents + late_charges_by_seq[installment.seq] for installment in installments)
 
     assessment = assess_payment(report, slip.amount_cents, slip.due_date, unpaid_cents)
@@ -63,9 +64,8 @@ def apply_to_slip(report: PaymentReport, slip: Slip | None) -> dict[ExceptionRea
     return assessment.unapplied_cents_by_reason
 
 
-def add_payment(report: PaymentReport) -> Payment | None:
-    """Insert and apply a payment in the caller's transaction. Return None if it was recorded before."""
-    slip = lock_slip_by_provider_ref(report.provider_ref)
+def add_slip_payment(report: PaymentReport, slip: Slip | None) -> Payment | None:
+    """Insert and apply the payment of a locked or unknown slip. Return None if it was recorded before."""
     if is_payment_recorded(report):
         return None
 
@@ -83,18 +83,25 @@ def add_payment(report: PaymentReport) -> Payment | None:
         ],
     )
     db.session.add(payment)
+    return payment
+
+
+def add_payment(report: PaymentReport) -> Payment:
+    """Lock the slip and add its payment in the caller's transaction."""
+    slip = lock_slips([report.provider_ref]).get(report.provider_ref)
+    payment = add_slip_payment(report, slip)
+    if payment is None:
+        raise DuplicatePaymentError(
+            provider_ref=report.provider_ref, paid_at=report.paid_at, amount_cents=report.amount_cents
+        )
     if slip is not None:
-        publish_contract_change(slip.contract)
+        publish_slip_change(slip)
     return payment
 
 
 def record_payment(report: PaymentReport) -> Payment:
     validate_payment_date(report.paid_at, get_today())
     payment = add_payment(report)
-    if payment is None:
-        raise DuplicatePaymentError(
-            provider_ref=report.provider_ref, paid_at=report.paid_at, amount_cents=report.amount_cents
-        )
     db.session.commit()
     return payment
 

@@ -1,6 +1,6 @@
 """Marking installments as paid, inside a transaction that holds the quota's lock."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import date
 
 from sqlalchemy import func, select, update
@@ -12,6 +12,13 @@ from cotalume.domain.slips import SlipCancelReason
 from cotalume.services.bids import cancel_contract_bids
 from cotalume.services.debit_cancellations import cancel_contract_debit
 from cotalume.services.slip_issuance import cancel_overlapping_slips
+
+
+def find_unpaid_installments(contract: Contract, seqs: Collection[int]) -> Sequence[Installment]:
+    query = select(Installment).where(
+        Installment.contract_id == contract.id, Installment.seq.in_(seqs), Installment.paid_at.is_(None)
+    )
+    return db.session.scalars(query.execution_options(populate_existing=True)).all()
 
 
 def update_payoff_status(contract: Contract) -> None:

@@ -54,6 +54,7 @@ def build_rejection(slip):
         (["06", "02"], "paid"),
         (["03", "02"], "registered"),
         (["03", "26"], "rejected"),
+        (["03", "26", "02"], "write_off_rejected"),
         (["28"], "sent"),
     ],
 )
@@ -104,7 +105,7 @@ def test_malformed_file_changes_nothing(run_import, slip):
     assert list_rows(Payment) == []
 
 
-def test_failure_after_a_payment_changes_nothing(run_import, slip, monkeypatch):
+def test_failure_after_a_payment_rolls_back_its_batch(run_import, slip, monkeypatch):
     other_slip = create_open_slip(slip.contract, [6])
     monkeypatch.setattr(returns, "queue_email", lambda *arguments, **options: 1 / 0)
 
@@ -156,6 +157,12 @@ def test_rejection_publishes_a_live_update(run_import, slip, member_client, publ
     assert "slips" in published_events[0]["topics"]
 
 
+def test_registration_publishes_no_live_update(run_import, slip, member_client, published_events):
+    run_import(build_entry(slip.provider_ref, "02"))
+
+    assert published_events == []
+
+
 def test_rejected_first_slip_is_emailed_to_the_sales_client(run_import, seller, smtp_sink):
     sale = create_sale(seller)
     smtp_sink.receive_messages()
@@ -199,6 +206,17 @@ def test_unrequested_write_off_cancels_the_slip(run_import, slip):
 @pytest.mark.parametrize(("movement", "expected"), [("26", "may still be payable"), ("44", "is not processed")])
 def test_entry_that_needs_attention_is_reported(run_import, slip, movement, expected):
     assert expected in run_import(build_entry(slip.provider_ref, movement)).output
+
+
+@pytest.mark.parametrize(("movement", "expected"), [("03", "Rejected"), ("09", "wrote off"), ("26", "may still be")])
+def test_repeated_import_reports_the_warning_again(run_import, slip, movement, expected):
+    run_import(build_entry(slip.provider_ref, movement))
+
+    assert expected in run_import(build_entry(slip.provider_ref, movement)).output
+
+
+def test_rejected_write_off_of_a_paid_slip_needs_no_attention(run_import, slip):
+    assert "No entry needs attention." in run_import(build_entry(slip.provider_ref, "26"), build_payment(slip)).output
 
 
 def test_file_without_entries_prints_a_message(run_import):

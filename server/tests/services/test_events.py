@@ -4,6 +4,7 @@ from cotalume.domain.clock import get_current_time
 from cotalume.domain.events import Topic
 from cotalume.services.events import get_room_name, publish_invalidation
 from tests.factories.contracts import create_contract
+from tests.factories.sales import create_sale
 from tests.factories.slips import create_balance_slip, pay_slip
 from tests.factories.users import MemberFactory
 from tests.support.client import create_session_tokens
@@ -21,6 +22,15 @@ def test_payment_notifies_only_the_member_and_the_seller(member, seller, publish
 
     [event] = published_events
     assert set(event["rooms"]) == expected_rooms
+
+
+def test_payment_of_a_first_slip_updates_the_sellers_sale(seller, seller_client, published_events):
+    [slip] = create_sale(seller).first_slips
+    published_events.clear()
+
+    pay_slip(slip)
+
+    assert ["sales"] in [event["topics"] for event in published_events]
 
 
 def test_rollback_discards_the_event(member, member_client, published_events):
