@@ -1,6 +1,6 @@
 import { FakeApiError } from "@cotalume/fakes/api";
 import { FakeDevice } from "@cotalume/fakes/device";
-import { buildTokens, member } from "@cotalume/fakes/fixtures/users";
+import { buildTokens, member, seller } from "@cotalume/fakes/fixtures/users";
 
 import { ApiClient, SessionEndedError, TOKENS_STORAGE_KEY } from "./client";
 import { toApiError } from "./errors";
@@ -69,6 +69,78 @@ test("does not store tokens whose refresh finishes after sign-out", async () => 
   await Promise.allSettled([client.refreshTokens(), client.endSession()]);
 
   expect(await device.secureStorage.getItem(TOKENS_STORAGE_KEY)).toBeNull();
+});
+
+test("keeps the tokens of a sign-in that overlaps a sign-out", async () => {
+  const { client } = await createClientWithExpiredToken();
+
+  await Promise.all([client.endSession(), client.startSession(buildTokens(seller))]);
+
+  expect(await client.restoreSession()).toEqual(seller);
+});
+
+test("sends no request of a bound function in a later session", async () => {
+  const { client } = await createClientWithExpiredToken();
+  const sendRequest = client.bindToSession();
+  await client.endSession();
+  await client.startSession(buildTokens(seller));
+
+  await expect(sendRequest({ url: "/quotas" })).rejects.toBeInstanceOf(SessionEndedError);
+});
+
+describe("a revocation", () => {
+  test.each([
+    ["is not repeated after it succeeds", (api) => api.setResponse("signOut", undefined), 1],
+    ["is not repeated after a 401", (api) => api.setError("signOut", 401, "invalid_session"), 1],
+    ["is repeated after a 500", (api) => api.setError("signOut", 500, "internal_error"), 2],
+    ["is repeated after a timeout", (api) => api.setTimeout("signOut"), 2],
+  ])("%s", async (_name, arrangeResponse, expectedRequestCount) => {
+    const { device, client } = await createClientWithExpiredToken();
+    arrangeResponse(device.api);
+    await client.endSession();
+    await jest.runAllTimersAsync();
+
+    await client.retryRevocations();
+
+    expect(device.api.getRequests("signOut")).toHaveLength(expectedRequestCount);
+  });
+
+  test("stays pending when a later session ends", async () => {
+    const { device, client } = await createClientWithExpiredToken();
+    device.connectivity.setOnline(false);
+    await client.endSession();
+    await client.startSession(buildTokens(seller));
+    await client.endSession();
+    device.connectivity.setOnline(true);
+
+    await client.retryRevocations();
+
+    expect(device.api.getRequests("signOut").map(({ body }) => body.refreshToken)).toEqual([
+      buildTokens(member).refreshToken,
+      buildTokens(seller).refreshToken,
+    ]);
+  });
+});
+
+describe("when a revocation cannot be stored", () => {
+  async function signOutWithFullDisk() {
+    const { device, client } = await createClientWithExpiredToken();
+    jest.spyOn(device.secureStorage, "setItem").mockRejectedValue(new Error("disk full"));
+    await expect(client.endSession()).rejects.toThrow("disk full");
+    return device;
+  }
+
+  test("the tokens are still deleted", async () => {
+    const device = await signOutWithFullDisk();
+
+    expect(await device.secureStorage.getItem(TOKENS_STORAGE_KEY)).toBeNull();
+  });
+
+  test("it is still sent", async () => {
+    const device = await signOutWithFullDisk();
+
+    expect(device.api.getRequests("signOut")).toHaveLength(1);
+  });
 });
 
 test("gives each request a 15-second timeout", async () => {

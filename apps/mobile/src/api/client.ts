@@ -1,8 +1,10 @@
 import { type AxiosInstance, type AxiosRequestConfig, create, isAxiosError } from "axios";
 
 import type { RefreshRequest, SessionTokens, User } from "./generated";
+import { RevocationQueue } from "./revocationQueue";
 import type { ServerConnection } from "../device/server";
 import type { SecureStorage } from "../device/storage";
+import { createSerialQueue } from "../lib/serialQueue";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 export const TOKENS_STORAGE_KEY = "session.tokens";
@@ -28,6 +30,9 @@ function isInvalidSessionResponse(error: unknown): boolean {
 /** Sends requests with the session's access token, and refreshes the token when it expires. */
 export class ApiClient {
   private readonly http: AxiosInstance;
+  private readonly revocationQueue: RevocationQueue;
+  // A sign-out must delete the tokens after an earlier refresh has stored them, and before a later sign-in does.
+  private readonly enqueueTokenWrite = createSerialQueue();
   private session: Session | null = null;
 
   constructor(
@@ -35,6 +40,7 @@ export class ApiClient {
     private readonly secureStorage: SecureStorage,
     private readonly onSessionRevoked: () => void,
   ) {
+    this.revocationQueue = new RevocationQueue(secureStorage, (refreshToken) => this.revokeSession(refreshToken));
     this.http = create({
       baseURL: server.baseUrl,
       adapter: server.adapter,
@@ -61,9 +67,9 @@ export class ApiClient {
 
   /** Loads the stored tokens. Returns their user, or null if there are none. */
   async restoreSession(): Promise<User | null> {
-    const storedTokens = await this.secureStorage.getItem(TOKENS_STORAGE_KEY);
-    this.session = storedTokens === null ? null : { tokens: JSON.parse(storedTokens) };
-    return this.session?.tokens.user ?? null;
+    const tokens = await this.readTokens();
+    this.session = tokens === null ? null : { tokens };
+    return tokens?.user ?? null;
   }
 
   async startSession(tokens: SessionTokens): Promise<void> {
@@ -71,14 +77,24 @@ export class ApiClient {
     this.session = { tokens };
   }
 
-  /** Deletes the tokens and asks the server to revoke them, without waiting, so that sign-out works offline. */
-  async endSession(): Promise<void> {
-    const refreshToken = this.session?.tokens.refreshToken;
+  /** Deletes the stored tokens, whether or not they were loaded, and queues the revocation of their session. */
+  endSession(): Promise<void> {
     this.session = null;
-    if (refreshToken !== undefined) {
-      this.http.post("/auth/logout", { refreshToken } satisfies RefreshRequest).catch(() => undefined);
-    }
-    await this.secureStorage.removeItem(TOKENS_STORAGE_KEY);
+    return this.enqueueTokenWrite(async () => {
+      try {
+        const tokens = await this.readTokens();
+        if (tokens !== null) {
+          await this.revocationQueue.addToken(tokens.refreshToken);
+        }
+      } finally {
+        await this.secureStorage.removeItem(TOKENS_STORAGE_KEY);
+      }
+    });
+  }
+
+  /** Repeats the revocations that have not reached the server. */
+  retryRevocations(): Promise<void> {
+    return this.revocationQueue.sendTokens();
   }
 
   async sendRequest<Data>(config: AxiosRequestConfig): Promise<Data> {
@@ -131,6 +147,17 @@ export class ApiClient {
     }
   }
 
+  private async revokeSession(refreshToken: string): Promise<void> {
+    try {
+      await this.http.post("/auth/logout", { refreshToken } satisfies RefreshRequest);
+    } catch (error) {
+      // A 401 means that the token has expired, and its session with it.
+      if (!isInvalidSessionResponse(error)) {
+        throw error;
+      }
+    }
+  }
+
   private async sendInSession<Data>(session: Session | null, config: AxiosRequestConfig): Promise<Data> {
     this.assertCurrentSession(session);
     const response = await this.http.request<Data>(config);
@@ -144,7 +171,12 @@ export class ApiClient {
     }
   }
 
+  private async readTokens(): Promise<SessionTokens | null> {
+    const text = await this.secureStorage.getItem(TOKENS_STORAGE_KEY);
+    return text === null ? null : JSON.parse(text);
+  }
+
   private storeTokens(tokens: SessionTokens): Promise<void> {
-    return this.secureStorage.setItem(TOKENS_STORAGE_KEY, JSON.stringify(tokens));
+    return this.enqueueTokenWrite(() => this.secureStorage.setItem(TOKENS_STORAGE_KEY, JSON.stringify(tokens)));
   }
 }

@@ -8,8 +8,6 @@ import { SESSION_USER_ID_KEY } from "./storedSession";
 export function startSession(tokens: SessionTokens, { isPasswordPending = false } = {}): AppThunk {
   return async (dispatch, getState, { client, services, flushState }) => {
     if (selectIsLocked(getState())) {
-      // The locked session's tokens are loaded only to revoke them.
-      await client.restoreSession();
       await dispatch(endSession("signedOut"));
     }
 

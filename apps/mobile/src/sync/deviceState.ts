@@ -5,9 +5,12 @@ import { connectivityChanged, selectIsOnline } from "../store/connectivitySlice"
 import type { AppThunk } from "../store/hooks";
 import { appBackgrounded, appForegrounded } from "../store/lockSlice";
 
-/** Tells the cache and the lock about connectivity and foreground changes. Returns the function that stops watching. */
+/**
+ * Passes connectivity and foreground changes to the cache, the lock and the pending revocations.
+ * Returns the function that stops watching.
+ */
 export function watchDeviceState(): AppThunk<() => void> {
-  return (dispatch, getState, { services }) =>
+  return (dispatch, getState, { client, services }) =>
     setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
       const appStateSubscription = AppState.addEventListener("change", (state) => {
         if (state === "background") {
@@ -21,6 +24,9 @@ export function watchDeviceState(): AppThunk<() => void> {
         if (isOnline !== selectIsOnline(getState())) {
           dispatch(connectivityChanged(isOnline));
           dispatch(isOnline ? onOnline() : onOffline());
+        }
+        if (isOnline) {
+          void client.retryRevocations();
         }
       });
 

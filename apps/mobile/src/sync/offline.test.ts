@@ -88,6 +88,51 @@ describe("after a cold start with no connection", () => {
   });
 });
 
+describe("a session that was signed out with no connection", () => {
+  const { refreshToken } = buildTokens(member);
+
+  async function signOutOffline() {
+    const device = await syncMember();
+    await setOnline(device, false);
+    await signOut();
+    return device;
+  }
+
+  test("is revoked on reconnecting", async () => {
+    const device = await signOutOffline();
+
+    await setOnline(device, true);
+    await flushTimers();
+
+    expect(device.api.getRequests("signOut")).toMatchObject([{ body: { refreshToken } }]);
+  });
+
+  test("is revoked at the next start", async () => {
+    const device = await signOutOffline();
+    device.connectivity.isOnline = true;
+
+    await restartApp(device);
+    await flushTimers();
+
+    expect(device.api.getRequests("signOut")).toMatchObject([{ body: { refreshToken } }]);
+  });
+
+  test("is not restored while its revocation is pending", async () => {
+    await restartApp(await signOutOffline());
+
+    expect(await screen.findByRole("button", { name: "Entrar" })).toBeOnTheScreen();
+  });
+
+  test("leaves no token on the phone once it is revoked", async () => {
+    const device = await signOutOffline();
+
+    await setOnline(device, true);
+    await flushTimers();
+
+    expect(JSON.stringify([...device.secureStorage.values])).not.toContain(refreshToken);
+  });
+});
+
 describe("the stored cache", () => {
   test.each([member.cpf, "Marina", "29333332", buildTokens(member).refreshToken])(
     "does not contain %s in plain text",
