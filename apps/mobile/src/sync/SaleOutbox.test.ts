@@ -168,6 +168,19 @@ describe("a sale stays queued, and holds back later ones, after", () => {
   });
 });
 
+test("a sale that met a full document disk is sent once the disk has space", async () => {
+  const device = await startWithQueuedSale((device) =>
+    interceptUpload(device, PROOF_ID, () => Promise.reject(new FakeApiError(507, "document_storage_full"))),
+  );
+  acceptSales(device);
+
+  await advanceTime(5_000);
+  await flushTimers();
+
+  expect(listRequestIds(device, "uploadDocument")).toEqual([FRONT_ID, PROOF_ID, PROOF_ID]);
+  expect(listRequestIds(device, "submitSale")).toEqual(["sale-id"]);
+});
+
 describe("a refused sale", () => {
   test.each([
     ["submitSale", 409, "reservation_not_active", { step: "reservation", acceptedAt: null }],
@@ -289,18 +302,28 @@ describe("an upload", () => {
 });
 
 describe("when connectivity is lost right after the acknowledgement", () => {
-  function startAndLoseSignal() {
-    return startWithQueuedSale((device) =>
-      device.api.setHandler("submitSale", async () => {
-        await new Promise((resolve) => setTimeout(resolve, 500));
-        device.connectivity.setOnline(false);
-        return buildSale();
-      }),
-    );
+  function disconnectAfterAcknowledgement(device) {
+    device.api.setHandler("submitSale", async () => {
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      device.connectivity.setOnline(false);
+      return buildSale();
+    });
   }
 
   test("the sale is listed as submitted", async () => {
-    await startAndLoseSignal();
+    await startWithQueuedSale(disconnectAfterAcknowledgement);
+
+    await pressControl("Vendas", "tab");
+
+    expect(await screen.findByRole("button", { name: /Joana Prado.*Enviada/s })).toBeOnTheScreen();
+  });
+
+  test("the sale is still listed if the app is killed as soon as its row is deleted", async () => {
+    const device = await startWithQueuedSale((device) => {
+      disconnectAfterAcknowledgement(device);
+      device.fileStorage.deleteFile = async () => void (device.storage.setItem = createPendingPromise);
+    });
+    await restartApp(device);
 
     await pressControl("Vendas", "tab");
 
@@ -308,7 +331,7 @@ describe("when connectivity is lost right after the acknowledgement", () => {
   });
 
   test("its quota cannot be sold again", async () => {
-    await startAndLoseSignal();
+    await startWithQueuedSale(disconnectAfterAcknowledgement);
 
     await pressControl("Nova venda");
 

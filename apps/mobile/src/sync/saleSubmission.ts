@@ -63,12 +63,14 @@ function uploadDocument({ sale, sendRequest, onProgress }: Submission, { id, kin
 }
 
 function postSale({ sale, sendRequest }: Submission): AppThunk {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { flushState }) => {
     const submittedSale = await sendRequest<Sale>({ method: "POST", url: "/sales", data: buildSaleRequest(sale) });
     if (submittedSale.id !== sale.id) {
       throw new Error(`the response does not acknowledge the sale with id=${sale.id}`);
     }
     dispatch(cacheSubmittedSale(submittedSale));
+    // The cache is stored first, so that a killed app still has the sale in one of the two.
+    await flushState();
     await dispatch(deleteLocalSale(sale));
   };
 }
