@@ -32,3 +32,13 @@ test("a release build accepts an https address", () => {
 test("a development build needs no address", () => {
   expect(buildConfigWithEnvironment({ NODE_ENV: "development" }).name).toBe("Cotalume");
 });
+
+test("iOS has the permission text for saving a photo from its document viewer", () => {
+  expect(buildConfigWithEnvironment({}).ios.infoPlist).toHaveProperty("NSPhotoLibraryAddUsageDescription");
+});
+
+test("every iOS permission text is translated", () => {
+  const { locales } = buildConfigWithEnvironment({});
+
+  expect(Object.keys(locales.en.ios)).toEqual(Object.keys(locales["pt-BR"].ios));
+});

@@ -31,6 +31,23 @@ const BLOCKED_PERMISSIONS = [
   "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
+/** The system's document viewer offers to save a photo, which crashes an app with no text for adding to the library. */
+const IOS_PERMISSION_TEXTS = {
+  "pt-BR": {
+    NSCameraUsageDescription: "O Cotalume usa a câmera para fotografar os documentos do cliente em uma venda.",
+    NSFaceIDUsageDescription: "O Cotalume usa o Face ID para desbloquear a sua conta.",
+    NSPhotoLibraryAddUsageDescription: "O Cotalume salva a foto de um documento na galeria quando você pede.",
+    NSPhotoLibraryUsageDescription:
+      "O Cotalume usa as fotos que você escolher como documentos do cliente em uma venda.",
+  },
+  en: {
+    NSCameraUsageDescription: "Cotalume uses the camera to photograph the client's documents in a sale.",
+    NSFaceIDUsageDescription: "Cotalume uses Face ID to unlock your account.",
+    NSPhotoLibraryAddUsageDescription: "Cotalume saves the photo of a document to your library when you ask.",
+    NSPhotoLibraryUsageDescription: "Cotalume uses the photos that you choose as the client's documents in a sale.",
+  },
+};
+
 function assertHttpsApiUrl(apiUrl = ""): void {
   if (!apiUrl.startsWith("https://") || !URL.canParse(apiUrl)) {
     throw new Error(`EXPO_PUBLIC_API_URL="${apiUrl}" must be an https address in a release build`);
@@ -42,5 +59,10 @@ export default function buildConfig({ config }: ConfigContext): Partial<ExpoConf
   if (process.env.NODE_ENV === "production") {
     assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL);
   }
-  return { ...config, android: { ...config.android, blockedPermissions: BLOCKED_PERMISSIONS } };
+  return {
+    ...config,
+    android: { ...config.android, blockedPermissions: BLOCKED_PERMISSIONS },
+    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...IOS_PERMISSION_TEXTS["pt-BR"] } },
+    locales: { "pt-BR": { ios: IOS_PERMISSION_TEXTS["pt-BR"] }, en: { ios: IOS_PERMISSION_TEXTS.en } },
+  };
 }
