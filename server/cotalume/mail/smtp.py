@@ -16,11 +16,19 @@ def connect_smtp(settings: Settings) -> smtplib.SMTP:
     return smtplib.SMTP(settings.smtp_host, settings.smtp_port, timeout=SMTP_TIMEOUT_SECONDS)
 
 
+def authenticate_connection(connection: smtplib.SMTP, username: str, password: str) -> None:
+    try:
+        connection.login(username, password)
+    except UnicodeEncodeError:
+        # The original error quotes the password, and would reach the log.
+        raise smtplib.SMTPException("SMTP_USERNAME and SMTP_PASSWORD must be ASCII") from None
+
+
 def send_message(message: bytes, recipient: str, settings: Settings) -> None:
     """Raises OSError, the base class of smtplib's errors, if the server does not accept message."""
     with connect_smtp(settings) as connection:
         if settings.smtp_security == "starttls":
             connection.starttls(context=ssl.create_default_context())
         if settings.smtp_username is not None:
-            connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+            authenticate_connection(connection, settings.smtp_username, settings.smtp_password.get_secret_value())
         connection.sendmail(settings.smtp_sender, recipient, message)
