@@ -1,6 +1,5 @@
 """Slips, payments and bids that arrive together for one quota."""
 
-from collections import Counter
 from functools import partial
 from uuid import uuid4
 
@@ -43,6 +42,10 @@ def build_payments(contract):
     ]
 
 
+def list_payable_seqs():
+    return [item.seq for slip in list_rows(Slip) if slip.is_payable for item in slip.items]
+
+
 @pytest.fixture
 def responses(member):
     contract = create_contract(member)
@@ -66,10 +69,14 @@ def test_installment_is_paid_once(responses):
     assert (settled_seqs, paid_cents, unapplied_cents) == ([19], 3 * INSTALLMENT_CENTS, 2 * INSTALLMENT_CENTS)
 
 
-def test_issued_slips_cover_only_unpaid_installments_and_each_once(responses):
-    slip_counts_by_seq = Counter(item.seq for slip in list_rows(Slip) if slip.is_payable for item in slip.items)
+def test_no_installment_is_on_two_payable_slips(responses):
+    seqs = list_payable_seqs()
 
-    assert (max(slip_counts_by_seq.values()), slip_counts_by_seq[19]) == (1, 0)
+    assert len(seqs) == len(set(seqs))
+
+
+def test_paid_installment_is_on_no_payable_slip(responses):
+    assert 19 not in list_payable_seqs()
 
 
 def test_one_bid_is_submitted(responses):

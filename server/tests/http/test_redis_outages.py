@@ -7,9 +7,10 @@ from flask import Flask
 
 from cotalume.extensions import init_celery, init_socketio
 from cotalume.services.one_time_codes import request_code
-from tests.factories.contracts import create_contract
+from tests.support.client import create_client
 from tests.support.database import run_concurrently
 from tests.support.deployment import Deployment, build_environment
+from tests.support.operations import OwnedIds, build_request, create_user_with_both_profiles
 from tests.support.smtp import find_free_port
 
 WRONG_CREDENTIALS = {"identifier": "unknown@example.com", "password": "wrong password", "deviceName": "Moto G"}
@@ -53,10 +54,15 @@ def deployment(app, settings, hanging_url, tmp_path):
             yield deployment
 
 
-def test_write_with_a_live_update_succeeds_without_redis(redis_outage, member, member_client):
-    path = f"/payment-prefs/{create_contract(member).quota_id}/digital-slip"
+@pytest.mark.parametrize(
+    "endpoint", ["statement.get_statement", "slips.issue_slip", "sales.submit_sale", "preferences.enable_digital_slip"]
+)
+def test_request_succeeds_without_redis(redis_outage, endpoint):
+    ids = OwnedIds(create_user_with_both_profiles())
 
-    assert member_client.put(path, json={"slipEmail": member.email}).status_code == 200
+    response = build_request(endpoint, ids).send(create_client(ids.user))
+
+    assert response.status_code < 300, response.json
 
 
 def test_queueing_mail_does_not_wait_to_retry_redis(redis_outage, member, monkeypatch):
