@@ -7,14 +7,9 @@ from cotalume.database.base import db
 from cotalume.database.contracts import Contract
 from cotalume.database.slips import Slip
 from cotalume.database.users import User
-from cotalume.domain.portfolio import (
-    ClientEmailMissingError,
-)
+from cotalume.domain.portfolio import ClientEmailMissingError
 from cotalume.domain.slips import SlipSelection, SlipType
-from cotalume.services.contracts import (
-    get_contract,
-    lock_contract,
-)
+from cotalume.services.contracts import get_contract, lock_contract
 from cotalume.services.emails import queue_email
 from cotalume.services.slip_documents import build_slip_email
 from cotalume.services.slip_issuance import get_or_add_slips

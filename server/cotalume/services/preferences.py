@@ -12,6 +12,7 @@ from cotalume.database.quotas import Group, Quota
 from cotalume.database.users import User
 from cotalume.domain.events import Topic
 from cotalume.domain.preferences import (
+    OPEN_DEBIT_STATUSES,
     BankAccount,
     DebitRequestNotFoundError,
     DebitStatus,
@@ -83,7 +84,7 @@ def replace_slip_email(user: User, email: str) -> None:
 
 def request_direct_debit(member_id: UUID, quota_id: UUID, bank_account: BankAccount) -> PaymentPreferences:
     preferences = lock_preferences(member_id, quota_id)
-    if preferences.debit_status in (DebitStatus.REQUESTED, DebitStatus.ACTIVE):
+    if preferences.debit_status in OPEN_DEBIT_STATUSES:
         if preferences.bank_account != bank_account:
             raise DirectDebitExistsError(debit_status=preferences.debit_status)
         return preferences
