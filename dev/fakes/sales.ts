@@ -1,5 +1,7 @@
 import type { SaleRequest } from "@cotalume/mobile/src/api/generated";
+import { createAppStore } from "@cotalume/mobile/src/store/createStore";
 import { buildDraft, type LocalSale, REQUIRED_DOCUMENT_KINDS } from "@cotalume/mobile/src/store/localSale";
+import { localSalesLoaded } from "@cotalume/mobile/src/store/localSalesSlice";
 import { SaleRepository } from "@cotalume/mobile/src/store/saleRepository";
 
 import { FakeDevice } from "./device";
@@ -49,4 +51,11 @@ export async function storeLocalSale(device: FakeDevice, overrides: Partial<Loca
 
 export async function loadStoredSales(device: FakeDevice): Promise<LocalSale[]> {
   return (await new SaleRepository(device).loadSales(seller.id)).sales;
+}
+
+/** Creates the app's store with the seller's stored sales loaded, and with no screen or outbox running. */
+export async function createSellerStore(device: FakeDevice): ReturnType<typeof createAppStore> {
+  const store = await createAppStore(device);
+  store.dispatch(localSalesLoaded({ sales: await loadStoredSales(device), unreadableIds: [] }));
+  return store;
 }

@@ -57,6 +57,12 @@ describe("at start-up", () => {
     ]);
   });
 
+  test("starts no upload while the phone is offline", async () => {
+    const device = await startWithQueuedSale((device) => setOnline(device, false));
+
+    expect(device.uploads.uploadFile).not.toHaveBeenCalled();
+  });
+
   test("sends sales in the order of queueing, and no draft", async () => {
     const device = await startWithQueuedSale(async (device) => {
       await storeLocalSale(device, { id: "third", queueIndex: 2 });
@@ -144,6 +150,7 @@ test.each([
 describe("a sale stays queued, and holds back later ones, after", () => {
   test.each([
     ["a timeout", ({ api }) => api.setTimeout("submitSale")],
+    ["a 408", ({ api }) => api.setError("submitSale", 408, "bad_request")],
     ["a 429", ({ api }) => api.setError("submitSale", 429, "rate_limited")],
     ["a 500", ({ api }) => api.setError("submitSale", 500, "internal_error")],
     ["a 507 for a document", ({ api }) => api.setError("uploadDocument", 507, "document_storage_full")],
@@ -168,7 +175,7 @@ describe("a sale stays queued, and holds back later ones, after", () => {
   });
 });
 
-test("a sale that met a full document disk is sent once the disk has space", async () => {
+test("after a 507, the sale is sent once the document disk has space", async () => {
   const device = await startWithQueuedSale((device) =>
     interceptUpload(device, PROOF_ID, () => Promise.reject(new FakeApiError(507, "document_storage_full"))),
   );
@@ -185,9 +192,13 @@ describe("a refused sale", () => {
   test.each([
     ["submitSale", 409, "reservation_not_active", { step: "reservation", acceptedAt: null }],
     ["submitSale", 409, "quotas_not_reserved", { step: "reservation", acceptedAt: null }],
+    ["submitSale", 409, "group_not_open", { step: "reservation", acceptedAt: null }],
+    ["submitSale", 404, "reservation_not_found", { step: "reservation", acceptedAt: null }],
+    ["submitSale", 422, "required_documents_missing", { step: "documents" }],
     ["submitSale", 422, "validation_failed", { step: "client" }],
     ["submitSale", 422, "invalid_acceptance_time", { step: "review", acceptedAt: null }],
     ["submitSale", 422, "documents_unavailable", { step: "review", acceptedAt: "2027-01-08T14:30:00.000Z" }],
+    ["uploadDocument", 413, "internal_error", { step: "documents" }],
     ["uploadDocument", 415, "unsupported_document_type", { step: "documents" }],
   ])("becomes a draft after %s answers %i %s", async (operationId, status, code, expectedDraft) => {
     const device = await startWithQueuedSale(({ api }) => api.setError(operationId, status, code));
@@ -219,17 +230,31 @@ describe("a refused sale", () => {
 describe("after a failure", () => {
   const startWithFailure = () => startWithQueuedSale(({ api }) => api.setTimeout("submitSale"));
 
-  test("the delay doubles", async () => {
-    const device = await startWithFailure();
+  async function countAttemptsAfterDelays(device, delays) {
     const attemptCounts = [];
-
-    for (const delay of [5_000, 9_000, 1_000, 19_000, 1_000]) {
+    for (const delay of delays) {
       await advanceTime(delay);
       await advanceTime(0);
       attemptCounts.push(device.api.getRequests("submitSale").length);
     }
+    return attemptCounts;
+  }
+
+  test("the delay doubles", async () => {
+    const device = await startWithFailure();
+
+    const attemptCounts = await countAttemptsAfterDelays(device, [5_000, 9_000, 1_000, 19_000, 1_000]);
 
     expect(attemptCounts).toEqual([2, 2, 3, 3, 4]);
+  });
+
+  test("the delay stops growing at 5 minutes", async () => {
+    const device = await startWithFailure();
+    const warmUpCounts = await countAttemptsAfterDelays(device, Array(7).fill(300_000));
+
+    const attemptCounts = await countAttemptsAfterDelays(device, Array(3).fill(300_000));
+
+    expect(attemptCounts.map((count) => count - warmUpCounts.at(-1))).toEqual([1, 2, 3]);
   });
 
   test.each([

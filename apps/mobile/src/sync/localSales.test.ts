@@ -2,8 +2,18 @@ import { FakeApiError } from "@cotalume/fakes/api";
 import { fillField, flushTimers, pressControl, renderApp, restartApp, setOnline, signOut } from "@cotalume/fakes/app";
 import { photoBytes, uploadedDocument } from "@cotalume/fakes/fixtures/sales";
 import { buildTokens, seller } from "@cotalume/fakes/fixtures/users";
-import { acceptSales, createSellerDevice, loadStoredSales, storeLocalSale } from "@cotalume/fakes/sales";
+import {
+  acceptSales,
+  createSellerDevice,
+  createSellerStore,
+  loadStoredSales,
+  storeLocalSale,
+} from "@cotalume/fakes/sales";
 import { screen } from "@testing-library/react-native";
+
+import { restoreLocalSales } from "./localSales";
+import { selectLocalSales } from "../store/localSalesSlice";
+import { endSession } from "../store/sessionThunks";
 
 const otherSeller = { ...seller, id: "other-seller-id", name: "Sônia Vasconcelos" };
 
@@ -42,6 +52,24 @@ test("sign-out warns of unsent sales", async () => {
   await pressControl("Sair da conta");
 
   expect(await screen.findByText(/2 vendas ainda não foram enviadas/)).toBeOnTheScreen();
+});
+
+test("sign-out deletes the decrypted copy of a document that is being uploaded", async () => {
+  const { device } = await startWithUnsentSales();
+
+  await signOut();
+
+  expect(device.temporaryFiles.files.size).toBe(0);
+});
+
+test("a load that finishes after sign-out does not reach the state", async () => {
+  const device = createSellerDevice();
+  await storeLocalSale(device);
+  const store = await createSellerStore(device);
+
+  await Promise.all([store.dispatch(restoreLocalSales(seller.id)), store.dispatch(endSession("signedOut"))]);
+
+  expect(selectLocalSales(store.getState())).toEqual([]);
 });
 
 describe("a second user of the phone", () => {
