@@ -36,6 +36,16 @@ test("runs one refresh for concurrent requests", async () => {
   expect(device.api.getRequests("refreshSession")).toHaveLength(1);
 });
 
+test("does not refresh again for a 401 that arrives after the refresh", async () => {
+  const { device, client } = await createClientWithExpiredToken();
+  const respondLate = () => client.refreshTokens().then(() => Promise.reject(new FakeApiError(401, "invalid_session")));
+  device.api.setHandler("getUser", jest.fn().mockImplementationOnce(respondLate).mockReturnValue(member));
+
+  await client.sendRequest({ url: "/me" });
+
+  expect(device.api.getRequests("refreshSession")).toHaveLength(1);
+});
+
 test("stores the rotated refresh token", async () => {
   const { device, client } = await createClientWithExpiredToken();
 
@@ -54,8 +64,12 @@ test("keeps the session when a refresh times out", async () => {
   expect(onSessionRevoked).not.toHaveBeenCalled();
 });
 
-test("discards a response that arrives after the session ended", async () => {
-  const { client } = await createClientWithExpiredToken();
+test.each([
+  ["a response", () => undefined],
+  ["an error response", (api) => api.setError("getStatement", 403, "role_required")],
+])("discards %s that arrives after the session ended", async (_name, arrangeResponse) => {
+  const { device, client } = await createClientWithExpiredToken();
+  arrangeResponse(device.api);
   const request = client.sendRequest({ url: "/quotas" });
 
   void client.endSession();

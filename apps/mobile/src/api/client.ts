@@ -99,15 +99,18 @@ export class ApiClient {
 
   async sendRequest<Data>(config: AxiosRequestConfig): Promise<Data> {
     const session = this.session;
+    const sentAccessToken = this.getAccessToken();
     try {
       return await this.sendInSession(session, config);
     } catch (error) {
       // A 401 from /auth/ refuses the credentials in the body, and repeating them would spend a second attempt.
       const usesAccessToken = session !== null && !config.url?.startsWith("/auth/");
-      if (!usesAccessToken || session !== this.session || !isInvalidSessionResponse(error)) {
+      if (!usesAccessToken || !isInvalidSessionResponse(error)) {
         throw error;
       }
-      await this.refreshTokens();
+      if (this.getAccessToken() === sentAccessToken) {
+        await this.refreshTokens();
+      }
       return this.sendInSession(session, config);
     }
   }
@@ -140,7 +143,7 @@ export class ApiClient {
       await this.storeTokens(tokens);
       session.tokens = tokens;
     } catch (error) {
-      if (session === this.session && isInvalidSessionResponse(error)) {
+      if (isInvalidSessionResponse(error)) {
         this.onSessionRevoked();
       }
       throw error;
@@ -158,10 +161,10 @@ export class ApiClient {
     }
   }
 
+  /** Rejects with `SessionEndedError`, whatever the response, if `session` ends before it arrives. */
   private async sendInSession<Data>(session: Session | null, config: AxiosRequestConfig): Promise<Data> {
     this.assertCurrentSession(session);
-    const response = await this.http.request<Data>(config);
-    this.assertCurrentSession(session);
+    const response = await this.http.request<Data>(config).finally(() => this.assertCurrentSession(session));
     return response.data;
   }
 
