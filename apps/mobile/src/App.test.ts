@@ -5,6 +5,7 @@ import { member } from "@cotalume/fakes/fixtures/users";
 import { act, screen } from "@testing-library/react-native";
 
 import { TOKENS_STORAGE_KEY } from "./api/client";
+import { REVOCATIONS_STORAGE_KEY } from "./api/revocationQueue";
 
 test("a new installation ignores tokens left in the keychain", async () => {
   const device = new FakeDevice(member);
@@ -70,6 +71,18 @@ test("an unreadable session can be discarded at start-up", async () => {
   await pressControl("Sair e entrar de novo");
 
   expect(await screen.findByRole("button", { name: "Entrar" })).toBeOnTheScreen();
+});
+
+test("discarding an unreadable session also deletes its unreadable revocations", async () => {
+  const device = new FakeDevice(member);
+  await device.secureStorage.setItem(TOKENS_STORAGE_KEY, "not JSON");
+  await device.secureStorage.setItem(REVOCATIONS_STORAGE_KEY, "not JSON");
+  await renderApp(device);
+
+  await pressControl("Sair e entrar de novo");
+
+  await screen.findByRole("button", { name: "Entrar" });
+  expect(await device.secureStorage.getItem(REVOCATIONS_STORAGE_KEY)).toBeNull();
 });
 
 test("the chosen theme also applies to the system's keyboard and pickers", async () => {

@@ -1,7 +1,7 @@
 import type { SecureStorage } from "../device/storage";
 import { createSerialQueue } from "../lib/serialQueue";
 
-const STORAGE_KEY = "session.pendingRevocations";
+export const REVOCATIONS_STORAGE_KEY = "session.pendingRevocations";
 // A refresh token has under 500 characters, and a value in secure storage stays under 2 KB.
 const MAX_TOKEN_COUNT = 4;
 
@@ -39,12 +39,12 @@ export class RevocationQueue {
   }
 
   private async readTokens(): Promise<string[]> {
-    return JSON.parse((await this.secureStorage.getItem(STORAGE_KEY)) ?? "[]");
+    return JSON.parse((await this.secureStorage.getItem(REVOCATIONS_STORAGE_KEY)) ?? "[]");
   }
 
   private updateTokens(applyChange: (tokens: string[]) => string[]): Promise<void> {
     return this.enqueueUpdate(async () =>
-      this.secureStorage.setItem(STORAGE_KEY, JSON.stringify(applyChange(await this.readTokens()))),
+      this.secureStorage.setItem(REVOCATIONS_STORAGE_KEY, JSON.stringify(applyChange(await this.readTokens()))),
     );
   }
 }

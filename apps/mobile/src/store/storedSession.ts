@@ -1,5 +1,6 @@
 import { LOCK_CHOICES_KEY } from "./lockChoices";
 import { TOKENS_STORAGE_KEY } from "../api/client";
+import { REVOCATIONS_STORAGE_KEY } from "../api/revocationQueue";
 import type { DeviceServices } from "../device/services";
 
 export const INSTALLATION_MARKER_KEY = "installed";
@@ -10,7 +11,8 @@ export const SESSION_USER_ID_KEY = "session.userId";
 /** Deletes the session without reading it. The cache becomes undecryptable; unsent sales have keys of their own. */
 export async function discardStoredSession({ secureStorage }: DeviceServices): Promise<void> {
   // The tokens go first, so that a failure never leaves them without their lock.
-  for (const key of [TOKENS_STORAGE_KEY, SESSION_USER_ID_KEY, CACHE_KEY_NAME, LOCK_CHOICES_KEY]) {
+  const keys = [TOKENS_STORAGE_KEY, REVOCATIONS_STORAGE_KEY, SESSION_USER_ID_KEY, CACHE_KEY_NAME, LOCK_CHOICES_KEY];
+  for (const key of keys) {
     await secureStorage.removeItem(key);
   }
 }

@@ -69,7 +69,7 @@ function postSale({ sale, sendRequest }: Submission): AppThunk {
       throw new Error(`the response does not acknowledge the sale with id=${sale.id}`);
     }
     dispatch(cacheSubmittedSale(submittedSale));
-    // The cache is stored first, so that a killed app still has the sale in one of the two.
+    // The cache is written before the row is deleted, so that a crash between the two leaves the sale listed.
     await flushState();
     await dispatch(deleteLocalSale(sale));
   };
