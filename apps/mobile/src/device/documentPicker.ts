@@ -21,7 +21,7 @@ export type PickResult = { status: "picked"; bytes: Bytes } | { status: "cancell
 /** An image comes back as a compressed JPEG. No copy of the result stays on disk. */
 export interface DocumentPicker {
   pickDocument(source: DocumentSource): Promise<PickResult>;
-  /** Returns the photo that was being taken or chosen when Android killed the app, if any. */
+  /** Returns the photo that was being taken or chosen when Android destroyed the activity, if any. */
   recoverPendingPhoto(): Promise<PickResult>;
   /** Opens the system's page where a denied camera can be allowed. */
   openCameraSettings(): Promise<void>;
