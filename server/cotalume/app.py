@@ -5,7 +5,9 @@ import logging
 from flask import Flask
 
 from cotalume.config import Settings, load_settings
+from cotalume.database.base import db
 from cotalume.database.outages import enable_request_timeouts
+from cotalume.database.pool import share_tls_context
 from cotalume.database.schema import check_schema_revision
 from cotalume.extensions import init_celery, init_database, init_jwt, init_socketio
 from cotalume.http import init_http
@@ -36,5 +38,6 @@ def create_verified_app() -> Flask:
 def create_api_app() -> Flask:
     app = create_verified_app()
     with app.app_context():
+        share_tls_context(db.engine)
         enable_request_timeouts()
     return app

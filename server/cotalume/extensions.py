@@ -16,6 +16,7 @@ from cotalume.config import Settings
 from cotalume.database import import_models
 from cotalume.database.base import db
 from cotalume.database.outages import close_session
+from cotalume.database.pool import POOL_OPTIONS, enable_idle_pings
 from cotalume.database.redaction import redact_driver_error
 
 # A request that notifies Redis waits this long while Redis hangs.
@@ -40,17 +41,14 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "isolation_level": "READ COMMITTED",
-        "pool_pre_ping": True,
-        "pool_size": 30,
-        "pool_timeout": 10,
-        # An overflow connection is closed after each use, and opening one stalls the worker while TLS is set up.
-        "max_overflow": 0,
+        **POOL_OPTIONS,
     }
     import_models()
     db.init_app(app)
     app.teardown_appcontext(close_session)
     with app.app_context():
         event.listen(db.engine, "handle_error", redact_driver_error)
+        enable_idle_pings(db.engine)
 
 
 def init_jwt(app: Flask, settings: Settings) -> None:
