@@ -7,8 +7,9 @@ from collections.abc import Callable
 from pathlib import Path
 from typing import TypeVar
 
-from gevent import monkey
 from gevent.lock import Semaphore
+
+from cotalume.services.threads import is_api_worker
 
 Document = TypeVar("Document")
 
@@ -61,6 +62,4 @@ rendering_process = RenderingProcess()
 
 
 def render_pdf(render: Callable[[Document], bytes], document: Document) -> bytes:
-    """Commands and tasks, which do not run on gevent, have no requests to delay."""
-    is_api_worker = monkey.is_module_patched("subprocess")
-    return rendering_process.render_document(render, document) if is_api_worker else render(document)
+    return rendering_process.render_document(render, document) if is_api_worker() else render(document)

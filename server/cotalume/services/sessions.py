@@ -1,6 +1,6 @@
 """Starting, refreshing, listing and revoking sessions.
 
-Credentials are checked and changed under the user's row lock, so a sign-in cannot outlive a concurrent reset.
+Sessions start and credentials change under the user's row lock, so a sign-in cannot outlive a concurrent reset.
 """
 
 from collections.abc import Sequence
@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, update
 
 from cotalume.database.base import db
+from cotalume.database.pool import release_connection
 from cotalume.database.sessions import AuthSession, match_active_sessions
 from cotalume.database.users import User
 from cotalume.domain.clock import get_current_time
@@ -17,7 +18,7 @@ from cotalume.domain.sessions import InvalidCredentialsError, InvalidSessionErro
 from cotalume.services.events import publish_invalidation
 from cotalume.services.password_hashes import verify_password
 from cotalume.services.tokens import SessionTokens, create_tokens, decode_claims
-from cotalume.services.users import lock_user, lock_user_by_identifier
+from cotalume.services.users import find_user_by_identifier, lock_user
 
 
 def add_session(session: AuthSession) -> SessionTokens:
@@ -49,9 +50,11 @@ def lock_session_user(session: AuthSession) -> User:
 
 
 def sign_in(identifier: str, password: str, device_name: str) -> SessionTokens:
-    user = lock_user_by_identifier(identifier)
-    is_password_valid = verify_password(password, user.password_hash if user else None)
-    if user is None or not is_password_valid:
+    user = find_user_by_identifier(identifier)
+    password_hash = user.password_hash if user else None
+    release_connection()
+    is_password_valid = verify_password(password, password_hash)
+    if user is None or not is_password_valid or lock_user(user.id).password_hash != password_hash:
         raise InvalidCredentialsError
 
     tokens = add_session(AuthSession(user=user, device_name=device_name))

@@ -8,6 +8,7 @@ from sqlalchemy.orm import contains_eager
 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
+from cotalume.database.pool import release_connection
 from cotalume.database.quotas import Quota
 from cotalume.database.slips import Slip, match_slip_status
 from cotalume.domain.clock import get_today
@@ -102,4 +103,5 @@ def get_slip_pdf(member_id: UUID, slip_id: UUID) -> bytes:
     slip = get_slip(member_id, slip_id)
     if not slip.is_payable:
         raise SlipNotPayableError(slip_id=slip_id, status=slip.status)
+    release_connection()
     return build_slip_pdf(slip)

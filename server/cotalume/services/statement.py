@@ -16,6 +16,7 @@ from cotalume.database.base import db
 from cotalume.database.contracts import Contract, Installment, match_ended_contracts
 from cotalume.database.packed_rows import pack_row, pack_rows
 from cotalume.database.payments import Payment, PaymentException
+from cotalume.database.pool import release_connection
 from cotalume.database.quotas import Group, Quota
 from cotalume.domain.clock import get_current_time, get_today
 from cotalume.domain.installments import UnpaidInstallment
@@ -195,4 +196,5 @@ def get_statement_pdf(user_id: UUID, quota_id: UUID) -> bytes:
         installments=fetch_installments(contract, today),
         issued_at=get_current_time(),
     )
+    release_connection()
     return render_pdf(render_statement_pdf, document)

@@ -1,8 +1,12 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
-from cotalume.services.password_hashes import hash_password
+from cotalume.database.base import db
+from cotalume.database.users import User
+from cotalume.services import sessions
+from cotalume.services.password_hashes import hash_password, verify_password
 from tests.factories.users import MemberFactory
 from tests.support.client import create_client, create_session_tokens
 from tests.support.database import count_statements
@@ -51,6 +55,17 @@ def test_user_with_both_profiles_gets_both_roles(anonymous_client, user):
     user.seller_code = "V-0311"
 
     assert post_login(anonymous_client, user.cpf).json["user"]["roles"] == ["member", "seller"]
+
+
+def test_password_reset_during_the_verification_refuses_the_sign_in(anonymous_client, user, monkeypatch):
+    def reset_and_verify(password, password_hash):
+        with db.engine.begin() as connection:
+            connection.execute(update(User).values(password_hash=None))
+        return verify_password(password, password_hash)
+
+    monkeypatch.setattr(sessions, "verify_password", reset_and_verify)
+
+    assert post_login(anonymous_client, user.cpf).status_code == 401
 
 
 def test_wrong_password_returns_401(anonymous_client, user):
