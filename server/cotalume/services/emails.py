@@ -1,6 +1,8 @@
 """Outgoing e-mail: a row written in the caller's transaction and sent by the worker."""
 
 import logging
+from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
@@ -38,10 +40,14 @@ def queue_email(recipient: str, content: EmailContent, *, recipient_cpf: str, is
     return email
 
 
+def lock_idle_emails(email_ids: Sequence[UUID]) -> Sequence[UUID]:
+    """Return the locked ids. An e-mail that a worker is sending is skipped, without waiting for the SMTP server."""
+    query = select(OutgoingEmail.id).where(OutgoingEmail.id.in_(email_ids)).with_for_update(skip_locked=True)
+    return db.session.scalars(query).all()
+
+
 def try_lock_email(email: OutgoingEmail) -> bool:
-    """Return False, without waiting for the SMTP server, if a worker is sending email right now."""
-    query = select(OutgoingEmail.id).where(OutgoingEmail.id == email.id).with_for_update(skip_locked=True)
-    return db.session.scalar(query) is not None
+    return email.id in lock_idle_emails([email.id])
 
 
 def cancel_unsent_emails(condition: ColumnElement[bool]) -> None:

@@ -1,11 +1,13 @@
 """Signing in with a code sent by e-mail."""
 
 import hmac
+from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.mysql import insert
 
 from cotalume.database.base import db
+from cotalume.database.emails import OutgoingEmail
 from cotalume.database.one_time_codes import OneTimeCode
 from cotalume.database.sessions import AuthSession
 from cotalume.database.users import User
@@ -19,14 +21,13 @@ from cotalume.domain.one_time_codes import (
     generate_one_time_code,
 )
 from cotalume.mail.one_time_codes import build_code_content
-from cotalume.services.emails import cancel_unsent_email, queue_email, try_lock_email
+from cotalume.services.emails import cancel_unsent_emails, lock_idle_emails, queue_email
 from cotalume.services.keyed_hashes import calculate_keyed_hash, hash_identifier
 from cotalume.services.sessions import add_session
 from cotalume.services.tokens import SessionTokens
 from cotalume.services.users import find_user_by_identifier, lock_user_by_identifier
 
-# Each UPDATE makes SQLAlchemy scan the loaded rows, so one large batch would take quadratic time.
-DELETION_BATCH_SIZE = 50
+DELETION_BATCH_SIZE = 500
 
 
 def hash_code(code: str, user: User | None) -> str:
@@ -35,9 +36,9 @@ def hash_code(code: str, user: User | None) -> str:
     return calculate_keyed_hash(f"code:{code}:{recipient}")
 
 
-def cancel_code_email(stored_code: OneTimeCode) -> None:
-    if stored_code.email is not None and try_lock_email(stored_code.email):
-        cancel_unsent_email(stored_code.email)
+def cancel_code_emails(stored_codes: Sequence[OneTimeCode]) -> None:
+    if email_ids := [stored_code.email_id for stored_code in stored_codes if stored_code.email_id is not None]:
+        cancel_unsent_emails(OutgoingEmail.id.in_(lock_idle_emails(email_ids)))
 
 
 def request_code(identifier: str) -> None:
@@ -51,7 +52,7 @@ def request_code(identifier: str) -> None:
     )
 
     stored_code = db.session.get_one(OneTimeCode, identifier_hash)
-    cancel_code_email(stored_code)
+    cancel_code_emails([stored_code])
     if user is not None and user.email is not None:
         stored_code.email = queue_email(user.email, build_code_content(user.name, code), recipient_cpf=user.cpf)
     db.session.commit()
@@ -86,7 +87,7 @@ def delete_expired_codes() -> None:
     """Cancelling their mail keeps a delivery retry from sending a code that no longer works."""
     query = select(OneTimeCode).where(OneTimeCode.expires_at <= get_current_time()).with_for_update(skip_locked=True)
     while stored_codes := db.session.scalars(query.limit(DELETION_BATCH_SIZE)).all():
-        for stored_code in stored_codes:
-            cancel_code_email(stored_code)
-            db.session.delete(stored_code)
+        cancel_code_emails(stored_codes)
+        identifier_hashes = [stored_code.identifier_hash for stored_code in stored_codes]
+        db.session.execute(delete(OneTimeCode).where(OneTimeCode.identifier_hash.in_(identifier_hashes)))
         db.session.commit()
