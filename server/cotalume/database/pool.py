@@ -3,7 +3,8 @@
 import ssl
 import time
 
-import pymysql
+from pymysql.connections import Connection
+from pymysql.err import MySQLError
 from sqlalchemy import Engine, event, text
 from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -34,14 +35,14 @@ def record_checkin_time(connection_record: ConnectionPoolEntry, **kwargs: object
 
 
 def ping_idle_connection(
-    dbapi_connection: pymysql.Connection, connection_record: ConnectionPoolEntry, **kwargs: object
+    dbapi_connection: Connection, connection_record: ConnectionPoolEntry, **kwargs: object
 ) -> None:
     """Do what pool_pre_ping does, except for a connection that is new or has just been used."""
     checkin_time = connection_record.info.get(CHECKIN_TIME_KEY)
     if checkin_time is not None and time.monotonic() - checkin_time >= MAX_IDLE_SECONDS_WITHOUT_PING:
         try:
             dbapi_connection.ping(reconnect=False)
-        except pymysql.Error as error:
+        except MySQLError as error:
             raise InvalidatePoolError from error
 
 
