@@ -7,15 +7,11 @@ from cotalume.domain.formatting import format_currency, format_date, format_date
 from cotalume.domain.reminders import AssemblyReminder, DueReminder
 from cotalume.domain.users import get_first_name
 from cotalume.mail.message import EmailCard, EmailContent, PdfAttachment
-from cotalume.mail.slips import PAYMENT_INSTRUCTION, SLIP_NOTES
+from cotalume.mail.slips import OTHER_INSTALLMENTS_PARAGRAPH, PAYMENT_INSTRUCTION, SLIP_NOTES
 
 OPT_OUT_NOTE = (
     "Você recebe este lembrete porque ativou o boleto digital. "
     "Para desativar, abra Preferências de pagamento, na aba Conta do aplicativo."
-)
-OTHER_INSTALLMENTS_PARAGRAPH = (
-    "Ela faz parte de um boleto já gerado, que inclui outras parcelas. "
-    "Para pagar só esta parcela, gere um novo boleto no aplicativo."
 )
 
 

@@ -6,7 +6,7 @@ from cotalume.domain.formatting import format_currency
 from cotalume.domain.sales import WITHDRAWAL_PERIOD, SaleStatus
 from cotalume.domain.users import get_first_name
 from cotalume.mail.message import EmailCard, EmailContent, PdfAttachment
-from cotalume.mail.slips import PAYMENT_INSTRUCTION, SLIP_NOTES
+from cotalume.mail.slips import OTHER_INSTALLMENTS_PARAGRAPH, PAYMENT_INSTRUCTION, SLIP_NOTES
 
 PROPOSAL_NOTE = (
     f"Você pode desistir em até {WITHDRAWAL_PERIOD.days} dias a contar do aceite. "
@@ -22,15 +22,19 @@ def build_proposal_content(
     client_name: str,
     quotas_label: str,
     status: SaleStatus,
+    *,
     slip_cards: Sequence[EmailCard],
     attachments: Sequence[PdfAttachment],
+    covers_other_installments: bool,
 ) -> EmailContent:
     """slip_cards is empty once every first installment is paid."""
     paragraphs = [
         f"Olá, {get_first_name(client_name)}.",
         f"Sua proposta de adesão ({quotas_label}) está em anexo. {REVIEW_SENTENCES[status]}",
     ]
-    if slip_cards:
+    if covers_other_installments:
+        paragraphs += [f"A 1ª parcela está em aberto. {OTHER_INSTALLMENTS_PARAGRAPH}", PAYMENT_INSTRUCTION]
+    elif slip_cards:
         introduction = "Cada cota tem o seu boleto" if len(slip_cards) > 1 else "Este é o boleto"
         paragraphs.append(f"{introduction} da 1ª parcela. {PAYMENT_INSTRUCTION}")
     return EmailContent(

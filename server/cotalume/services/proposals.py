@@ -66,6 +66,7 @@ def queue_proposal_email(sale: Sale) -> None:
         status=sale.status,
         slip_cards=[build_slip_card(slip) for slip in slips],
         attachments=[build_proposal_attachment(sale), *(build_slip_attachment(slip) for slip in slips)],
+        covers_other_installments=any(len(slip.items) > 1 for slip in slips),
     )
     sale.email = queue_email(recipient, content, recipient_cpf=sale.client.cpf)
     publish_invalidation([sale.seller_id], [Topic.SALES])

@@ -11,7 +11,7 @@ from cotalume.services.emails import send_due_emails
 from cotalume.services.sale_decisions import approve_sale, reject_sale
 from tests.factories.reservations import create_available_quotas
 from tests.factories.sales import create_sale
-from tests.factories.slips import pay_slip
+from tests.factories.slips import create_balance_slip, pay_slip
 from tests.support.client import create_client
 from tests.support.database import list_rows
 from tests.support.pdf import extract_text
@@ -175,6 +175,16 @@ def test_resend_after_the_approval_goes_to_the_registered_address(member, seller
     resend_email(sale)
 
     assert [message["To"] for message in smtp_sink.receive_messages()] == [member.email]
+
+
+def test_resend_does_not_present_a_balance_slip_as_the_first_installment(sale, smtp_sink):
+    approve_sale(sale.id)
+    create_balance_slip(sale.contracts[0])
+    send_due_emails()
+
+    resend_email(sale)
+
+    assert "inclui outras parcelas" in get_body(smtp_sink.receive_messages()[-1])
 
 
 def test_resend_to_an_erased_account_returns_409(sale):
