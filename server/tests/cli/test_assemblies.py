@@ -13,7 +13,7 @@ from tests.factories.assemblies import AssemblyFactory
 from tests.factories.bids import start_assembly
 from tests.factories.contracts import GroupFactory, create_contract
 from tests.support.client import create_session_tokens
-from tests.support.commands import run_command
+from tests.support.commands import list_pending_rows, run_command
 from tests.support.database import list_rows, run_concurrently
 
 
@@ -145,4 +145,4 @@ def test_started_assembly_is_pending_work(group):
     start_assembly(AssemblyFactory(group=group))
     AssemblyFactory(group=group)
 
-    assert "Assemblies without a result 1 " in " ".join(run_command("pending", "list").output.split())
+    assert "Assemblies without a result 1 assemblies list" in list_pending_rows()

@@ -15,7 +15,7 @@ from tests.factories.assemblies import AssemblyFactory
 from tests.factories.bids import create_bid, create_winning_bid
 from tests.factories.contracts import GroupFactory, create_contract
 from tests.factories.slips import create_anticipation_slip, create_balance_slip, create_open_slip, pay_slip
-from tests.support.commands import run_command
+from tests.support.commands import list_pending_rows, run_command
 from tests.support.database import list_rows, run_concurrently
 
 
@@ -63,7 +63,7 @@ def test_winning_bid_is_pending_work_while_its_quota_has_a_balance(contract):
     create_winning_bid(contract)
     pay_slip(create_balance_slip(create_winning_bid(create_contract()).contract))
 
-    assert "Unpaid winning bids 1 " in " ".join(run_command("pending", "list").output.split())
+    assert "Unpaid winning bids 1 bids list" in list_pending_rows()
 
 
 def test_cancelling_a_quota_cancels_its_bid(contract):

@@ -8,7 +8,7 @@ from cotalume.services.preferences import cancel_direct_debit, request_direct_de
 from tests.factories.preferences import DirectDebitFactory
 from tests.factories.slips import create_balance_slip, create_open_slip, pay_slip
 from tests.support.client import create_client
-from tests.support.commands import run_command
+from tests.support.commands import list_pending_rows, run_command
 from tests.support.database import list_rows
 
 pytestmark = pytest.mark.usefixtures("app")
@@ -61,7 +61,7 @@ def test_payment_of_one_installment_keeps_the_debit():
 def test_pending_list_counts_a_debit_to_stop(cancel_debit):
     cancel_debit(DirectDebitFactory(debit_status=DebitStatus.ACTIVE).contract)
 
-    assert "Direct debits to stop 1 " in " ".join(run_command("pending", "list").output.split())
+    assert "Direct debits to stop 1 debits list --status cancelled" in list_pending_rows()
 
 
 def test_refused_debit_needs_no_stop():

@@ -3,13 +3,9 @@ import pytest
 from tests.factories.contracts import create_contract
 from tests.factories.emails import FailedEmailFactory
 from tests.factories.slips import create_balance_slip, pay_slip
-from tests.support.commands import run_command
+from tests.support.commands import list_pending_rows, run_command
 
 pytestmark = pytest.mark.usefixtures("app")
-
-
-def list_pending_rows():
-    return [" ".join(line.split()) for line in run_command("pending", "list").output.splitlines()[2:]]
 
 
 def test_empty_database_has_nothing_waiting():

@@ -18,3 +18,7 @@ def run_command(*arguments, standard_input=None):
     )
     db.session.expire_all()
     return result
+
+
+def list_pending_rows():
+    return [" ".join(line.split()) for line in run_command("pending", "list").output.splitlines()[2:]]
