@@ -2,6 +2,7 @@
 
 import os
 from datetime import UTC, datetime
+from unittest.mock import patch
 
 import pytest
 import time_machine
@@ -15,6 +16,7 @@ from cotalume.database.base import Base, db
 from cotalume.database.schema import create_database, upgrade_schema
 from cotalume.extensions import get_socketio
 from cotalume.http.rate_limits import limiter
+from cotalume.services import one_time_codes
 from tests.factories.users import MemberFactory, SellerFactory
 from tests.support.client import IsolatedClient, create_client
 from tests.support.smtp import SmtpSink, find_free_port
@@ -78,7 +80,7 @@ def clock():
 
 @pytest.fixture
 def app(migrated_app, clock):
-    with migrated_app.app_context():
+    with migrated_app.app_context(), patch.object(one_time_codes, "MIN_CODE_REQUEST_SECONDS", 0):
         limiter.reset()
         yield migrated_app
         db.session.rollback()

@@ -2,6 +2,7 @@
 
 import hmac
 from collections.abc import Sequence
+from time import monotonic, sleep
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.mysql import insert
@@ -28,6 +29,8 @@ from cotalume.services.tokens import SessionTokens
 from cotalume.services.users import find_user_by_identifier, lock_user_by_identifier
 
 DELETION_BATCH_SIZE = 500
+# Longer than queueing the e-mail takes, so that the response time does not reveal which identifiers have an account.
+MIN_CODE_REQUEST_SECONDS = 0.15
 
 
 def hash_code(code: str, user: User | None) -> str:
@@ -41,8 +44,8 @@ def cancel_code_emails(stored_codes: Sequence[OneTimeCode]) -> None:
         cancel_unsent_emails(OutgoingEmail.id.in_(lock_idle_emails(email_ids)))
 
 
-def request_code(identifier: str) -> None:
-    """Replace the identifier's code, and send the new one if the identifier has an account."""
+def replace_code(identifier: str) -> None:
+    """The new code is sent only if the identifier has an account."""
     user = find_user_by_identifier(identifier)
     code = generate_one_time_code()
     identifier_hash = hash_identifier(identifier)
@@ -55,7 +58,13 @@ def request_code(identifier: str) -> None:
     cancel_code_emails([stored_code])
     if user is not None and user.email is not None:
         stored_code.email = queue_email(user.email, build_code_content(user.name, code), recipient_cpf=user.cpf)
+
+
+def request_code(identifier: str) -> None:
+    deadline = monotonic() + MIN_CODE_REQUEST_SECONDS
+    replace_code(identifier)
     db.session.commit()
+    sleep(max(0, deadline - monotonic()))
 
 
 def lock_usable_code(identifier: str) -> OneTimeCode:

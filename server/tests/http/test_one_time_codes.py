@@ -165,6 +165,18 @@ def test_shared_email_address_gets_no_code(member, smtp_sink):
     assert smtp_sink.receive_messages() == []
 
 
+@pytest.mark.parametrize("has_account", [True, False])
+def test_request_waits_for_the_rest_of_its_minimum_duration(member, monkeypatch, has_account):
+    durations = []
+    monkeypatch.setattr(one_time_codes, "MIN_CODE_REQUEST_SECONDS", 5)
+    monkeypatch.setattr(one_time_codes, "monotonic", iter([100, 102]).__next__)
+    monkeypatch.setattr(one_time_codes, "sleep", durations.append)
+
+    request_code(member.cpf if has_account else "unknown@example.com")
+
+    assert durations == [3]
+
+
 def test_malformed_identifier_returns_422(app):
     assert request_code("111.111.111-11").status_code == 422
 
