@@ -1,9 +1,8 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 
-import { MIN_TOUCH_SIZE, radius, spacing, useColors } from "../theme";
+import { MIN_TOUCH_SIZE, radius, spacing, useColors, useIsMotionReduced } from "../theme";
 import { Icon, type IconName } from "./Icon";
-import { scrollToOffset } from "./layout/scrollToOffset";
 import type { ChoiceProps } from "./options";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -43,14 +42,16 @@ export function ChipRow({ align, children }: { align?: "center"; children: React
 export function FilterChips<Value extends string>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const windowWidth = useWindowDimensions().width;
+  const isMotionReduced = useIsMotionReduced();
   const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
   const selectedLayout = value === null ? undefined : layouts[value];
 
   useEffect(() => {
     if (selectedLayout) {
-      void scrollToOffset(scrollView, { x: Math.max(0, selectedLayout.x + (selectedLayout.width - windowWidth) / 2) });
+      const x = Math.max(0, selectedLayout.x + (selectedLayout.width - windowWidth) / 2);
+      scrollView.current?.scrollTo({ x, animated: !isMotionReduced });
     }
-  }, [selectedLayout, windowWidth]);
+  }, [selectedLayout, windowWidth, isMotionReduced]);
 
   return (
     <ScrollView

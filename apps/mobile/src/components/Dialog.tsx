@@ -4,7 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radius, spacing, useColors } from "../theme";
+import { radius, spacing, useColors, useIsMotionReduced } from "../theme";
 import { LockContext } from "./LockableContent";
 import { Text } from "./Text";
 
@@ -19,6 +19,7 @@ export function Dialog({ title, isVisible, onDismiss, children }: DialogProps & 
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
   const { isLocked, isHidden } = use(LockContext);
 
   return (
@@ -26,7 +27,7 @@ export function Dialog({ title, isVisible, onDismiss, children }: DialogProps & 
       aria-label={title}
       visible={isVisible && !isLocked}
       onRequestClose={onDismiss}
-      animationType="fade"
+      animationType={isMotionReduced ? "none" : "fade"}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

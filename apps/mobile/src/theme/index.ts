@@ -9,3 +9,7 @@ export { type TextVariant, typography } from "./typography";
 export function useColors(): Colors {
   return useTheme().dark ? darkColors : lightColors;
 }
+
+export function useIsMotionReduced(): boolean {
+  return useTheme().animation.scale === 0;
+}

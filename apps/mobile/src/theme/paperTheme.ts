@@ -1,6 +1,6 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
-import { type Colors, darkColors, lightColors } from "./colors";
+import { darkColors, lightColors } from "./colors";
 import { typography } from "./typography";
 
 // Each Inter weight is its own font family; another fontWeight would make Android fall back to the system font.
@@ -16,10 +16,14 @@ const fonts = configureFonts({
   },
 });
 
-function buildPaperTheme(baseTheme: MD3Theme, colors: Colors, inverseColors: Colors): MD3Theme {
+export function buildPaperTheme({ isDark, isMotionReduced }: { isDark: boolean; isMotionReduced: boolean }): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  const [colors, inverseColors] = isDark ? [darkColors, lightColors] : [lightColors, darkColors];
+
   return {
     ...baseTheme,
     fonts,
+    animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
       primary: colors.primary,
       onPrimary: colors.onPrimary,
@@ -64,6 +68,3 @@ function buildPaperTheme(baseTheme: MD3Theme, colors: Colors, inverseColors: Col
     },
   };
 }
-
-export const lightPaperTheme = buildPaperTheme(MD3LightTheme, lightColors, darkColors);
-export const darkPaperTheme = buildPaperTheme(MD3DarkTheme, darkColors, lightColors);
