@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -25,15 +25,26 @@ export function ConfirmDialog({
   dismissLabel,
   action,
   isDestructive,
+  onDismiss,
   children,
   ...dialogProps
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  const [dismissedError, setDismissedError] = useState<unknown>(null);
+
+  /** A request in flight cannot be withdrawn, so the dialog stays open to show its outcome. */
+  function dismissDialog(): void {
+    if (!action.isRunning) {
+      setDismissedError(action.error);
+      onDismiss();
+    }
+  }
+
   return (
-    <Dialog {...dialogProps}>
+    <Dialog onDismiss={dismissDialog} {...dialogProps}>
       <Text color="textSecondary">{message}</Text>
       {children}
-      <ErrorNotice error={action.error} />
+      {action.error !== dismissedError && <ErrorNotice error={action.error} />}
       <View style={styles.actions}>
         <Button
           label={confirmLabel}
@@ -41,7 +52,12 @@ export function ConfirmDialog({
           isLoading={action.isRunning}
           onPress={action.run}
         />
-        <Button label={dismissLabel ?? t("common.cancel")} variant="text" onPress={dialogProps.onDismiss} />
+        <Button
+          label={dismissLabel ?? t("common.cancel")}
+          variant="text"
+          disabled={action.isRunning}
+          onPress={dismissDialog}
+        />
       </View>
     </Dialog>
   );
