@@ -42,7 +42,7 @@ test("devices", async ({ app, request, t }) => {
   await app.captureScreen("account-devices-revoke", app.getText(t("account.devices.revokeMessage")));
   await app.pressControl(t("common.cancel"));
   await app.setOffline(true);
-  await app.captureScreen("account-devices-offline", app.getText(t("account.devices.offline")));
+  await app.captureScreen("account-devices-offline", app.getText(t("account.devices.offlineReason")));
 });
 
 test("data deletion", async ({ app, t }) => {

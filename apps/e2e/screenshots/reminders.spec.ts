@@ -3,7 +3,7 @@ import { setNotificationPermission } from "../support/notifications";
 
 test("reminder prompt and settings", async ({ app, t }) => {
   await app.signIn("member");
-  await app.captureScreen("reminders-prompt", app.getControl(t("reminders.prompt.dismiss")));
+  await app.captureScreen("reminders-prompt", app.getControl(t("common.notNow")));
   await app.pressControl(t("reminders.prompt.allow"));
   await app.pressControl(t("account.tab"), "tab");
   await app.captureScreen("reminders-settings", app.getText(t("reminders.assembly.settingHint")));
@@ -13,5 +13,5 @@ test("blocked notifications", async ({ app, page, t }) => {
   await setNotificationPermission(page, "blocked");
   await app.signIn("member");
   await app.pressControl(t("account.tab"), "tab");
-  await app.captureScreen("reminders-blocked", app.getControl(t("reminders.banner.openSettings")));
+  await app.captureScreen("reminders-blocked", app.getControl(t("common.openPhoneSettings")));
 });

@@ -11,7 +11,7 @@ test("sale wizard", async ({ app, page, seller, t }) => {
   await app.captureScreen("wizard-1-reservation", app.getText(t("sales.reservation.title")));
 
   await seller.continueToStep(2);
-  await app.getField(t("sales.client.cpf")).fill("11111111111");
+  await app.getField(t("fields.cpf")).fill("11111111111");
   await app.pressControl(t("sales.wizard.continue"));
   await app.captureScreen("wizard-2-errors", app.getText(t("validation.cpf")));
   await seller.fillClient();

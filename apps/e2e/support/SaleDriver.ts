@@ -44,7 +44,7 @@ export class SaleDriver {
   async fillClient(): Promise<void> {
     const values = [
       ["sales.client.name", NEW_CLIENT.name],
-      ["sales.client.cpf", NEW_CLIENT.cpf],
+      ["fields.cpf", NEW_CLIENT.cpf],
       ["fields.email", NEW_CLIENT.email],
       ["fields.phone", "64988887777"],
       ["fields.cep", "75901020"],

@@ -35,6 +35,13 @@ test("names the weekday and the month", () => {
   expect(portuguese.formatDate("2027-01-11", "weekday")).toBe("segunda-feira, 11 de janeiro");
 });
 
+test("writes the first day of a month as an ordinal only in Portuguese", () => {
+  expect([portuguese.formatDate("2027-03-01", "long"), english.formatDate("2027-03-01", "long")]).toEqual([
+    "1º de março",
+    "1 March",
+  ]);
+});
+
 test.each([
   ["2027-01-08T11:12:00Z", "hoje às 08:12"],
   ["2027-01-08T02:59:00Z", "ontem às 23:59"],

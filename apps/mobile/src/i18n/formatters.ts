@@ -39,7 +39,7 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
     return t(`formats.dates.${style}`, {
       replace: {
         year,
-        day,
+        day: day === 1 ? t("formats.firstDayOfMonth") : day,
         dd: padNumber(day),
         mm: padNumber(month),
         month: monthName,

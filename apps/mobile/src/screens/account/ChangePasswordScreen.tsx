@@ -29,7 +29,7 @@ function PasswordForm({ onSaved }: { onSaved(): void }): ReactNode {
   return (
     <>
       <FormContent>
-        <OfflineNotice text={t("account.password.offline")} />
+        <OfflineNotice text={t("account.password.offlineReason")} />
         <Card>
           {hasPassword && (
             <FormPasswordField

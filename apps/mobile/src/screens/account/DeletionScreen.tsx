@@ -87,7 +87,7 @@ function DeletionAction({ onRequest }: { onRequest(): Promise<unknown> }): React
 
   return (
     <ActionBar>
-      <OfflineNotice text={t("account.deletion.offline")} />
+      <OfflineNotice text={t("account.deletion.offlineReason")} />
       <Button label={t("account.deletion.request")} variant="danger" disabled={!isOnline} onPress={dialog.open} />
       <ConfirmDialog
         title={t("account.deletion.confirmTitle")}

@@ -113,7 +113,7 @@ export function DevicesScreen(): ReactNode {
       <QueryContent query={query} skeleton={<Skeleton heights={[76, 76, 76]} />}>
         {(sessionList) => (
           <ScrollContent onRefresh={query.refetch}>
-            <StaleDataNotice query={query} offlineReason={t("account.devices.offline")} />
+            <StaleDataNotice query={query} offlineReason={t("account.devices.offlineReason")} />
             <DeviceList {...sessionList} />
           </ScrollContent>
         )}

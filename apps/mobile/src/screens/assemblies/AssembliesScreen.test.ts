@@ -31,7 +31,7 @@ async function openCalendar(device = createDevice()) {
 }
 
 describe("an entry", () => {
-  test("shows the place and the published result", async () => {
+  test("shows the location and the published result", async () => {
     await openCalendar();
 
     expect(screen.getByText("Av. Central, 900, Curitiba")).toBeOnTheScreen();
@@ -56,7 +56,7 @@ describe("an entry", () => {
     expect(device.links.openUrl).toHaveBeenCalledWith(onlineAssembly.onlineUrl);
   });
 
-  test("has no link for a place", async () => {
+  test("has no link for a physical location", async () => {
     await openCalendar(createDevice([{ ...onlineAssembly, location: "D'Ávila & <Filhos>", onlineUrl: null }]));
 
     expect(screen.getByText("D'Ávila & <Filhos>")).toBeOnTheScreen();
@@ -129,14 +129,14 @@ describe("the calendar", () => {
   test("opens at the assembly of the statement's card", async () => {
     await renderApp(createDevice([marchAssembly]));
 
-    await pressControl(/Assembleia em 1 de março/);
+    await pressControl(/Assembleia em 1º de março/);
 
     expect(await screen.findByText("Março de 2027")).toBeOnTheScreen();
   });
 
   test("changes month after opening at an assembly", async () => {
     await renderApp(createDevice([marchAssembly]));
-    await pressControl(/Assembleia em 1 de março/);
+    await pressControl(/Assembleia em 1º de março/);
 
     await pressControl("Próximo mês");
 

@@ -27,7 +27,7 @@ export function LockOfferScreen(): ReactNode {
     <AuthLayout>
       <EmptyState icon="fingerprint" title={t("lock.offer.title")} message={t("lock.offer.message")} />
       <Button label={t("lock.offer.accept")} isLoading={toggle.isRunning} onPress={toggle.run} />
-      <Button label={t("auth.skip")} variant="text" disabled={toggle.isRunning} onPress={decline.run} />
+      <Button label={t("common.notNow")} variant="text" disabled={toggle.isRunning} onPress={decline.run} />
     </AuthLayout>
   );
 }

@@ -58,7 +58,7 @@ export function NewPasswordScreen(): ReactNode {
         onPress={submission.run}
         style={styles.submit}
       />
-      <Button label={t("auth.skip")} variant="text" size="small" onPress={() => dispatch(passwordStepFinished())} />
+      <Button label={t("common.notNow")} variant="text" size="small" onPress={() => dispatch(passwordStepFinished())} />
     </AuthLayout>
   );
 }

@@ -265,7 +265,7 @@ describe("a blocked quota", () => {
 
     await openOffer({ ...offer, bids: [{ ...submittedBid, status: "winner" }] }, { status: "contemplated" });
 
-    expect(screen.getByText(/Seu lance venceu/)).toBeOnTheScreen();
+    expect(screen.getByText(/Seu lance foi contemplado/)).toBeOnTheScreen();
   });
 });
 
@@ -285,6 +285,6 @@ describe("after a cold start with no connection", () => {
     await openOfferAfterOfflineStart(offer);
 
     expect(screen.getByRole("button", { name })).toBeDisabled();
-    expect(screen.getByText(/Ofertar ou cancelar um lance precisa de internet/)).toBeOnTheScreen();
+    expect(screen.getByText(/Conecte-se para ofertar ou cancelar um lance/)).toBeOnTheScreen();
   });
 });

@@ -16,7 +16,7 @@ const FIELDS = [
   { name: "email", labelKey: "fields.email", icon: "email-outline" },
   { name: "phone", labelKey: "fields.phone", icon: "phone-outline" },
   { name: "maritalStatus", labelKey: "fields.maritalStatus", icon: "account-heart-outline" },
-  { name: "address", labelKey: "details.address", icon: "map-marker-outline" },
+  { name: "address", labelKey: "fields.address", icon: "map-marker-outline" },
 ] as const;
 
 function formatDetails(details: EditableDetails, t: TFunction): Record<keyof EditableDetails, string> {

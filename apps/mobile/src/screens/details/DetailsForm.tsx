@@ -35,7 +35,7 @@ function IdentityCard({ details }: { details: MemberDetails }): ReactNode {
   return (
     <Card>
       <DetailRow label={t("details.name")} value={details.name} />
-      <DetailRow label="CPF" value={formatCpf(details.cpf)} />
+      <DetailRow label={t("fields.cpf")} value={formatCpf(details.cpf)} />
       <StatusLabel icon="lock-outline" tone="neutral" label={t("details.readOnly")} />
     </Card>
   );
@@ -104,7 +104,7 @@ export function DetailsForm({ details, initialDetails, notice }: DetailsFormProp
           <ContactFields allowsAutofill />
           <EmailChangePassword registeredEmail={details.email} />
         </Card>
-        <SectionHeader title={t("details.address")} />
+        <SectionHeader title={t("fields.address")} />
         <Card>
           <AddressFields allowsAutofill />
         </Card>

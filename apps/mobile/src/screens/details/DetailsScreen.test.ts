@@ -177,7 +177,7 @@ describe("the form", () => {
 
     await fillField("Cidade", "Santos");
 
-    expect(screen.getByText(/Alterar seus dados precisa de internet/)).toBeOnTheScreen();
+    expect(screen.getByText(/Conecte-se para alterar seus dados/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Enviar para análise" })).toBeDisabled();
   });
 });

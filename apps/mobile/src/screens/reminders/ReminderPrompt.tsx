@@ -37,7 +37,7 @@ export function ReminderPrompt(): ReactNode {
       <ButtonRow>
         <Button label={t("reminders.prompt.allow")} variant="tonal" size="small" onPress={permissionRequest.run} />
         <Button
-          label={t("reminders.prompt.dismiss")}
+          label={t("common.notNow")}
           variant="text"
           size="small"
           onPress={() => dispatch(settingsChanged({ isReminderPromptAnswered: true }))}

@@ -31,7 +31,7 @@ function PermissionBanner(): ReactNode {
       text={t("reminders.banner.message")}
       action={
         permission === "blocked"
-          ? { label: t("reminders.banner.openSettings"), onPress: openSettings.run }
+          ? { label: t("common.openPhoneSettings"), onPress: openSettings.run }
           : { label: t("reminders.banner.request"), onPress: permissionRequest.run }
       }
     />

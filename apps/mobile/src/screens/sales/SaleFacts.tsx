@@ -14,14 +14,14 @@ export function ClientFacts({ client }: { client: SaleClient }): ReactNode {
   const { t } = useTranslation();
   const facts = [
     { label: t("sales.client.name"), value: client.name },
-    { label: t("sales.client.cpf"), value: formatCpf(client.cpf) },
+    { label: t("fields.cpf"), value: formatCpf(client.cpf) },
     { label: t("fields.email"), value: client.email },
     { label: t("fields.phone"), value: formatPhone(client.phone) },
     {
       label: t("fields.maritalStatus"),
       value: client.maritalStatus && t(`fields.maritalStatuses.${client.maritalStatus}`),
     },
-    { label: t("sales.client.address"), value: formatAddress(client.address) },
+    { label: t("fields.address"), value: formatAddress(client.address) },
   ];
   return facts.map(({ label, value }) => <DetailRow key={label} label={label} value={value || "–"} />);
 }

@@ -21,11 +21,11 @@ export const account: Translations["account"] = {
   password: {
     change: "Change password",
     create: "Create a password",
-    createHint: "You now sign in only by e-mailed code",
+    createHint: "For now, you can sign in only with a code",
     current: "Current password",
     currentHint: "Forgot it? Sign out and tap “forgot password”.",
     savedMessage: "Use the new password the next time you sign in. Your other devices were signed out.",
-    offline: "Saving the password needs a connection.",
+    offlineReason: "Reconnect to save the password.",
   },
   devices: {
     title: "Signed-in devices",
@@ -41,8 +41,8 @@ export const account: Translations["account"] = {
     revoked: "Device signed out",
     emptyTitle: "No other devices",
     emptyMessage: "If you sign in on another phone, it appears here and you can sign it out.",
-    unknownDeviceHint: "Do not recognize a device? Sign it out and change your password.",
-    offline: "Signing a device out needs a connection.",
+    unknownDeviceHint: "Don't recognize a device? Sign it out and change your password.",
+    offlineReason: "Reconnect to sign a device out.",
   },
   deletion: {
     action: "Request data deletion",
@@ -59,7 +59,7 @@ export const account: Translations["account"] = {
       address: { title: "Postal address", detail: "While you have an outstanding balance" },
     },
     request: "Request deletion",
-    offline: "The request needs a connection.",
+    offlineReason: "Reconnect to send the request.",
     confirmTitle: "Request the deletion of your data?",
     confirmMessage:
       "Once the request is completed, you lose access to the app. Contracts, debts and records required by law remain.",

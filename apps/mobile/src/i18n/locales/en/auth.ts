@@ -8,7 +8,6 @@ export const auth: Translations["auth"] = {
   signInByCode: "Get a code by e-mail",
   firstAccess: "First access or forgot password",
   privacyAndHelp: "Privacy policy · Help",
-  skip: "Not now",
   codeRequest: {
     signIn: {
       title: "Sign in with a code",
@@ -24,8 +23,9 @@ export const auth: Translations["auth"] = {
   },
   code: {
     title: "Check your e-mail",
-    sentToCpf: "If CPF {{identifier}} is registered, the code goes to that account's e-mail. It lasts 10 minutes.",
-    sentToEmail: "If {{identifier}} is registered, the code goes to that address. It lasts 10 minutes.",
+    sentToCpf:
+      "If CPF {{identifier}} is registered, the code goes to that account's e-mail. It is valid for 10 minutes.",
+    sentToEmail: "If {{identifier}} is registered, the code goes to that address. It is valid for 10 minutes.",
     label: "6-digit code",
     confirm: "Confirm code",
     remainingAttempts_one: "{{count}} attempt left.",
@@ -38,7 +38,7 @@ export const auth: Translations["auth"] = {
     resendIn: "New code in {{seconds}} s",
     resent: "We sent another code. Only the latest one works.",
     notReceived: "No e-mail?",
-    deliveryHelp: "Check your spam. If your address has changed, the administrator can update it.",
+    deliveryHelp: "Check your spam folder. If your address has changed, the administrator can update it.",
   },
   newPassword: {
     firstTitle: "Create your password",
@@ -49,7 +49,7 @@ export const auth: Translations["auth"] = {
     confirmation: "Repeat new password",
     save: "Save password",
     saved: "Password saved",
-    expired: "The time to create a password with that code is over.",
+    expired: "The time to create a password with that code has run out.",
     restart: "Get a new code",
   },
   startupError: {

@@ -4,7 +4,7 @@ export const bids: Translations["bids"] = {
   title: "Bid offer",
   submittedTitle: "Your bid",
   historyTitle: "Bids",
-  offlineReason: "Placing or cancelling a bid needs a connection.",
+  offlineReason: "Reconnect to place or cancel a bid.",
   status: {
     submitted: "Submitted",
     cancelled: "Cancelled",
@@ -53,7 +53,7 @@ export const bids: Translations["bids"] = {
   receipt: {
     title: "Bid receipt",
     serverTime: "Recorded by the administrator, in Brasília time.",
-    awaitingPayment: "Your bid won. The administrator explains how to pay it, and it settles the last installments.",
+    awaitingPayment: "Your bid won. The administrator will explain how to pay it. It settles your last installments.",
     cutoffPassed: "The cutoff for cancelling has passed. Your bid competes in this assembly.",
   },
   cancellation: {

@@ -4,6 +4,8 @@ export const common: Translations["common"] = {
   back: "Back",
   close: "Close",
   cancel: "Cancel",
+  notNow: "Not now",
+  openPhoneSettings: "Open phone settings",
   retry: "Try again",
   loading: "Loading",
   search: "Search",

@@ -1,6 +1,7 @@
 import type { Translations } from "../pt-BR";
 
 export const fields: Translations["fields"] = {
+  cpf: "CPF",
   email: "E-mail",
   phone: "Phone",
   maritalStatus: "Marital status",
@@ -11,6 +12,7 @@ export const fields: Translations["fields"] = {
     divorced: "Divorced",
     widowed: "Widowed",
   },
+  address: "Address",
   cep: "CEP",
   street: "Street",
   number: "Number",

@@ -3,6 +3,7 @@ import type { Translations } from "../pt-BR";
 export const formats: Translations["formats"] = {
   monthNames: "January,February,March,April,May,June,July,August,September,October,November,December",
   weekdayNames: "Monday,Tuesday,Wednesday,Thursday,Friday,Saturday,Sunday",
+  firstDayOfMonth: "1",
   dates: {
     numeric: "{{day}} {{shortMonth}} {{year}}",
     dayMonth: "{{day}} {{shortMonth}}",

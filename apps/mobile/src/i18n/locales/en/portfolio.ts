@@ -18,7 +18,7 @@ export const portfolio: Translations["portfolio"] = {
   clientStatement: "Client's statement",
   soldQuotas: "Quotas that you sold",
   call: "Call {{name}}",
-  offlineReason: "Sending slips needs a connection.",
+  offlineReason: "Reconnect to send slips.",
   sendSlip: {
     action: "Send slip",
     title: "Send the slip?",

@@ -3,14 +3,14 @@ import type { Translations } from "../pt-BR";
 export const preferences: Translations["preferences"] = {
   title: "Payment preferences",
   hint: "Digital slips and direct debit",
-  offlineReason: "Changing preferences needs a connection.",
+  offlineReason: "Reconnect to change your preferences.",
   empty: {
     title: "No quota to pay",
     message: "When you have installments to pay, you can turn on digital slips and direct debit here.",
   },
   digitalSlip: {
     title: "Digital slip",
-    hint: "The slip by e-mail 3 days before it is due",
+    hint: "Each slip by e-mail, 3 days before it is due",
     hintWithDebit: "A reminder by e-mail 3 days before the debit",
     email: "Send to e-mail",
     message: "We send each installment's slip and the assembly reminders to this address.",
@@ -33,7 +33,7 @@ export const preferences: Translations["preferences"] = {
       none: "Pay on time, with no slip",
       requested: "Waiting for the bank",
       active: "Debited on each due date",
-      refused: "The bank refused",
+      refused: "The bank refused the request",
     },
     messages: {
       none: "Enter an account in your name. Each installment is taken from it on its due date.",

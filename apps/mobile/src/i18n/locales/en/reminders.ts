@@ -19,13 +19,11 @@ export const reminders: Translations["reminders"] = {
     title: "Never miss a deadline",
     message: "We remind you 3 days before each due date and 2 days before each bid cutoff.",
     allow: "Turn on reminders",
-    dismiss: "Not now",
     enabled: "Reminders turned on",
   },
   banner: {
     title: "Notifications are off.",
     message: "Without this permission, reminders do not appear on this phone.",
     request: "Allow notifications",
-    openSettings: "Open phone settings",
   },
 };

@@ -23,7 +23,7 @@ export const sales: Translations["sales"] = {
     unreadable_one: "One sale kept on this phone could not be read.",
     unreadable_other: "{{count}} sales kept on this phone could not be read.",
     unreadableHint: "Nothing was erased. Update the app and open it again.",
-    discardUnreadable: "Discard what is unreadable",
+    discardUnreadable: "Discard unreadable sales",
   },
   list: {
     filters: {
@@ -63,9 +63,9 @@ export const sales: Translations["sales"] = {
   wizard: {
     saved: "Draft saved",
     notSaved: "Not saved",
-    saveFailed: "The draft could not be saved. Free some space on the phone and try again.",
+    saveFailed: "The draft could not be saved. Free up some space on the phone and try again.",
     stepCount: "Step {{step}} of {{total}}",
-    offline: "You can go on: the sale is sent when the signal returns.",
+    offline: "You can continue: the sale will be sent when the signal returns.",
     continue: "Continue",
   },
   reservation: {
@@ -81,8 +81,6 @@ export const sales: Translations["sales"] = {
     title: "Who is the client?",
     heading: "Client",
     name: "Full name",
-    cpf: "CPF",
-    address: "Address",
   },
   documents: {
     title: "{{name}}'s documents",
@@ -120,7 +118,6 @@ export const sales: Translations["sales"] = {
       unsupportedType: "The file must be a JPEG, PNG or PDF.",
       unexpected: "The document could not be attached. Check the phone's free space and try again.",
     },
-    openSettings: "Open phone settings",
     pdfTitle: "PDF document",
     pdfMessage: "It opens in the phone's PDF viewer.",
     openPdf: "Open PDF",
@@ -170,7 +167,7 @@ export const sales: Translations["sales"] = {
     approved: "Proposal approved",
     rejected: "Proposal rejected",
     inReview: "The decision appears here as soon as it is made",
-    offline: "Kept on this phone. It is sent when the signal returns.",
+    offline: "Kept on this phone. It will be sent when the signal returns.",
     queued: "In the queue",
     sending: "Keep the app open until it finishes",
     awaitingRetry: "Sending did not finish. The sale is kept, and we will try again.",
@@ -184,7 +181,7 @@ export const sales: Translations["sales"] = {
     },
     resend: "Resend e-mail",
     resent: "E-mail on its way to {{recipient}}",
-    offlineReason: "Resending the e-mail needs a connection.",
+    offlineReason: "Reconnect to resend the e-mail.",
   },
   discard: {
     action: "Discard draft",

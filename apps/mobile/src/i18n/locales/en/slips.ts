@@ -21,7 +21,7 @@ export const slips: Translations["slips"] = {
   installment: "Installment {{seq}}",
   installments_one: "Installment",
   installments_other: "Installments",
-  offlineReason: "Generating a slip needs a connection.",
+  offlineReason: "Reconnect to generate a slip.",
   generate: {
     title: "Generate slip",
     totalLabel: "{{label}} · Group {{group}}, quota {{number}}",

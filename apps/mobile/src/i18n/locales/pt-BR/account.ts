@@ -19,11 +19,11 @@ export const account = {
   password: {
     change: "Alterar senha",
     create: "Criar senha",
-    createHint: "Hoje você só entra com código por e-mail",
+    createHint: "Por enquanto, você só entra com código por e-mail",
     current: "Senha atual",
     currentHint: "Esqueceu? Saia da conta e toque em “esqueci a senha”.",
     savedMessage: "Use a nova senha na próxima vez que entrar. Os outros aparelhos foram desconectados.",
-    offline: "Salvar a senha precisa de internet.",
+    offlineReason: "Conecte-se para salvar a senha.",
   },
   devices: {
     title: "Aparelhos conectados",
@@ -40,7 +40,7 @@ export const account = {
     emptyTitle: "Nenhum outro aparelho",
     emptyMessage: "Se você entrar em outro celular, ele aparece aqui e pode ser desconectado.",
     unknownDeviceHint: "Não reconhece um aparelho? Desconecte-o e troque a sua senha.",
-    offline: "Desconectar um aparelho precisa de internet.",
+    offlineReason: "Só é possível desconectar um aparelho com internet.",
   },
   deletion: {
     action: "Solicitar exclusão de dados",
@@ -57,7 +57,7 @@ export const account = {
       address: { title: "Endereço", detail: "Enquanto houver saldo devedor" },
     },
     request: "Solicitar exclusão",
-    offline: "O pedido precisa de internet.",
+    offlineReason: "Conecte-se para fazer o pedido.",
     confirmTitle: "Solicitar a exclusão dos seus dados?",
     confirmMessage:
       "Quando o pedido for concluído, você perde o acesso ao aplicativo. Contratos, dívidas e registros exigidos por lei são mantidos.",

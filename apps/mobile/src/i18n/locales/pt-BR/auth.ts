@@ -6,7 +6,6 @@ export const auth = {
   signInByCode: "Receber código por e-mail",
   firstAccess: "Primeiro acesso ou esqueci a senha",
   privacyAndHelp: "Política de privacidade · Ajuda",
-  skip: "Agora não",
   codeRequest: {
     signIn: {
       title: "Entrar com código",

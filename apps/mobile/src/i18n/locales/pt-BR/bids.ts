@@ -2,7 +2,7 @@ export const bids = {
   title: "Ofertar lance",
   submittedTitle: "Seu lance",
   historyTitle: "Lances",
-  offlineReason: "Ofertar ou cancelar um lance precisa de internet.",
+  offlineReason: "Conecte-se para ofertar ou cancelar um lance.",
   status: {
     submitted: "Ofertado",
     cancelled: "Cancelado",
@@ -43,7 +43,7 @@ export const bids = {
   },
   confirmation: {
     title: "Confirmar o lance?",
-    message: "Você só paga se o lance vencer, e pode cancelá-lo até {{date}} (horário de Brasília).",
+    message: "Você só paga se o lance for contemplado e pode cancelá-lo até {{date}} (horário de Brasília).",
     submit: "Ofertar lance de {{percent}}",
     edit: "Alterar",
     success: "Lance ofertado",
@@ -51,7 +51,8 @@ export const bids = {
   receipt: {
     title: "Comprovante do lance",
     serverTime: "Registrado pela administradora, no horário de Brasília.",
-    awaitingPayment: "Seu lance venceu. A administradora informa como pagá-lo, e o valor abate as últimas parcelas.",
+    awaitingPayment:
+      "Seu lance foi contemplado. A administradora informa como pagá-lo, e o valor abate as últimas parcelas.",
     cutoffPassed: "O limite para cancelar já passou. Seu lance concorre nesta assembleia.",
   },
   cancellation: {
@@ -74,7 +75,7 @@ export const bids = {
       bid_assembly_not_scheduled: "Nenhuma assembleia agendada",
       bid_cutoff_passed: "Lances encerrados",
       bid_maximum_too_low: "Sua cota está quase quitada",
-      bid_quota_not_active: "Esta cota não oferta mais lances",
+      bid_quota_not_active: "Esta cota não aceita mais lances",
       bid_quota_overdue: "Há parcelas em atraso",
     },
     payOverdue: "Pagar parcelas",

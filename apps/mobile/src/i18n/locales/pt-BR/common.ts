@@ -2,6 +2,8 @@ export const common = {
   back: "Voltar",
   close: "Fechar",
   cancel: "Cancelar",
+  notNow: "Agora não",
+  openPhoneSettings: "Abrir ajustes do aparelho",
   retry: "Tentar novamente",
   loading: "Carregando",
   search: "Buscar",

@@ -39,7 +39,7 @@ export const errors: Record<ApiErrorCode, string> = {
   invalid_session: "Sua sessão terminou. Entre de novo para continuar.",
   method_not_allowed: "Esta versão do aplicativo não faz mais isso. Atualize-o e tente de novo.",
   network_error: "Não conseguimos falar com o servidor. Confira sua internet e tente de novo.",
-  not_enough_quotas: "O grupo não tem mais tantas cotas livres. Nada foi reservado.",
+  not_enough_quotas: "O grupo não tem mais essa quantidade de cotas livres. Nada foi reservado.",
   not_found: "Não encontramos o que você procura.",
   nothing_to_pay: "Esta cota não tem parcelas para este tipo de boleto.",
   payload_too_large: "O envio é grande demais.",

@@ -1,4 +1,5 @@
 export const fields = {
+  cpf: "CPF",
   email: "E-mail",
   phone: "Telefone",
   maritalStatus: "Estado civil",
@@ -9,6 +10,7 @@ export const fields = {
     divorced: "Divorciado(a)",
     widowed: "Viúvo(a)",
   },
+  address: "Endereço",
   cep: "CEP",
   street: "Rua ou avenida",
   number: "Número",

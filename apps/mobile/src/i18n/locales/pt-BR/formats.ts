@@ -1,6 +1,7 @@
 export const formats = {
   monthNames: "janeiro,fevereiro,março,abril,maio,junho,julho,agosto,setembro,outubro,novembro,dezembro",
   weekdayNames: "segunda-feira,terça-feira,quarta-feira,quinta-feira,sexta-feira,sábado,domingo",
+  firstDayOfMonth: "1º",
   dates: {
     numeric: "{{dd}}/{{mm}}/{{year}}",
     dayMonth: "{{dd}}/{{mm}}",

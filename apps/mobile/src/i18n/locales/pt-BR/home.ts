@@ -5,6 +5,6 @@ export const home = {
   clients: "Clientes",
   viewAllReservations: "Ver as {{total}} reservas",
   noReservationsHint: "Reserve enquanto há sinal para vender mesmo sem internet.",
-  refusedSale: "A venda de {{name}} voltou para rascunho.",
+  refusedSale: "A venda para {{name}} voltou a ser rascunho.",
   viewSale: "Ver a venda",
 };

@@ -16,7 +16,7 @@ export const portfolio = {
   clientStatement: "Extrato do cliente",
   soldQuotas: "Cotas que você vendeu",
   call: "Ligar para {{name}}",
-  offlineReason: "Enviar boletos precisa de internet.",
+  offlineReason: "Conecte-se para enviar boletos.",
   sendSlip: {
     action: "Enviar boleto",
     title: "Enviar o boleto?",

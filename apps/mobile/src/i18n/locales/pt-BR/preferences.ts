@@ -1,7 +1,7 @@
 export const preferences = {
   title: "Preferências de pagamento",
   hint: "Boleto digital e débito automático",
-  offlineReason: "Alterar as preferências precisa de internet.",
+  offlineReason: "Conecte-se para alterar as preferências.",
   empty: {
     title: "Nenhuma cota a pagar",
     message: "Quando você tiver parcelas a pagar, poderá ativar aqui o boleto digital e o débito automático.",
@@ -51,7 +51,7 @@ export const preferences = {
     request: "Solicitar débito automático",
     requestAgain: "Solicitar de novo",
     requested: "Débito automático solicitado",
-    slipsAvailable: "Você ainda pode gerar boletos quando quiser, como para antecipar ou quitar.",
+    slipsAvailable: "Você ainda pode gerar boletos quando quiser, inclusive para antecipar ou quitar.",
     cancel: "Cancelar débito automático",
     cancelTitle: "Cancelar o débito automático?",
     cancelMessage: "As próximas parcelas desta cota deverão ser pagas por boleto.",

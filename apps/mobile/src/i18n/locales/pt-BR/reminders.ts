@@ -17,13 +17,11 @@ export const reminders = {
     title: "Não perca nenhum prazo",
     message: "Avisamos 3 dias antes de cada vencimento e 2 dias antes do limite para lance.",
     allow: "Ativar lembretes",
-    dismiss: "Agora não",
     enabled: "Lembretes ativados",
   },
   banner: {
     title: "Notificações desativadas.",
     message: "Sem essa permissão, os lembretes não aparecem neste aparelho.",
     request: "Permitir notificações",
-    openSettings: "Abrir ajustes do aparelho",
   },
 };

@@ -4,7 +4,7 @@ export const reservations = {
   quotaNumbers_one: "Cota {{numbers}}",
   quotaNumbers_other: "Cotas {{numbers}}",
   totalCredit: "Crédito total",
-  offlineReason: "Reservar e liberar cotas precisa de internet.",
+  offlineReason: "Conecte-se para reservar ou liberar cotas.",
   status: {
     converted: "Convertida em venda",
     expired: "Expirada",

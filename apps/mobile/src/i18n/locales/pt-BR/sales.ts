@@ -79,8 +79,6 @@ export const sales = {
     title: "Quem é o cliente?",
     heading: "Cliente",
     name: "Nome completo",
-    cpf: "CPF",
-    address: "Endereço",
   },
   documents: {
     title: "Documentos de {{name}}",
@@ -118,7 +116,6 @@ export const sales = {
       unsupportedType: "O arquivo precisa ser JPEG, PNG ou PDF.",
       unexpected: "Não foi possível anexar o documento. Confira o espaço livre no aparelho e tente de novo.",
     },
-    openSettings: "Abrir ajustes",
     pdfTitle: "Documento em PDF",
     pdfMessage: "Ele abre no leitor de PDF do aparelho.",
     openPdf: "Abrir PDF",
@@ -182,7 +179,7 @@ export const sales = {
     },
     resend: "Reenviar e-mail",
     resent: "E-mail a caminho de {{recipient}}",
-    offlineReason: "Reenviar o e-mail precisa de internet.",
+    offlineReason: "Conecte-se para reenviar o e-mail.",
   },
   discard: {
     action: "Descartar rascunho",

@@ -19,7 +19,7 @@ export const slips = {
   installment: "Parcela {{seq}}",
   installments_one: "Parcela",
   installments_other: "Parcelas",
-  offlineReason: "Gerar boleto precisa de internet.",
+  offlineReason: "Conecte-se para gerar boletos.",
   generate: {
     title: "Gerar boleto",
     totalLabel: "{{label}} · Grupo {{group}}, cota {{number}}",
@@ -104,13 +104,13 @@ export const slips = {
     offlineReason: "Você pode copiar o código; o PDF precisa de internet.",
     viewQuota: "Ver cota",
     paid: "O banco confirmou este pagamento.",
-    expired: "Este boleto venceu. Se você já pagou, aguarde a confirmação do banco; se não, gere outro na cota.",
+    expired: "Este boleto venceu. Se você já pagou, aguarde a confirmação do banco; se não, abra a cota e gere outro.",
     cancelReasons: {
       replaced: "Este boleto foi substituído por um mais recente. Não o pague.",
       installments_changed: "Parcelas deste boleto foram pagas de outra forma. Não o pague.",
       contract_ended: "A cota deste boleto foi cancelada. Não o pague.",
       bank_rejected:
-        "O banco recusou o registro deste boleto ({{reason}}). Confira seus dados ou fale com a administradora, e gere outro.",
+        "O banco recusou o registro deste boleto ({{reason}}). Confira seus dados ou fale com a administradora e gere outro.",
       underpaid:
         "O banco encerrou este boleto após um pagamento abaixo do valor. Fale com a administradora antes de pagar de novo.",
     },

@@ -47,7 +47,7 @@ const ClientForm = memo(function ClientForm({ sale, writer }: StepProps): ReactN
           <FormTextField
             control={control}
             name="cpf"
-            label={t("sales.client.cpf")}
+            label={t("fields.cpf")}
             format={formatCpf}
             keyboardType="number-pad"
             autoComplete="off"
@@ -55,7 +55,7 @@ const ClientForm = memo(function ClientForm({ sale, writer }: StepProps): ReactN
           />
           <ContactFields allowsAutofill={false} />
         </Card>
-        <SectionHeader title={t("sales.client.address")} />
+        <SectionHeader title={t("fields.address")} />
         <Card>
           <AddressFields allowsAutofill={false} />
         </Card>

@@ -56,7 +56,7 @@ test("a denied camera leads to the phone's settings", async () => {
   device.documentPicker.pickDocument.mockResolvedValue({ status: "cameraDenied" });
 
   await pressControl("Fotografar");
-  await pressControl("Abrir ajustes");
+  await pressControl("Abrir ajustes do aparelho");
 
   expect(device.documentPicker.openCameraSettings).toHaveBeenCalled();
 });

@@ -33,7 +33,7 @@ export function SourceDialog({ title, capture }: { title: string; capture: Docum
           tone={isCameraDenied ? "warning" : "error"}
           icon={isCameraDenied ? "camera-off-outline" : "alert-circle-outline"}
           text={t(`sales.documents.failures.${failure}`)}
-          action={isCameraDenied ? { label: t("sales.documents.openSettings"), onPress: openSettings.run } : undefined}
+          action={isCameraDenied ? { label: t("common.openPhoneSettings"), onPress: openSettings.run } : undefined}
         />
       )}
       <View>
