@@ -20,6 +20,9 @@ test("portfolio", async ({ app, t }) => {
 
   await app.setOffline(true);
   await app.captureScreen("portfolio-offline", app.getText(t("common.offlineTitle")));
+  await app.pressControl(/Otávio Teixeira/);
+  await app.captureScreen("portfolio-client-offline", app.getText(t("errors.network_error")));
+  await app.pressControl(t("common.back"));
   await app.setOffline(false);
   await app.getField(t("portfolio.searchPlaceholder")).fill("Zuleide");
   await app.captureScreen("portfolio-no-results", app.getText(t("portfolio.noResults.title")));
@@ -30,4 +33,14 @@ test("loading portfolio", async ({ app, page, t }) => {
   await app.signIn("seller");
   await app.pressControl(t("portfolio.tab"), "tab");
   await app.captureScreen("portfolio-loading", page.getByRole("progressbar"));
+});
+
+test("seller without clients", async ({ app, t }) => {
+  await app.signIn("bothProfiles");
+  await app.chooseProfile("seller");
+  await app.pressControl(t("portfolio.tab"), "tab");
+  await app.captureScreen("portfolio-empty", app.getText(t("portfolio.empty.all.title")));
+
+  await app.pressControl(new RegExp(t("portfolio.filters.overdue")), "radio");
+  await app.captureScreen("portfolio-empty-filter", app.getText(t("portfolio.empty.overdue.title")));
 });

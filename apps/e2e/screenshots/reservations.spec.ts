@@ -31,6 +31,9 @@ test("new reservation", async ({ app, seller, t }) => {
   await app.pressControl(t("reservations.new.creditFilter.low"), "radio");
   await app.pressControl(/1042 · /, "radio");
   await app.captureScreen("new-reservation-quantity", app.getText(t("reservations.new.quantity")));
+  await app.setOffline(true);
+  await app.captureScreen("new-reservation-offline", app.getText(t("reservations.offlineReason")));
+  await app.setOffline(false);
 
   await app.pressControl(t("reservations.new.modes.specific"), "tab");
   for (const number of [2, 3, 5]) {

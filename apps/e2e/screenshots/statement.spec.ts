@@ -71,6 +71,10 @@ test("offline statement", async ({ app, t }) => {
   await app.captureScreen("quota-offline", app.getText(t("statement.offlineReason")));
   await app.pressControl(t("common.back"));
   await app.captureScreen("statement-offline", app.getText(t("slips.offlineReason")));
+
+  await app.failRequests("/quotas");
+  await app.setOffline(false);
+  await app.captureScreen("statement-refresh-failed", app.getText(t("common.refreshFailed")));
 });
 
 test("loading, timeout, error and crash", async ({ app, page, t }) => {

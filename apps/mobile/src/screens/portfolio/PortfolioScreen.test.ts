@@ -2,6 +2,7 @@ import { fillField, flushTimers, pressControl, renderApp } from "@cotalume/fakes
 import { FakeDevice } from "@cotalume/fakes/device";
 import { buildClientPage, overdueClient } from "@cotalume/fakes/fixtures/portfolio";
 import { seller } from "@cotalume/fakes/fixtures/users";
+import { createSellerDevice } from "@cotalume/fakes/sales";
 import { screen } from "@testing-library/react-native";
 
 async function openPortfolio(device = new FakeDevice(seller)) {
@@ -46,6 +47,28 @@ test("names a search that has no results", async () => {
   await fillField("Nome, CPF ou cota", "D'Ávila & <Filhos>");
 
   expect(await screen.findByText(/Nada corresponde a “D'Ávila & <Filhos>”/)).toBeOnTheScreen();
+});
+
+test("an empty portfolio leads to a new sale", async () => {
+  const device = createSellerDevice();
+  device.api.setResponse("listClients", buildClientPage([]));
+  await renderApp(device);
+  await pressControl("Carteira", "tab");
+  await screen.findByText("Sua carteira está vazia");
+
+  await pressControl("Nova venda");
+
+  expect(await screen.findByText("Etapa 1 de 5")).toBeOnTheScreen();
+});
+
+test("a filter without clients leads back to all clients", async () => {
+  const device = await openPortfolio();
+  device.api.setResponse("listClients", buildClientPage([]));
+  await pressControl(/^Contemplados/, "radio");
+
+  await pressControl("Ver todos os clientes");
+
+  expect(screen.getByRole("radio", { name: /^Todos/ })).toBeChecked();
 });
 
 test("a client's quota is read-only", async () => {

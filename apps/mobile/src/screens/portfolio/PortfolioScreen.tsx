@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,16 +30,23 @@ interface NoClientsProps {
   search: string;
   filter: ClientFilter;
   onClearSearch(): void;
+  onClearFilter(): void;
 }
 
-function NoClients({ search, filter, onClearSearch }: NoClientsProps): ReactNode {
+function NoClients({ search, filter, onClearSearch, onClearFilter }: NoClientsProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (search === "") {
     return (
       <EmptyState
         icon="account-group-outline"
         title={t(`portfolio.empty.${filter}.title`)}
         message={t(`portfolio.empty.${filter}.message`)}
+        action={
+          filter === "all"
+            ? { label: t("sales.newSale"), onPress: () => navigation.navigate("SaleWizard") }
+            : { label: t("portfolio.viewAll"), onPress: onClearFilter }
+        }
       />
     );
   }
@@ -84,7 +92,14 @@ export function PortfolioScreen(): ReactNode {
       <PagedList
         query={query}
         renderRow={(client) => <ClientRow client={client} />}
-        emptyContent={<NoClients search={search} filter={filter} onClearSearch={() => setSearchText("")} />}
+        emptyContent={
+          <NoClients
+            search={search}
+            filter={filter}
+            onClearSearch={() => setSearchText("")}
+            onClearFilter={() => setFilter("all")}
+          />
+        }
       />
       <OptionDialog
         title={t("portfolio.sortBy")}

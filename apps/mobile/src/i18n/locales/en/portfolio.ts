@@ -8,6 +8,7 @@ export const portfolio: Translations["portfolio"] = {
     overdue: "Overdue",
     contemplated: "Awarded",
   },
+  viewAll: "View all clients",
   sortBy: "Sort by",
   sorts: {
     overdue: "Overdue first",

@@ -6,6 +6,7 @@ export const portfolio = {
     overdue: "Em atraso",
     contemplated: "Contemplados",
   },
+  viewAll: "Ver todos os clientes",
   sortBy: "Ordenar por",
   sorts: {
     overdue: "Em atraso primeiro",
