@@ -55,6 +55,8 @@ export default defineConfig({
       ...PROCESS_OPTIONS,
       name: "worker",
       command: `${PYTHON} celery --app cotalume.worker worker --pool solo`,
+      // CI runs as root in a container, which Celery warns about.
+      env: { ...SERVER_ENVIRONMENT, PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges" },
       wait: { stdout: /\[queues\]/ },
     },
     {

@@ -78,12 +78,8 @@ test("biometric unlock", async ({ app, t }) => {
   await app.captureScreen("lock-no-screen-lock", app.getText(t("lock.failures.noScreenLock")));
 });
 
-test("start-up error", async ({ app, page, t }) => {
-  await page.addInitScript(() => {
-    Storage.prototype.getItem = () => {
-      throw new Error("storage is unavailable");
-    };
-  });
+test("start-up error", async ({ app, t }) => {
+  await app.failStorageReads();
   await app.openApp();
   await app.captureScreen("auth-startup-error", app.getText(t("auth.startupError.title")));
 });

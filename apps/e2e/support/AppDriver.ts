@@ -117,19 +117,32 @@ export class AppDriver {
     await this.page.route(API_URL + glob, (route) => route.fulfill({ status, json }));
   }
 
+  /** Applies from the next `openApp`. */
+  async failStorageReads(): Promise<void> {
+    await this.page.addInitScript(() => {
+      Storage.prototype.getItem = () => {
+        throw new Error("storage is unavailable");
+      };
+    });
+  }
+
   /** Waits for `expectedContent`, checks the screen's accessibility and saves it as `name`.png. */
   async captureScreen(name: string, expectedContent: Locator): Promise<void> {
     await expectedContent.scrollIntoViewIfNeeded();
     await this.page.mouse.move(0, 0);
     await this.saveStableScreenshot(path.join(this.screenshotDirectory, `${name}.png`));
+    await this.checkAccessibility(name);
+  }
 
+  /** A violation of WCAG A or AA fails the test without stopping it. */
+  async checkAccessibility(screenName: string): Promise<void> {
     const { violations } = await new AxeBuilder({ page: this.page })
       .withTags(["wcag2a", "wcag2aa"])
       .disableRules(BROWSER_ONLY_RULES)
       .setLegacyMode()
       .analyze();
     const findings = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
-    expect.soft(findings, `accessibility of screen=${name}`).toEqual([]);
+    expect.soft(findings, `accessibility of screen=${screenName}`).toEqual([]);
   }
 
   private async setPageVisibility(visibilityState: DocumentVisibilityState): Promise<void> {
