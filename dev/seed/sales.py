@@ -60,7 +60,7 @@ def create_sale(client: SaleClient, group_code: str, numbers: list[int], *, is_e
 
 def seed_submitted_sales() -> None:
     with rewind_clock(timedelta(minutes=40)):
-        create_sale(build_client("Helena Vilaça", "70548445052", "helena@example.com"), FORMING_GROUP_CODE, [3, 4])
+        create_sale(build_client("Helena Vilaça", "70548445052", "vilaca@example.com"), FORMING_GROUP_CODE, [3, 4])
     with rewind_clock(timedelta(hours=26)):
         client = build_client("Sebastião Rezende", "28625587887", "sebastiao@example.com")
         create_sale(client, "2087", [415], is_email_sent=False)
