@@ -80,7 +80,7 @@ test("offline statement", async ({ app, t }) => {
 test("loading, timeout, error and crash", async ({ app, page, t }) => {
   await app.stallRequests("/quotas");
   await app.signIn("member");
-  await app.captureScreen("statement-loading", page.getByLabel(t("common.loading")));
+  await app.captureScreen("statement-loading", app.getText(t("common.greeting", { name: "Marina" })));
   await app.captureScreen("statement-timeout", app.getText(t("errors.timeout")));
   await app.failRequests("/quotas");
   await page.reload();
