@@ -45,7 +45,7 @@ test("writes the first day of a month as an ordinal only in Portuguese", () => {
 test.each([
   ["2027-01-08T11:12:00Z", "hoje às 08:12"],
   ["2027-01-08T02:59:00Z", "ontem às 23:59"],
-  ["2027-01-05T13:00:00Z", "05/01 às 10:00"],
+  ["2027-01-05T13:00:00Z", "em 05/01 às 10:00"],
 ])("describes the recent instant %s as '%s'", (instant, expectedText) => {
   expect(portuguese.formatRecentInstant(instant)).toBe(expectedText);
 });

@@ -19,7 +19,7 @@ export interface Formatters {
   formatPercent(percent: string): string;
   /** The styles are the patterns under `formats.dates` in the translations. Instants are shown in Brasília time. */
   formatDate(value: DateValue, style?: DateStyle): string;
-  /** "hoje às 08:12", "ontem às 19:40" or "05/01 às 10:00". */
+  /** "hoje às 08:12", "ontem às 19:40" or "em 05/01 às 10:00". */
   formatRecentInstant(value: DateValue): string;
   /** "a, b e c". */
   formatList(items: string[]): string;
@@ -70,7 +70,7 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
     formatList,
     formatRecentInstant(value) {
       const stylesByAge: DateStyle[] = ["todayAtTime", "yesterdayAtTime"];
-      return formatDate(value, stylesByAge[countDaysBetween(value, Date.now())] ?? "dayMonthAtTime");
+      return formatDate(value, stylesByAge[countDaysBetween(value, Date.now())] ?? "onDayMonthAtTime");
     },
     formatNumberRanges: (values) =>
       formatList(

@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 test("shows when another device was last used", () => {
-  expect(screen.getByText(/Último acesso: ontem às 19:40/)).toBeOnTheScreen();
+  expect(screen.getByText(/Último acesso ontem às 19:40/)).toBeOnTheScreen();
 });
 
 test("offers no revocation of the current device", () => {

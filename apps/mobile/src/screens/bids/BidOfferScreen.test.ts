@@ -285,6 +285,6 @@ describe("after a cold start with no connection", () => {
     await openOfferAfterOfflineStart(offer);
 
     expect(screen.getByRole("button", { name })).toBeDisabled();
-    expect(screen.getByText(/Conecte-se para ofertar ou cancelar um lance/)).toBeOnTheScreen();
+    expect(screen.getByText(/Conecte-se para ofertar ou cancelar lances/)).toBeOnTheScreen();
   });
 });

@@ -59,6 +59,6 @@ test("a failed refetch keeps the statement and marks it as stale", async () => {
 
   await act(() => device.liveUpdates.handlers.onInvalidate(["statement"]));
 
-  expect(await screen.findByText(/Não foi possível atualizar. Atualizado hoje/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Não foi possível buscar dados mais recentes. Atualizado hoje/)).toBeOnTheScreen();
   expect(screen.getByText("Minhas cotas")).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ export const account: Translations["account"] = {
     current: "This device",
     others: "Other devices",
     activeNow: "In use now",
-    lastActive: "Last used: {{time}}",
+    lastActive: "Last used {{time}}",
     signedIn: "Signed in on {{date}}",
     revoke: "Sign device out",
     revokeDevice: "Sign out {{name}}",

@@ -17,6 +17,7 @@ export const formats: Translations["formats"] = {
     time: "{{time}}",
     todayAtTime: "today at {{time}}",
     yesterdayAtTime: "yesterday at {{time}}",
+    onDayMonthAtTime: "on {{day}} {{shortMonth}} at {{time}}",
     dayMonthAtTime: "{{day}} {{shortMonth}} at {{time}}",
     dateAtTime: "{{day}} {{shortMonth}} {{year}} at {{time}}",
   },

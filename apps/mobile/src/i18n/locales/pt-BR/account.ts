@@ -30,7 +30,7 @@ export const account = {
     current: "Este aparelho",
     others: "Outros aparelhos",
     activeNow: "Em uso agora",
-    lastActive: "Último acesso: {{time}}",
+    lastActive: "Último acesso {{time}}",
     signedIn: "Conectado desde {{date}}",
     revoke: "Desconectar",
     revokeDevice: "Desconectar {{name}}",

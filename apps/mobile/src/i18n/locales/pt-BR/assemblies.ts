@@ -38,6 +38,6 @@ export const assemblies = {
   },
   empty: {
     title: "Nenhuma assembleia agendada",
-    message: "As assembleias dos seus grupos aparecem aqui assim que a administradora marca as datas.",
+    message: "As assembleias dos seus grupos aparecem aqui assim que a administradora marcar as datas.",
   },
 };

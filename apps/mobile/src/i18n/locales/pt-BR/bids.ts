@@ -2,7 +2,7 @@ export const bids = {
   title: "Ofertar lance",
   submittedTitle: "Seu lance",
   historyTitle: "Lances",
-  offlineReason: "Conecte-se para ofertar ou cancelar um lance.",
+  offlineReason: "Conecte-se para ofertar ou cancelar lances.",
   status: {
     submitted: "Ofertado",
     cancelled: "Cancelado",
@@ -43,7 +43,7 @@ export const bids = {
   },
   confirmation: {
     title: "Confirmar o lance?",
-    message: "Você só paga se o lance for contemplado e pode cancelá-lo até {{date}} (horário de Brasília).",
+    message: "Você só paga se o lance for contemplado. É possível cancelá-lo até {{date}} (horário de Brasília).",
     submit: "Ofertar lance de {{percent}}",
     edit: "Alterar",
     success: "Lance ofertado",

@@ -34,7 +34,7 @@ export const common = {
   lastUpdated: "Atualizado {{time}}",
   offlineTitle: "Sem conexão",
   loadFailed: "Não foi possível carregar",
-  refreshFailed: "Não foi possível atualizar.",
+  refreshFailed: "Não foi possível buscar dados mais recentes.",
   retryAfter_one: "Muitas tentativas. Tente de novo em {{count}} minuto.",
   retryAfter_other: "Muitas tentativas. Tente de novo em {{count}} minutos.",
   openUrlFailed: "Nenhum aplicativo deste aparelho abre este endereço.",

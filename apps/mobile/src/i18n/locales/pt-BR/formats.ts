@@ -15,6 +15,7 @@ export const formats = {
     time: "{{time}}",
     todayAtTime: "hoje às {{time}}",
     yesterdayAtTime: "ontem às {{time}}",
+    onDayMonthAtTime: "em {{dd}}/{{mm}} às {{time}}",
     dayMonthAtTime: "{{dd}}/{{mm}} às {{time}}",
     dateAtTime: "{{dd}}/{{mm}}/{{year}} às {{time}}",
   },

@@ -31,7 +31,7 @@ export const portfolio = {
   empty: {
     all: {
       title: "Sua carteira está vazia",
-      message: "Cada cliente aparece aqui assim que a venda é aprovada.",
+      message: "Cada cliente aparece aqui assim que a venda for aprovada.",
     },
     overdue: {
       title: "Ninguém em atraso",

@@ -74,7 +74,7 @@ export const reservations = {
     otherGroups: "Ver outros grupos",
     noGroups: {
       title: "Nenhum grupo com cotas livres",
-      message: "Novos grupos aparecem aqui assim que a administradora os abre.",
+      message: "Novos grupos aparecem aqui assim que a administradora os abrir.",
       filteredMessage: "Nenhum grupo aberto tem esse valor de carta e esse prazo.",
       clearFilters: "Limpar filtros",
     },

@@ -96,7 +96,7 @@ export const statement = {
     },
     nonePaid: {
       title: "Nenhuma parcela paga",
-      message: "Um pagamento aparece aqui assim que o banco o confirma.",
+      message: "Um pagamento aparece aqui assim que o banco o confirmar.",
     },
   },
   history: {
