@@ -9,17 +9,18 @@ import { SelectionRow } from "./SelectionRow";
 const BORDER_WIDTH = 2;
 
 interface ChoiceCardProps extends Pick<ListRowProps, "title" | "subtitle" | "badge" | "trailing" | "onPress"> {
+  role?: "radio" | "checkbox";
   isSelected: boolean;
   /** Shown under the row while the card is selected. */
   children?: ReactNode;
 }
 
-/** A radio button in the shape of a card. */
-export function ChoiceCard({ isSelected, children, ...rowProps }: ChoiceCardProps): ReactNode {
+/** A radio button or a checkbox in the shape of a card. */
+export function ChoiceCard({ role = "radio", isSelected, children, ...rowProps }: ChoiceCardProps): ReactNode {
   const colors = useColors();
   return (
     <Card style={[styles.card, { borderColor: isSelected ? colors.primary : colors.surface }]}>
-      <SelectionRow role="radio" isSelected={isSelected} {...rowProps} />
+      <SelectionRow role={role} isSelected={isSelected} {...rowProps} />
       {isSelected && children && <View style={styles.content}>{children}</View>}
     </Card>
   );

@@ -8,12 +8,12 @@ import { StepLayout } from "./StepLayout";
 import type { StepProps } from "./useDraftWriter";
 import { Amount } from "../../../components/Amount";
 import { Card, DividedCard } from "../../../components/Card";
+import { ChoiceCard } from "../../../components/ChoiceCard";
 import { DetailRow } from "../../../components/DetailRow";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
-import { SelectionRow } from "../../../components/SelectionRow";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useFormatters } from "../../../i18n/formatters";
@@ -41,9 +41,8 @@ function ReviewCard({ title, onEdit, children }: { title: string; onEdit(): void
   );
 }
 
-function Signature({ sale: { client, acceptedAt }, writer }: StepProps): ReactNode {
+function Disclosures(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   return (
     <DividedCard>
       <ListRow
@@ -56,18 +55,25 @@ function Signature({ sale: { client, acceptedAt }, writer }: StepProps): ReactNo
         title={t("sales.review.noAwardDateTitle")}
         subtitle={t("sales.review.noAwardDate")}
       />
-      <SelectionRow
-        role="checkbox"
-        title={t("sales.review.signature", { name: client.name })}
-        subtitle={
-          acceptedAt === null
-            ? t("sales.review.signatureHint")
-            : t("sales.review.acceptedAt", { time: formatDate(acceptedAt, "dateAtTime") })
-        }
-        isSelected={acceptedAt !== null}
-        onPress={() => void writer.saveChanges({ acceptedAt: acceptedAt === null ? new Date().toISOString() : null })}
-      />
     </DividedCard>
+  );
+}
+
+function Signature({ sale: { client, acceptedAt }, writer }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <ChoiceCard
+      role="checkbox"
+      title={t("sales.review.signature", { name: client.name })}
+      subtitle={
+        acceptedAt === null
+          ? t("sales.review.signatureHint")
+          : t("sales.review.acceptedAt", { time: formatDate(acceptedAt, "dateAtTime") })
+      }
+      isSelected={acceptedAt !== null}
+      onPress={() => void writer.saveChanges({ acceptedAt: acceptedAt === null ? new Date().toISOString() : null })}
+    />
   );
 }
 
@@ -119,6 +125,7 @@ export function ReviewStep({ sale, writer, onQueued }: StepProps & { onQueued():
           ))}
         </View>
       </ReviewCard>
+      <Disclosures />
       <Signature sale={sale} writer={writer} />
     </StepLayout>
   );
