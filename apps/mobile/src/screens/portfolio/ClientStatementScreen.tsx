@@ -65,7 +65,7 @@ export function ClientStatementScreen({ navigation, route }: ScreenProps<"Client
         title={t("portfolio.clientStatement")}
         trailing={query.currentData && <CallButton client={query.currentData.client} />}
       />
-      <QueryContent query={query} skeleton={<StatementSkeleton />}>
+      <QueryContent query={query} skeleton={<StatementSkeleton />} errorHeader={<BrandHeader />}>
         {({ client, statement }) => (
           <ScrollContent
             onRefresh={query.refetch}

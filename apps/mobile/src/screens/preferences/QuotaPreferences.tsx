@@ -52,7 +52,7 @@ export function QuotaPreferences({ preferences }: { preferences: PaymentPreferen
             leading={<IconTile icon="email-outline" />}
             title={t("preferences.digitalSlip.email")}
             subtitle={slipEmail}
-            trailing={<Icon name="pencil-outline" />}
+            trailing={isOnline && <Icon name="pencil-outline" />}
             disabled={!isOnline}
             onPress={emailDialog.open}
           />

@@ -1,4 +1,4 @@
-import { pressControl, renderApp } from "@cotalume/fakes/app";
+import { pressControl, renderApp, setOnline } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
 import { buildBidOffer, submittedBid } from "@cotalume/fakes/fixtures/bids";
 import { buildStatement } from "@cotalume/fakes/fixtures/statement";
@@ -80,4 +80,10 @@ test("the statement is shared as a PDF", async () => {
   await pressControl("Compartilhar extrato em PDF");
 
   await waitFor(() => expect(device.pdfFiles.sharePdf).toHaveBeenCalledWith({ name: "extrato-cota-342.pdf", bytes }));
+});
+
+test("sharing the statement is disabled offline", async () => {
+  await setOnline(await openQuota(), false);
+
+  expect(screen.getByRole("button", { name: "Compartilhar extrato em PDF" })).toBeDisabled();
 });

@@ -7,23 +7,27 @@ import { QuotaNotices } from "./QuotaNotices";
 import { QuotaSections } from "./QuotaSections";
 import type { Quota } from "../../api";
 import { IconButton } from "../../components/IconButton";
+import { BrandHeader } from "../../components/layout/BrandHeader";
 import { Screen } from "../../components/layout/Screen";
 import { TopBar } from "../../components/layout/TopBar";
 import { StatementSkeleton } from "../../components/statement/StatementSkeleton";
 import { QueryContent } from "../../components/states/QueryContent";
 import { StaleDataNotice } from "../../components/states/StaleDataNotice";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePdfAction } from "../../hooks/usePdfAction";
 import { useQuota } from "../../hooks/useQuota";
 import type { ScreenProps } from "../../navigation/types";
 
 function ShareStatementButton({ quota }: { quota: Quota }): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const share = usePdfAction("sharePdf", `/quotas/${quota.id}/pdf`, `extrato-cota-${quota.number}.pdf`);
   return (
     <IconButton
       icon="share-variant-outline"
       label={t("statement.share")}
       color="onHeader"
+      disabled={!isOnline}
       isLoading={share.isRunning}
       onPress={share.run}
     />
@@ -45,7 +49,7 @@ export function QuotaDetailScreen({ route }: ScreenProps<"QuotaDetail">): ReactN
         title={quota ? t("common.quotaLabel", { group: quota.groupCode, number: quota.number }) : t("statement.title")}
         trailing={quota && <ShareStatementButton quota={quota} />}
       />
-      <QueryContent query={query} skeleton={<StatementSkeleton />}>
+      <QueryContent query={query} skeleton={<StatementSkeleton />} errorHeader={<BrandHeader />}>
         {(data) => (
           <QuotaSections {...data} onRefresh={query.refetch}>
             <StaleDataNotice query={query} offlineReason={hasActions ? t("statement.offlineReason") : undefined} />
