@@ -10,6 +10,9 @@ from dev.seed.logins import get_login_user
 FIRST_NAMES = [
     *("Ana Lúcia", "Bruno", "Cecília", "Davi", "Elisa", "Fábio", "Gabriela", "Heitor", "Inês", "João"),
     *("Karina", "Luís", "Márcia", "Nélson", "Otávio", "Priscila", "Renato", "Sílvia", "Tomás"),
+    *("Úrsula", "Vítor", "Wanda", "Yuri", "Zélia", "Artur", "Bianca", "Caio", "Denise", "Eduardo", "Flávia"),
+    *("Gustavo", "Hilda", "Igor", "Juliana", "Leandro", "Mônica", "Natália", "Osmar", "Patrícia", "Rita"),
+    *("Sérgio", "Tânia", "Ulisses", "Vera", "Wilson"),
 ]
 SURNAMES = [
     *("Camargo", "Sá", "Figueiredo", "Monteiro", "Prado", "Guimarães", "Araújo", "Conceição", "Brandão"),
