@@ -128,7 +128,8 @@ export class AppDriver {
 
   /** Waits for `expectedContent`, checks the screen's accessibility and saves it as `name`.png. */
   async captureScreen(name: string, expectedContent: Locator): Promise<void> {
-    await expectedContent.scrollIntoViewIfNeeded();
+    // Scrolling fails if a render replaces the element meanwhile.
+    await expect(() => expectedContent.scrollIntoViewIfNeeded()).toPass({ timeout: 30_000 });
     await this.page.mouse.move(0, 0);
     await this.saveStableScreenshot(path.join(this.screenshotDirectory, `${name}.png`));
     await this.checkAccessibility(name);
