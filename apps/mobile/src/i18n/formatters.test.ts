@@ -38,7 +38,7 @@ test("names the weekday and the month", () => {
 test("writes the first day of a month as an ordinal only in Portuguese", () => {
   expect([portuguese.formatDate("2027-03-01", "long"), english.formatDate("2027-03-01", "long")]).toEqual([
     "1º de março",
-    "1 March",
+    "1\u00A0March",
   ]);
 });
 

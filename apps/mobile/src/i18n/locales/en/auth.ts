@@ -44,7 +44,7 @@ export const auth: Translations["auth"] = {
     firstTitle: "Create your password",
     firstMessage: "From now on, you sign in with your CPF and this password.",
     resetTitle: "Create a new password",
-    otherDevices: "Saving signs your other devices out of your account.",
+    otherDevices: "When you save, your other devices will be signed out.",
     label: "New password",
     confirmation: "Repeat new password",
     save: "Save password",

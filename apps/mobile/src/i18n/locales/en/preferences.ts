@@ -33,7 +33,7 @@ export const preferences: Translations["preferences"] = {
       none: "Pay on time, with no slip",
       requested: "Waiting for the bank",
       active: "Debited on each due date",
-      refused: "The bank refused the request",
+      refused: "Refused by the bank",
     },
     messages: {
       none: "Enter an account in your name. Each installment is taken from it on its due date.",

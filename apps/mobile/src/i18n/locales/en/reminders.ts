@@ -18,7 +18,7 @@ export const reminders: Translations["reminders"] = {
   prompt: {
     title: "Never miss a deadline",
     message: "We remind you 3 days before each due date and 2 days before each bid cutoff.",
-    allow: "Turn on reminders",
+    allow: "Remind me",
     enabled: "Reminders turned on",
   },
   banner: {

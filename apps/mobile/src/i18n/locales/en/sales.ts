@@ -15,7 +15,7 @@ export const sales: Translations["sales"] = {
   reserveAgain: "Reserve again",
   refusal: {
     title: "The sale was not submitted.",
-    dataKept: "Its data and documents are kept.",
+    dataKept: "The sale's data and documents are kept.",
     unreadableDocument: "A document could not be read on this phone. Attach it again.",
   },
   storage: {

@@ -118,7 +118,7 @@ export const statement: Translations["statement"] = {
     adminFee: "Admin fee",
     reserveFund: "Reserve fund",
     installment: "Monthly installment",
-    lastInstallment: "The plan's last installment is {{amount}}, to settle the cents.",
+    lastInstallment: "The plan's last installment is {{amount}} because of rounding.",
     term: "Term",
     paidInstallments: "Installments paid",
     bidCredit: "Bid remainder taken off one installment",
