@@ -2,7 +2,7 @@ import { attemptEnded, attemptStarted, outboxSlice, uploadProgressed } from "./o
 
 test.each([
   uploadProgressed({ attemptId: "earlier", uploadedPercent: 50 }),
-  attemptEnded({ attemptId: "earlier", hasFailed: true }),
+  attemptEnded({ attemptId: "earlier", failureCode: "timeout" }),
 ])("$type of an earlier session's attempt leaves the running one unchanged", (action) => {
   const state = outboxSlice.reducer(undefined, attemptStarted({ attemptId: "running", saleId: "sale-id" }));
 

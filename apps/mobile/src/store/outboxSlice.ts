@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 
 import { api } from "../api";
 import { sessionEnded, sessionStarted } from "./sessionSlice";
+import type { ApiErrorCode } from "../api/errors";
 
 interface SyncAttempt {
   /** Tells the running attempt from one that outlived its session. */
@@ -15,9 +16,11 @@ interface OutboxState {
   isAwaitingRetry: boolean;
   /** The number of consecutive failed attempts. */
   failureCount: number;
+  /** Null unless the last attempt failed. */
+  failureCode: ApiErrorCode | null;
 }
 
-const initialState: OutboxState = { attempt: null, isAwaitingRetry: false, failureCount: 0 };
+const initialState: OutboxState = { attempt: null, isAwaitingRetry: false, failureCount: 0, failureCode: null };
 
 export const outboxSlice = createSlice({
   name: "outbox",
@@ -31,12 +34,14 @@ export const outboxSlice = createSlice({
         attempt.uploadedPercent = action.payload.uploadedPercent;
       }
     },
-    attemptEnded(state, action: PayloadAction<{ attemptId: string; hasFailed: boolean }>) {
-      const { attemptId, hasFailed } = action.payload;
+    attemptEnded(state, action: PayloadAction<{ attemptId: string; failureCode: ApiErrorCode | null }>) {
+      const { attemptId, failureCode } = action.payload;
+      const hasFailed = failureCode !== null;
       if (state.attempt?.attemptId === attemptId) {
         state.attempt = null;
         state.isAwaitingRetry = hasFailed;
         state.failureCount = hasFailed ? state.failureCount + 1 : 0;
+        state.failureCode = failureCode;
       }
     },
     retryRequested(state) {

@@ -175,17 +175,29 @@ describe("a sale stays queued, and holds back later ones, after", () => {
   });
 });
 
-test("after a 507, the sale is sent once the document disk has space", async () => {
-  const device = await startWithQueuedSale((device) =>
-    interceptUpload(device, PROOF_ID, () => Promise.reject(new FakeApiError(507, "document_storage_full"))),
-  );
-  acceptSales(device);
+describe("when the server's document disk is full", () => {
+  const rejectSecondUpload = (device) =>
+    interceptUpload(device, PROOF_ID, () => Promise.reject(new FakeApiError(507, "document_storage_full")));
 
-  await advanceTime(5_000);
-  await flushTimers();
+  test("the sale gives the reason", async () => {
+    await startWithQueuedSale(rejectSecondUpload);
 
-  expect(listRequestIds(device, "uploadDocument")).toEqual([FRONT_ID, PROOF_ID, PROOF_ID]);
-  expect(listRequestIds(device, "submitSale")).toEqual(["sale-id"]);
+    await pressControl("Aguardando envio: 1");
+    await pressControl(/Joana Prado/);
+
+    expect(await screen.findByText(/não consegue receber documentos agora/)).toBeOnTheScreen();
+  });
+
+  test("the sale is sent once the disk has space", async () => {
+    const device = await startWithQueuedSale(rejectSecondUpload);
+    acceptSales(device);
+
+    await advanceTime(5_000);
+    await flushTimers();
+
+    expect(listRequestIds(device, "uploadDocument")).toEqual([FRONT_ID, PROOF_ID, PROOF_ID]);
+    expect(listRequestIds(device, "submitSale")).toEqual(["sale-id"]);
+  });
 });
 
 describe("a refused sale", () => {

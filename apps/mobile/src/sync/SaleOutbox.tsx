@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { restoreLocalSales } from "./localSales";
 import { submitSale } from "./saleSubmission";
+import { toApiError } from "../api/errors";
 import { selectIsOnline } from "../store/connectivitySlice";
 import { type AppThunk, useAppDispatch, useAppSelector } from "../store/hooks";
 import { selectLoadStatus, selectNextQueuedSale } from "../store/localSalesSlice";
@@ -27,9 +28,9 @@ function syncNextSale(): AppThunk {
     dispatch(attemptStarted({ attemptId, saleId: sale.id }));
     try {
       await dispatch(submitSale({ sale, sendRequest: client.bindToSession(), onProgress }));
-      dispatch(attemptEnded({ attemptId, hasFailed: false }));
-    } catch {
-      dispatch(attemptEnded({ attemptId, hasFailed: true }));
+      dispatch(attemptEnded({ attemptId, failureCode: null }));
+    } catch (error) {
+      dispatch(attemptEnded({ attemptId, failureCode: toApiError(error).code }));
     }
   };
 }

@@ -18,7 +18,7 @@ import { retryRequested, selectOutbox, selectUploadedPercent } from "../../store
 function useQueueProgress(saleId: string): Pick<Milestone, "caption" | "percent"> {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { isAwaitingRetry } = useAppSelector(selectOutbox);
+  const { isAwaitingRetry, failureCode } = useAppSelector(selectOutbox);
   const percent = useAppSelector((state) => selectUploadedPercent(state, saleId));
 
   if (percent !== null) {
@@ -26,6 +26,9 @@ function useQueueProgress(saleId: string): Pick<Milestone, "caption" | "percent"
   }
   if (!isOnline) {
     return { caption: t("sales.progress.offline") };
+  }
+  if (failureCode === "document_storage_full") {
+    return { caption: t("errors.document_storage_full") };
   }
   return { caption: t(isAwaitingRetry ? "sales.progress.awaitingRetry" : "sales.progress.queued") };
 }
