@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useEffect, useMemo } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Logo } from "./Logo";
+import { SystemSheetOverlay } from "./SystemSheetOverlay";
 import { useAppSelector } from "../store/hooks";
 import { selectIsLocked, selectLock } from "../store/lockSlice";
 import { useColors } from "../theme";
@@ -17,7 +18,10 @@ export function LockableContent({ children }: { children: ReactNode }): ReactNod
   const colors = useColors();
   const isLocked = useAppSelector(selectIsLocked);
   const isHidden = useAppSelector(selectLock).backgroundedAt !== null || isLocked;
-  const lockState = useMemo(() => ({ isLocked, isHidden }), [isLocked, isHidden]);
+  const hasSystemSheet = useAppSelector(selectLock).systemSheetIds.length > 0;
+  // Under a picker, iOS would dismiss the picker instead of the dialog, whose empty window would block every touch.
+  const areDialogsLocked = isLocked && !hasSystemSheet;
+  const lockState = useMemo(() => ({ isLocked: areDialogsLocked, isHidden }), [areDialogsLocked, isHidden]);
 
   useEffect(() => {
     if (isLocked) {
@@ -36,6 +40,7 @@ export function LockableContent({ children }: { children: ReactNode }): ReactNod
           <Logo />
         </View>
       )}
+      {isHidden && hasSystemSheet && <SystemSheetOverlay isLocked={isLocked} />}
     </LockContext>
   );
 }

@@ -1,4 +1,5 @@
 import { type AsyncAction, useAsyncAction } from "./useAsyncAction";
+import { useSystemSheet } from "./useSystemSheet";
 import { useServices } from "../device/services";
 import { downloadFile } from "../store/downloads";
 import { useAppDispatch } from "../store/hooks";
@@ -8,5 +9,9 @@ export function usePdfAction(method: "sharePdf" | "savePdf", url: string, fileNa
   const dispatch = useAppDispatch();
   const { pdfFiles } = useServices();
 
-  return useAsyncAction(async () => pdfFiles[method]({ name: fileName, bytes: await dispatch(downloadFile(url)) }));
+  const action = useAsyncAction(async () =>
+    pdfFiles[method]({ name: fileName, bytes: await dispatch(downloadFile(url)) }),
+  );
+  useSystemSheet(action.isRunning);
+  return action;
 }

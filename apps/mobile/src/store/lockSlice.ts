@@ -12,6 +12,8 @@ interface LockState {
   status: "unlocked" | "lockedAtStart" | "lockedAfterBackground";
   /** When the unlocked app went to the background, in milliseconds since the epoch. */
   backgroundedAt: number | null;
+  /** The iOS system sheets that are open above the app. */
+  systemSheetIds: string[];
   isOfferPending: boolean;
   /** The value of `biometricEnabled` that the server has yet to receive. */
   unsyncedChoice: boolean | null;
@@ -21,6 +23,7 @@ const initialState: LockState = {
   isEnabled: false,
   status: "unlocked",
   backgroundedAt: null,
+  systemSheetIds: [],
   isOfferPending: false,
   unsyncedChoice: null,
 };
@@ -58,6 +61,12 @@ export const lockSlice = createSlice({
       }
       state.backgroundedAt = null;
     },
+    systemSheetOpened(state, action: PayloadAction<string>) {
+      state.systemSheetIds.push(action.payload);
+    },
+    systemSheetClosed(state, action: PayloadAction<string>) {
+      state.systemSheetIds = state.systemSheetIds.filter((id) => id !== action.payload);
+    },
   },
   extraReducers(builder) {
     builder.addCase(sessionEnded, () => initialState);
@@ -72,7 +81,15 @@ export const lockSlice = createSlice({
   },
 });
 
-export const { lockConfigured, lockChosen, lockedAtStart, appUnlocked, appBackgrounded, appForegrounded } =
-  lockSlice.actions;
+export const {
+  lockConfigured,
+  lockChosen,
+  lockedAtStart,
+  appUnlocked,
+  appBackgrounded,
+  appForegrounded,
+  systemSheetOpened,
+  systemSheetClosed,
+} = lockSlice.actions;
 export const { selectIsLocked } = lockSlice.selectors;
 export const selectLock = lockSlice.selectSlice;

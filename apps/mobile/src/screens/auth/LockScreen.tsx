@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
 
@@ -7,12 +7,8 @@ import { AuthLayout } from "./AuthLayout";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/states/EmptyState";
 import { ErrorNotice } from "../../components/states/ErrorNotice";
-import type { AuthenticationResult } from "../../device/biometrics";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useAuthenticationPrompt } from "../../hooks/useAuthenticationPrompt";
+import { useUnlock } from "../../hooks/useUnlock";
 import type { ScreenProps } from "../../navigation/types";
-import { useAppDispatch } from "../../store/hooks";
-import { unlockSession } from "../../store/sessionThunks";
 
 /** Android's back button would otherwise reach the navigator that is hidden under the lock. */
 function exitOnBackPress(): () => void {
@@ -25,19 +21,7 @@ function exitOnBackPress(): () => void {
 
 export function LockScreen({ navigation }: ScreenProps<"Lock">): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const requestAuthentication = useAuthenticationPrompt();
-  const [failure, setFailure] = useState<Exclude<AuthenticationResult, "success"> | null>(null);
-
-  const unlock = useAsyncAction(async () => {
-    setFailure(null);
-    const result = await requestAuthentication();
-    if (result === "success") {
-      await dispatch(unlockSession());
-    } else {
-      setFailure(result);
-    }
-  }, "inline");
+  const { unlock, failure } = useUnlock();
 
   const showInitialPrompt = useEffectEvent(unlock.run);
   useEffect(() => showInitialPrompt(), []);

@@ -13,6 +13,7 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { Skeleton } from "../../components/states/Skeleton";
 import { useServices } from "../../device/services";
 import { useSnackbar } from "../../hooks/useSnackbar";
+import { useSystemSheet } from "../../hooks/useSystemSheet";
 import type { ScreenProps } from "../../navigation/types";
 import { spacing } from "../../theme";
 
@@ -24,6 +25,8 @@ export function DocumentPreviewScreen({ route }: ScreenProps<"DocumentPreview">)
   const query = useDocumentUri(document);
   const title = t(`sales.documents.kinds.${document.kind}`);
   const isPdf = document.mime === "application/pdf";
+  // The system's viewer does not report when it closes, so it counts as open for as long as this screen is.
+  useSystemSheet(true);
 
   function openInViewer(uri: string): void {
     temporaryFiles.openFile(uri).catch(() => showError(t("sales.documents.noViewer")));

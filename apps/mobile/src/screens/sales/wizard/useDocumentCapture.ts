@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 
 import type { DocumentSource, PickFailure } from "../../../device/documentPicker";
 import { useDialog } from "../../../hooks/useDialog";
+import { useSystemSheet } from "../../../hooks/useSystemSheet";
 import { captureDocument } from "../../../store/documentThunks";
 import { useAppDispatch } from "../../../store/hooks";
 import type { DocumentTarget, SaleKey } from "../../../store/localSale";
@@ -22,6 +23,7 @@ export function useDocumentCapture(key: SaleKey, target: DocumentTarget): Docume
   const [failure, setFailure] = useState<DocumentCapture["failure"]>(null);
   // Two taps can arrive before the state update renders.
   const isLocked = useRef(false);
+  useSystemSheet(activeSource !== null);
 
   async function captureFrom(source: DocumentSource): Promise<void> {
     if (isLocked.current) {
