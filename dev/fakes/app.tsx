@@ -30,9 +30,11 @@ export async function setOnline(device: FakeDevice, isOnline: boolean): Promise<
   await act(() => device.connectivity.setOnline(isOnline));
 }
 
-/** React Native's Jest setup replaces `AppState.addEventListener` with a mock, which records the listeners. */
+/** React Native's Jest mock of `AppState.addEventListener` records each listener and its removal. */
 export async function setAppState(state: AppStateStatus): Promise<void> {
-  await act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter((_call, index) => results[index]?.value.remove.mock.calls.length === 0);
+  await act(() => activeCalls.forEach(([, listener]) => listener(state)));
 }
 
 /** Waits for an enabled control with that name and presses it. */

@@ -1,4 +1,4 @@
-import { pressControl, renderApp } from "@cotalume/fakes/app";
+import { pressControl, renderApp, setAppState } from "@cotalume/fakes/app";
 import { FakeDevice } from "@cotalume/fakes/device";
 import { buildStatement } from "@cotalume/fakes/fixtures/statement";
 import { member } from "@cotalume/fakes/fixtures/users";
@@ -6,6 +6,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { TOKENS_STORAGE_KEY } from "./api/client";
 import { REVOCATIONS_STORAGE_KEY } from "./api/revocationQueue";
+import { writeLockChoice } from "./store/lockChoices";
 
 test("a new installation ignores tokens left in the keychain", async () => {
   const device = new FakeDevice(member);
@@ -27,18 +28,37 @@ test("a 401 on refresh leads to sign-in with the reason", async () => {
   expect(screen.getByText(/Sua sessão terminou/)).toBeOnTheScreen();
 });
 
-test("the app recovers from a rendering error", async () => {
-  const consoleError = jest.spyOn(console, "error").mockImplementation();
-  const device = new FakeDevice(member);
-  device.api.setResponse("getStatement", {});
-  await renderApp(device);
-  await screen.findByText("Algo deu errado");
-  consoleError.mockRestore();
-  device.api.setResponse("getStatement", buildStatement());
+describe("after a rendering error", () => {
+  async function renderFailingApp(device) {
+    const consoleError = jest.spyOn(console, "error").mockImplementation();
+    device.api.setResponse("getStatement", {});
+    await renderApp(device);
+    await screen.findByText("Algo deu errado");
+    consoleError.mockRestore();
+    device.api.setResponse("getStatement", buildStatement());
+  }
 
-  await pressControl("Voltar ao início");
+  test("the app recovers", async () => {
+    await renderFailingApp(new FakeDevice(member));
 
-  expect(await screen.findByText("Minhas cotas")).toBeOnTheScreen();
+    await pressControl("Voltar ao início");
+
+    expect(await screen.findByText("Minhas cotas")).toBeOnTheScreen();
+  });
+
+  test("5 minutes in the background still lock the app", async () => {
+    const device = new FakeDevice(member);
+    await writeLockChoice(device.secureStorage, member.id, true);
+    await renderFailingApp(device);
+    device.biometrics.result = "cancelled";
+    await setAppState("background");
+    jest.setSystemTime(Date.now() + 5 * 60_000);
+    await setAppState("active");
+
+    await pressControl("Voltar ao início");
+
+    expect(await screen.findByText(/foi cancelada/)).toBeOnTheScreen();
+  });
 });
 
 test("an open app leaves the session when a live update reveals its revocation", async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
@@ -12,12 +12,17 @@ import { useStartup } from "./hooks/useStartup";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { StartupErrorScreen } from "./screens/auth/StartupErrorScreen";
 import { useAppDispatch, useAppSelector } from "./store/hooks";
+import { selectIsLockedAtStart } from "./store/lockSlice";
 import { selectSettings } from "./store/settingsSlice";
 import { discardStoredSession } from "./store/storedSession";
+import { watchDeviceState } from "./sync/deviceState";
 
 function AppContent(): ReactNode {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
+  const isLockedAtStart = useAppSelector(selectIsLockedAtStart);
+  // Watching connectivity sends requests to the API, so it waits for the first unlock.
+  useEffect(() => (isLockedAtStart ? undefined : dispatch(watchDeviceState())), [dispatch, isLockedAtStart]);
 
   return (
     <AppearanceProvider settings={settings}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AuthNavigator } from "./AuthNavigator";
@@ -10,10 +10,9 @@ import { UserContext } from "../hooks/useUser";
 import { LockOfferScreen } from "../screens/auth/LockOfferScreen";
 import { NewPasswordScreen } from "../screens/auth/NewPasswordScreen";
 import { ProfileChoiceScreen } from "../screens/auth/ProfileChoiceScreen";
-import { useAppDispatch, useAppSelector } from "../store/hooks";
-import { selectIsLocked, selectLock } from "../store/lockSlice";
+import { useAppSelector } from "../store/hooks";
+import { selectIsLocked, selectIsLockedAtStart, selectLock } from "../store/lockSlice";
 import { selectActiveProfile, selectIsPasswordPending, selectUser } from "../store/sessionSlice";
-import { watchDeviceState } from "../sync/deviceState";
 import { SessionSync } from "../sync/SessionSync";
 
 /** The steps that follow a sign-in, and then the active profile's screens. */
@@ -37,12 +36,9 @@ function SessionScreens(): ReactNode {
 }
 
 export function RootNavigator(): ReactNode {
-  const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const isLocked = useAppSelector(selectIsLocked);
-  const isLockedAtStart = useAppSelector((state) => selectLock(state).status === "lockedAtStart");
-  // Watching connectivity sends requests to the API, so it too waits for the first unlock.
-  useEffect(() => (isLockedAtStart ? undefined : dispatch(watchDeviceState())), [dispatch, isLockedAtStart]);
+  const isLockedAtStart = useAppSelector(selectIsLockedAtStart);
 
   return (
     <>

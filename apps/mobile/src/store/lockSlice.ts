@@ -78,6 +78,7 @@ export const lockSlice = createSlice({
   },
   selectors: {
     selectIsLocked: (state) => state.status !== "unlocked",
+    selectIsLockedAtStart: (state) => state.status === "lockedAtStart",
   },
 });
 
@@ -91,5 +92,5 @@ export const {
   systemSheetOpened,
   systemSheetClosed,
 } = lockSlice.actions;
-export const { selectIsLocked } = lockSlice.selectors;
+export const { selectIsLocked, selectIsLockedAtStart } = lockSlice.selectors;
 export const selectLock = lockSlice.selectSlice;

@@ -1,7 +1,7 @@
 import { api, type SessionTokens } from "../api";
 import type { AppThunk } from "./hooks";
 import { readLockChoice } from "./lockChoices";
-import { appUnlocked, lockConfigured, lockedAtStart, selectIsLocked, selectLock } from "./lockSlice";
+import { appUnlocked, lockConfigured, lockedAtStart, selectIsLocked, selectIsLockedAtStart } from "./lockSlice";
 import { selectUser, sessionEnded, type SessionEndReason, sessionStarted } from "./sessionSlice";
 import { SESSION_USER_ID_KEY } from "./storedSession";
 
@@ -68,7 +68,7 @@ export function restoreSession(): AppThunk {
 
 export function unlockSession(): AppThunk {
   return async (dispatch, getState) => {
-    if (selectLock(getState()).status === "lockedAtStart") {
+    if (selectIsLockedAtStart(getState())) {
       await dispatch(loadStoredSession());
     }
     dispatch(appUnlocked());
