@@ -62,7 +62,7 @@ def create_contract(
 
 def award_quota(contract: Contract, months_ago: int) -> None:
     contract.quota.status = QuotaStatus.CONTEMPLATED
-    contract.quota.contemplated_at = get_today() - relativedelta(months=months_ago)
+    contract.contemplated_at = get_today() - relativedelta(months=months_ago)
 
 
 def get_seeded_contract(group_code: str, number: int) -> Contract:

@@ -20,3 +20,4 @@ def seed_statements() -> None:
     create_contract(both_profiles_user, seller, "3015", 7, overdue_count=1)
     cancelled_contract = create_contract(both_profiles_user, seller, "1107", 71, overdue_count=19)
     cancelled_contract.quota.status = QuotaStatus.CANCELLED
+    cancelled_contract.oldest_unpaid_due_date = None

@@ -16,6 +16,7 @@ from cotalume.domain.quotas import MAX_GROUP_CODE_LENGTH, GroupStatus, QuotaStat
 class Group(Entity):
     # GROUPS is a reserved word in MySQL 8.
     __tablename__ = "quota_groups"
+    __table_args__ = (Index(None, "credit_value_cents", "term_months", "code"),)
 
     code: Mapped[str] = mapped_column(String(MAX_GROUP_CODE_LENGTH), unique=True)
     credit_value_cents: Mapped[int]
@@ -40,7 +41,6 @@ class Quota(Entity):
     number: Mapped[int] = mapped_column(Integer)
     status: Mapped[QuotaStatus] = mapped_column(default=QuotaStatus.AVAILABLE)
     reservation_id: Mapped[UUID | None] = mapped_column(ForeignKey("reservations.id"))
-    contemplated_at: Mapped[date | None]
 
     group: Mapped[Group] = relationship()
 

@@ -83,10 +83,14 @@ def match_reservation_status(status: ReservationStatus) -> ColumnElement[bool]:
             return Reservation.status == status
 
 
-def match_quotas_of_stale_reservations() -> ColumnElement[bool]:
+def list_availability_conditions() -> list[ColumnElement[bool]]:
+    """An available quota meets one of these. Each is an index lookup by itself, while their OR reads whole rows."""
     stale_reservation_ids = select(Reservation.id).where(match_stale_reservations())
-    return and_(Quota.status == QuotaStatus.RESERVED, Quota.reservation_id.in_(stale_reservation_ids))
+    return [
+        Quota.status == QuotaStatus.AVAILABLE,
+        and_(Quota.status == QuotaStatus.RESERVED, Quota.reservation_id.in_(stale_reservation_ids)),
+    ]
 
 
 def match_available_quotas() -> ColumnElement[bool]:
-    return or_(Quota.status == QuotaStatus.AVAILABLE, match_quotas_of_stale_reservations())
+    return or_(*list_availability_conditions())

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from cotalume.database.base import Base, Entity
@@ -32,6 +32,8 @@ class User(Entity):
     """email and phone are empty only after a completed deletion request, which sets erased_at."""
 
     __tablename__ = "users"
+    # The target of the contracts' foreign key.
+    __table_args__ = (UniqueConstraint("id", "name", "cpf"),)
 
     cpf: Mapped[str] = mapped_column(String(11), unique=True)
     name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))

@@ -1,5 +1,6 @@
 """Pages of a long list."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
@@ -17,14 +18,19 @@ class PageRequest:
     def offset(self) -> int:
         return (self.page - 1) * self.page_size
 
+    @property
+    def limit(self) -> int:
+        """The extra row shows whether a next page exists, without counting the whole list."""
+        return self.page_size + 1
+
 
 @dataclass(frozen=True)
 class Page(Generic[Item]):
     items: list[Item]
-    total_count: int
-    request: PageRequest
+    next_page: int | None
 
-    @property
-    def next_page(self) -> int | None:
-        has_more = self.request.offset + self.request.page_size < self.total_count
-        return self.request.page + 1 if has_more else None
+
+def build_page(rows: Sequence[Item], request: PageRequest) -> Page[Item]:
+    """rows were read with the request's offset and limit."""
+    next_page = request.page + 1 if len(rows) > request.page_size else None
+    return Page(list(rows[: request.page_size]), next_page)

@@ -46,13 +46,13 @@ def decide_bids(assembly: Assembly, winner_numbers: Sequence[int]) -> list[Award
 
 
 def award_quota(quota: Quota, day: date) -> None:
-    if not is_awardable(quota.status, quota.contemplated_at):
-        raise QuotaNotAwardableError(quota=quota.number, status=quota.status, contemplated_at=quota.contemplated_at)
-    quota.contemplated_at = day
+    contract = get_current_contract(quota)
+    if not is_awardable(quota.status, contract.contemplated_at):
+        raise QuotaNotAwardableError(quota=quota.number, status=quota.status, contemplated_at=contract.contemplated_at)
+    contract.contemplated_at = day
     if quota.status == QuotaStatus.ACTIVE:
         quota.status = QuotaStatus.CONTEMPLATED
 
-    contract = get_current_contract(quota)
     # The member may have bid for the following assembly before this result was recorded.
     cancel_contract_bids(contract)
     publish_contract_change(contract)

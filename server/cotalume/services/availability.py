@@ -7,9 +7,8 @@ from sqlalchemy import Select, exists, func, or_, select
 
 from cotalume.database.base import db
 from cotalume.database.quotas import Group, Quota
-from cotalume.database.reservations import match_available_quotas, match_quotas_of_stale_reservations
+from cotalume.database.reservations import list_availability_conditions, match_available_quotas
 from cotalume.domain.pagination import Page, PageRequest
-from cotalume.domain.quotas import QuotaStatus
 from cotalume.domain.reservations import OPEN_GROUP_STATUSES, GroupFilter, GroupNotOpenError
 from cotalume.services.pagination import fetch_page
 from cotalume.services.quotas import get_group
@@ -22,10 +21,8 @@ class GroupAvailability:
 
 
 def select_open_groups(group_filter: GroupFilter) -> Select[Group]:
-    # Each EXISTS is one index lookup; a single one with OR inside would read every quota of a full group.
-    has_quota = exists().where(Quota.group_id == Group.id)
     has_available_quota = or_(
-        has_quota.where(Quota.status == QuotaStatus.AVAILABLE), has_quota.where(match_quotas_of_stale_reservations())
+        *(exists().where(Quota.group_id == Group.id, condition) for condition in list_availability_conditions())
     )
     query = select(Group).where(Group.status.in_(OPEN_GROUP_STATUSES), has_available_quota)
     if group_filter.min_credit_value_cents is not None:
@@ -39,16 +36,19 @@ def select_open_groups(group_filter: GroupFilter) -> Select[Group]:
     return query.order_by(Group.credit_value_cents, Group.term_months, Group.code)
 
 
+def count_available_quotas(groups: list[Group]) -> dict[UUID, int]:
+    unreserved_count, stale_count = (
+        select(func.count()).where(Quota.group_id == Group.id, condition).scalar_subquery()
+        for condition in list_availability_conditions()
+    )
+    query = select(Group.id, unreserved_count + stale_count).where(Group.id.in_([group.id for group in groups]))
+    return dict(db.session.execute(query).all())
+
+
 def list_open_groups(group_filter: GroupFilter, page_request: PageRequest) -> Page[GroupAvailability]:
     page = fetch_page(select_open_groups(group_filter), page_request)
-    rows = db.session.execute(
-        select(Quota.group_id, func.count().label("available_count"))
-        .where(Quota.group_id.in_([group.id for group in page.items]), match_available_quotas())
-        .group_by(Quota.group_id)
-    )
-    counts_by_group = {row.group_id: row.available_count for row in rows}
-    items = [GroupAvailability(group, counts_by_group.get(group.id, 0)) for group in page.items]
-    return Page(items, page.total_count, page_request)
+    counts_by_group = count_available_quotas(page.items)
+    return Page([GroupAvailability(group, counts_by_group[group.id]) for group in page.items], page.next_page)
 
 
 def validate_group_is_open(group: Group) -> None:

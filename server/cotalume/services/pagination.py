@@ -1,12 +1,10 @@
 """Reads one page of a query."""
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select
 
 from cotalume.database.base import db
-from cotalume.domain.pagination import Item, Page, PageRequest
+from cotalume.domain.pagination import Item, Page, PageRequest, build_page
 
 
 def fetch_page(query: Select[Item], request: PageRequest) -> Page[Item]:
-    total_count = db.session.scalars(select(func.count()).select_from(query.order_by(None).subquery())).one()
-    items = db.session.scalars(query.limit(request.page_size).offset(request.offset))
-    return Page(list(items), total_count, request)
+    return build_page(db.session.scalars(query.limit(request.limit).offset(request.offset)).all(), request)

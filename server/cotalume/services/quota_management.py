@@ -45,6 +45,7 @@ def cancel_quota(group_code: str, quota_number: int) -> Quota:
 
     contract = get_current_contract(quota)
     quota.status = QuotaStatus.CANCELLED
+    contract.oldest_unpaid_due_date = None
     cancel_contract_slips(contract)
     cancel_contract_bids(contract)
     cancel_contract_debit(contract)

@@ -12,7 +12,6 @@ from cotalume.database.assemblies import Assembly
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract, Installment
 from cotalume.database.preferences import PaymentPreferences
-from cotalume.database.quotas import Quota
 from cotalume.domain.assemblies import AssemblyStatus, is_awardable
 from cotalume.domain.clock import get_business_date, get_current_time, get_today
 from cotalume.domain.preferences import DebitStatus
@@ -69,15 +68,16 @@ def fetch_due_reminders(contracts: Sequence[Contract], max_fire_at: datetime) ->
     return [reminder for reminder in reminders if reminder.fire_at <= max_fire_at]
 
 
-def is_assembly_participant(quota: Quota) -> bool:
-    return quota.status in PAYABLE_QUOTA_STATUSES or is_awardable(quota.status, quota.contemplated_at)
+def is_assembly_participant(contract: Contract) -> bool:
+    status = contract.quota.status
+    return status in PAYABLE_QUOTA_STATUSES or is_awardable(status, contract.contemplated_at)
 
 
 def fetch_assembly_reminders(contracts: Sequence[Contract], max_fire_at: datetime) -> list[AssemblyReminder]:
     """Return each contract's unexpired reminders that fire up to max_fire_at, earliest first."""
     contracts_by_group: dict[UUID, list[Contract]] = defaultdict(list)
     for contract in contracts:
-        if is_assembly_participant(contract.quota):
+        if is_assembly_participant(contract):
             contracts_by_group[contract.quota.group_id].append(contract)
 
     assemblies = db.session.scalars(

@@ -121,7 +121,7 @@ def select_quota_statements() -> StatementQuery:
     rates = (cast(Group.admin_fee_rate, String), cast(Group.reserve_fund_rate, String))
     return (
         select(
-            pack_row(QuotaRow, *quota_columns, Quota.contemplated_at),
+            pack_row(QuotaRow, *quota_columns, Contract.contemplated_at),
             pack_row(PlanTerms, Group.credit_value_cents, *rates, Group.term_months),
             select_contract_totals().scalar_subquery(),
             select_overdue_installments().scalar_subquery(),
@@ -140,7 +140,7 @@ def select_member_quota_statements() -> StatementQuery:
 
 
 def fetch_quota_statements(query: StatementQuery, today: date, **parameters: UUID) -> list[QuotaStatement]:
-    rows = db.session.execute(query, {"today": today, **parameters})
+    rows = db.session.connection().execute(query, {"today": today, **parameters})
     return sort_quotas(
         QuotaStatement(
             **quota._asdict(),

@@ -63,7 +63,7 @@ def test_award_date_is_the_assemblys_day_in_sao_paulo(bids, assembly):
 
     run_record_result("--bid", 1, day="31/12/2026")
 
-    assert bids[0].contract.quota.contemplated_at == date(2026, 12, 31)
+    assert bids[0].contract.contemplated_at == date(2026, 12, 31)
 
 
 def test_drawn_paid_off_quota_keeps_its_status(group):
@@ -72,7 +72,7 @@ def test_drawn_paid_off_quota_keeps_its_status(group):
 
     run_record_result("--draw", 4)
 
-    assert (contract.quota.status, contract.quota.contemplated_at) == ("paid_off", date(2027, 1, 8))
+    assert (contract.quota.status, contract.contemplated_at) == ("paid_off", date(2027, 1, 8))
 
 
 def test_award_cancels_the_quotas_bid_for_the_following_assembly(bids):

@@ -73,8 +73,8 @@ def test_each_quota_takes_the_status_and_contemplation_of_its_row(run_import):
 
     run_import(build_csv({}, contemplated, paid_off))
 
-    quotas = [contract.quota for contract in list_rows(Contract)]
-    assert {quota.number: (quota.status, quota.contemplated_at) for quota in quotas} == {
+    contracts = list_rows(Contract)
+    assert {contract.quota.number: (contract.quota.status, contract.contemplated_at) for contract in contracts} == {
         1: ("active", None),
         2: ("contemplated", date(2026, 3, 10)),
         3: ("paid_off", date(2026, 4, 10)),

@@ -35,10 +35,10 @@ class QuotaFactory(ModelFactory):
     number = factory.Sequence(lambda index: index + 1)
 
 
-def create_contract(member=None, seller=None, paid_count=18, **quota_attributes):
+def create_contract(member=None, seller=None, paid_count=18, contemplated_at=None, **quota_attributes):
     """By default an active quota that is 30% paid and up to date."""
     quota = QuotaFactory(**{"status": QuotaStatus.ACTIVE, **quota_attributes})
-    contract = Contract(quota=quota, member=member or MemberFactory(), seller=seller)
+    contract = Contract(quota=quota, member=member or MemberFactory(), seller=seller, contemplated_at=contemplated_at)
     add_contract(contract, quota.group.start_date)
     installments = list_unpaid_installments(contract)
     for installment in installments[:paid_count]:

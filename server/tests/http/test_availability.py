@@ -89,7 +89,7 @@ def test_available_quotas_are_paged_by_number(seller, seller_client):
 
     body = seller_client.get(f"/groups/{quotas[0].group_id}/quotas?pageSize=2").json
 
-    assert ([quota["number"] for quota in body["items"]], body["totalCount"], body["nextPage"]) == ([1, 3], 3, 2)
+    assert ([quota["number"] for quota in body["items"]], body["nextPage"]) == ([1, 3], 2)
 
 
 def test_quotas_of_a_closed_group_return_409(seller_client):

@@ -1,8 +1,11 @@
 from datetime import date, timedelta
 
 import pytest
+from sqlalchemy import update
 
-from cotalume.domain.quotas import QuotaStatus
+from cotalume.database.base import db
+from cotalume.database.users import User
+from cotalume.services.quota_management import cancel_quota
 from tests.factories.contracts import GroupFactory, create_contract, create_overdue_contract
 from tests.factories.slips import create_open_slip, pay_slip
 from tests.factories.users import MemberFactory, SellerFactory
@@ -73,6 +76,18 @@ def test_clients_are_paged(seller_client, portfolio, page, expected_item_count, 
     assert (len(body["items"]), body["nextPage"]) == (expected_item_count, expected_next_page)
 
 
+def test_last_page_that_is_full_has_no_next_page(seller_client, portfolio):
+    assert seller_client.get("/portfolio?pageSize=3").json["nextPage"] is None
+
+
+def test_list_shows_a_name_corrected_in_the_database(seller, seller_client):
+    member = create_contract(MemberFactory(name="Joao da Silva"), seller).member
+
+    db.session.execute(update(User).filter_by(id=member.id).values(name="João da Silva"))
+
+    assert list_client_names(seller_client) == ["João da Silva"]
+
+
 def test_page_past_the_end_keeps_the_counts(seller_client, portfolio):
     body = seller_client.get("/portfolio?page=2").json
 
@@ -102,7 +117,8 @@ def test_client_is_overdue_from_the_day_after_the_due_date(seller, seller_client
 
 
 def test_cancelled_quota_is_not_overdue(seller, seller_client):
-    create_overdue_contract(seller=seller, status=QuotaStatus.CANCELLED)
+    quota = create_overdue_contract(seller=seller).quota
+    cancel_quota(quota.group.code, quota.number)
 
     body = seller_client.get("/portfolio").json
 

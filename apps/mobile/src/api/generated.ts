@@ -548,7 +548,6 @@ export type Assembly = {
   awards: Award[];
 };
 export type AssemblyPage = {
-  totalCount: number;
   nextPage: number | null;
   items: Assembly[];
 };
@@ -702,7 +701,6 @@ export type ClientCounts = {
   contemplated: number;
 };
 export type ClientPage = {
-  totalCount: number;
   nextPage: number | null;
   items: ClientSummary[];
   counts: ClientCounts;
@@ -856,7 +854,6 @@ export type GroupAvailability = {
   availableCount: number;
 };
 export type GroupPage = {
-  totalCount: number;
   nextPage: number | null;
   items: GroupAvailability[];
 };
@@ -865,7 +862,6 @@ export type QuotaReference = {
   number: number;
 };
 export type AvailableQuotaPage = {
-  totalCount: number;
   nextPage: number | null;
   items: QuotaReference[];
 };
@@ -892,7 +888,6 @@ export type ReservationRequest = {
   quotaIds?: string[];
 };
 export type ReservationPage = {
-  totalCount: number;
   nextPage: number | null;
   items: Reservation[];
 };
@@ -950,7 +945,6 @@ export type SaleSummary = {
   createdAt: string;
 };
 export type SalePage = {
-  totalCount: number;
   nextPage: number | null;
   items: SaleSummary[];
 };
@@ -1075,7 +1069,6 @@ export type SlipRequest = {
   idempotencyKey: string;
 };
 export type SlipPage = {
-  totalCount: number;
   nextPage: number | null;
   items: SlipSummary[];
 };

@@ -39,5 +39,4 @@ class PageQuerySchema(RequestSchema):
 
 
 class PageSchema(ResponseSchema):
-    total_count = fields.Integer()
     next_page = fields.Integer(allow_none=True)

@@ -6,7 +6,7 @@ from cotalume.domain.contacts import MAX_NAME_LENGTH
 from cotalume.domain.portfolio import ClientFilter, ClientSort
 from cotalume.domain.quotas import QuotaStatus
 from cotalume.http.schemas.base import PageQuerySchema, PageSchema, ResponseSchema
-from cotalume.http.schemas.fields import EnumValue
+from cotalume.http.schemas.fields import EnumValue, NativeEnum, NativeInteger, NativeUuid
 from cotalume.http.schemas.slips import SlipSummarySchema
 from cotalume.http.schemas.statement import StatementSchema
 
@@ -18,18 +18,18 @@ class ClientQuerySchema(PageQuerySchema):
 
 
 class ClientQuotaSchema(ResponseSchema):
-    id = fields.UUID()
+    id = NativeUuid()
     group_code = fields.String()
-    number = fields.Integer()
-    status = EnumValue(QuotaStatus)
+    number = NativeInteger()
+    status = NativeEnum(QuotaStatus)
 
 
 class ClientSummarySchema(ResponseSchema):
-    id = fields.UUID()
+    id = NativeUuid()
     name = fields.String()
     quotas = fields.Nested(ClientQuotaSchema, many=True)
     is_overdue = fields.Boolean()
-    overdue_total_cents = fields.Integer()
+    overdue_total_cents = NativeInteger()
 
 
 class ClientCountsSchema(ResponseSchema):
