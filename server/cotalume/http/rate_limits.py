@@ -24,6 +24,12 @@ class RateLimitedError(ApplicationError):
 limiter = Limiter(get_remote_address, strategy="moving-window", in_memory_fallback_enabled=True, swallow_errors=True)
 
 
+@limiter.request_filter
+def is_read_request() -> bool:
+    """Only writes have limits. Without this exemption, the limiter would search for one on every read."""
+    return request.method == "GET"
+
+
 def handle_rate_limit_exceeded(error: RateLimitExceeded) -> Response:
     assert limiter.current_limit is not None, "a limit was breached"
     retry_after_seconds = max(1, int(limiter.current_limit.window.reset_time - time.time()))

@@ -32,7 +32,7 @@ def select_session_user() -> Select[UUID, bool, str | None]:
 
 def authenticate_token(access_token: str) -> Principal:
     session_id = decode_claims(access_token, "access").session_id
-    row = db.session.execute(select_session_user(), {"session_id": session_id}).first()
+    row = db.session.connection().execute(select_session_user(), {"session_id": session_id}).first()
     if row is None:
         raise InvalidSessionError
     user_id, is_member, seller_code = row

@@ -94,7 +94,7 @@ def fetch_installments(contract: Contract, today: date) -> list[StatementInstall
 
 
 def list_installments(user_id: UUID, quota_id: UUID) -> list[StatementInstallment]:
-    rows = db.session.scalar(select_visible_schedule(), {"user_id": user_id, "quota_id": quota_id})
+    rows = db.session.connection().scalar(select_visible_schedule(), {"user_id": user_id, "quota_id": quota_id})
     if rows is None:
         raise QuotaNotFoundError(quota=quota_id)
     return build_installments(rows, get_today())

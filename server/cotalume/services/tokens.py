@@ -1,6 +1,8 @@
 """The JWTs of a session."""
 
 from dataclasses import dataclass
+from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -10,7 +12,10 @@ from jwt import PyJWTError
 
 from cotalume.database.sessions import AuthSession
 from cotalume.database.users import User
+from cotalume.domain.clock import get_current_time
 from cotalume.domain.sessions import ACCESS_TOKEN_LIFETIME, SESSION_LIFETIME, InvalidSessionError
+
+TokenType = Literal["access", "refresh"]
 
 
 @dataclass(frozen=True)
@@ -22,8 +27,10 @@ class SessionTokens:
 
 @dataclass(frozen=True)
 class TokenClaims:
+    type: TokenType
     session_id: UUID
     generation: int
+    expires_at: datetime
 
 
 def create_tokens(session: AuthSession, generation: int) -> SessionTokens:
@@ -36,11 +43,19 @@ def create_tokens(session: AuthSession, generation: int) -> SessionTokens:
     )
 
 
-def decode_claims(token: str, token_type: Literal["access", "refresh"]) -> TokenClaims:
+@lru_cache(maxsize=4096)
+def verify_signature(token: str) -> TokenClaims:
+    """Cached, because the app sends one token with many requests. decode_claims checks the expiry each time."""
     try:
-        claims = decode_token(token)
+        claims = decode_token(token, allow_expired=True)
     except (PyJWTError, JWTExtendedException) as error:
         raise InvalidSessionError from error
-    if claims["type"] != token_type:
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return TokenClaims(claims["type"], UUID(claims["sid"]), claims["generation"], expires_at)
+
+
+def decode_claims(token: str, token_type: TokenType) -> TokenClaims:
+    claims = verify_signature(token)
+    if claims.type != token_type or claims.expires_at <= get_current_time():
         raise InvalidSessionError
-    return TokenClaims(UUID(claims["sid"]), claims["generation"])
+    return claims

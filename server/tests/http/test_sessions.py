@@ -112,6 +112,13 @@ def test_access_token_expires_after_15_minutes(anonymous_client, tokens, clock):
     assert get_user(anonymous_client, tokens.access_token).status_code == 401
 
 
+def test_access_token_that_was_accepted_before_expires_too(anonymous_client, tokens, clock):
+    get_user(anonymous_client, tokens.access_token)
+    clock.shift(timedelta(minutes=15))
+
+    assert get_user(anonymous_client, tokens.access_token).status_code == 401
+
+
 def test_refresh_token_is_not_an_access_token(anonymous_client, tokens):
     assert get_user(anonymous_client, tokens.refresh_token).status_code == 401
 
