@@ -5,8 +5,8 @@ from sqlalchemy import select
 
 from cotalume.app import create_app
 from cotalume.database.base import db
-from cotalume.database.schema import create_database, upgrade_schema
 from cotalume.database.users import User
+from cotalume.services.schema import create_database, upgrade_schema
 from dev.seed import seed_database
 
 

@@ -8,7 +8,7 @@ from cotalume.config import Settings, load_settings
 from cotalume.database.base import db
 from cotalume.database.outages import enable_request_timeouts
 from cotalume.database.pool import share_tls_context
-from cotalume.database.schema import check_schema_revision
+from cotalume.database.revision import check_schema_revision
 from cotalume.extensions import init_celery, init_database, init_jwt, init_socketio
 from cotalume.http import init_http
 from cotalume.http.request_ids import build_log_handler

@@ -13,10 +13,10 @@ from sqlalchemy import make_url
 from cotalume.app import create_app
 from cotalume.config import Settings
 from cotalume.database.base import Base, db
-from cotalume.database.schema import create_database, upgrade_schema
 from cotalume.extensions import get_socketio
 from cotalume.http.rate_limits import limiter
 from cotalume.services import one_time_codes
+from cotalume.services.schema import create_database, upgrade_schema
 from tests.factories.users import MemberFactory, SellerFactory
 from tests.support.client import IsolatedClient, create_client
 from tests.support.smtp import SmtpSink, find_free_port

@@ -5,12 +5,9 @@ import socket
 from uuid import uuid4
 
 import pytest
-from flask import Flask
-from sqlalchemy import make_url
 
-from cotalume.database.schema import create_database
 from cotalume.domain.clock import get_today
-from cotalume.extensions import init_database
+from tests.support.database import create_empty_database_app
 from tests.support.deployment import TIMEOUT_SECONDS, Deployment, build_environment
 from tests.support.one_time_codes import extract_code
 from tests.support.portfolio_files import SAMPLE_PATH
@@ -22,13 +19,7 @@ MEMBER_CPF = "456.789.123-64"
 
 @pytest.fixture
 def empty_database_url(settings):
-    test_url = make_url(settings.database_url)
-    database_url = test_url.set(database=f"{test_url.database}_deployment").render_as_string(hide_password=False)
-    app = Flask(__name__)
-    init_database(app, settings.model_copy(update={"database_url": database_url}))
-    with app.app_context():
-        create_database(drop_existing=True)
-    return database_url
+    return create_empty_database_app(settings, "deployment").config["SQLALCHEMY_DATABASE_URI"]
 
 
 @pytest.fixture

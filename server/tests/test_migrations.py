@@ -4,14 +4,14 @@ import pytest
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.runtime.migration import MigrationContext
-from flask import Flask
-from sqlalchemy import make_url, text
+from alembic.script import ScriptDirectory
+from sqlalchemy import text
 
 from cotalume.database.base import Base, db
 from cotalume.database.contracts import Contract
-from cotalume.database.schema import build_alembic_config, create_database, upgrade_schema
-from cotalume.extensions import init_database
-from tests.support.database import list_rows
+from cotalume.database.revision import HEAD_REVISION
+from cotalume.services.schema import build_alembic_config, upgrade_schema
+from tests.support.database import create_empty_database_app, list_rows
 
 REVISION_0002_INSERTS = [
     """
@@ -38,12 +38,7 @@ REVISION_0002_INSERTS = [
 @pytest.fixture(scope="module")
 def upgraded_contracts(settings):
     """The contracts of a database that was filled at revision 0002 and then upgraded, by their quota's status."""
-    url = make_url(settings.database_url)
-    database_url = url.set(database=f"{url.database}_migrations").render_as_string(hide_password=False)
-    app = Flask(__name__)
-    init_database(app, settings.model_copy(update={"database_url": database_url}))
-    with app.app_context():
-        create_database(drop_existing=True)
+    with create_empty_database_app(settings, "migrations").app_context():
         command.upgrade(build_alembic_config(), "0002")
         for statement in REVISION_0002_INSERTS:
             db.session.execute(text(statement))
@@ -56,6 +51,10 @@ def test_migrations_produce_the_schema_of_the_models(app):
     context = MigrationContext.configure(db.session.connection())
 
     assert compare_metadata(context, Base.metadata) == []
+
+
+def test_head_revision_is_the_latest_migration():
+    assert ScriptDirectory.from_config(build_alembic_config()).get_current_head() == HEAD_REVISION
 
 
 def test_upgrade_keeps_the_contemplation_date(upgraded_contracts):

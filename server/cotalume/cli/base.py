@@ -3,7 +3,7 @@
 import click
 from sqlalchemy.exc import IntegrityError, OperationalError
 
-from cotalume.database.schema import check_schema_revision
+from cotalume.database.revision import check_schema_revision
 from cotalume.domain.errors import ApplicationError
 
 

@@ -3,7 +3,7 @@
 import click
 
 from cotalume.cli.base import AppCommand
-from cotalume.database.schema import upgrade_schema
+from cotalume.services.schema import upgrade_schema
 
 commands = click.Group("database", help="Manage the database schema.")
 

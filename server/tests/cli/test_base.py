@@ -1,3 +1,4 @@
+from cotalume.database import revision
 from cotalume.services import payments
 from tests.support.commands import run_command
 
@@ -12,3 +13,12 @@ def test_command_that_loses_a_race_for_a_unique_key_asks_for_a_retry(app, monkey
 
     assert result.exit_code == 1
     assert "run it again" in result.output
+
+
+def test_command_refuses_an_old_schema(app, monkeypatch):
+    monkeypatch.setattr(revision, "HEAD_REVISION", "9999")
+
+    result = run_command(*RECORD_ARGUMENTS)
+
+    assert result.exit_code == 1
+    assert "database upgrade" in result.output

@@ -3,10 +3,23 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
-from flask import current_app
-from sqlalchemy import event, select
+from flask import Flask, current_app
+from sqlalchemy import event, make_url, select
 
 from cotalume.database.base import db
+from cotalume.extensions import init_database
+from cotalume.services.schema import create_database
+
+
+def create_empty_database_app(settings, suffix):
+    """Return a bare application on a new database that has no tables."""
+    url = make_url(settings.database_url)
+    database_url = url.set(database=f"{url.database}_{suffix}").render_as_string(hide_password=False)
+    app = Flask(__name__)
+    init_database(app, settings.model_copy(update={"database_url": database_url}))
+    with app.app_context():
+        create_database(drop_existing=True)
+    return app
 
 
 def list_rows(model):

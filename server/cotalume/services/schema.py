@@ -1,25 +1,14 @@
-"""Running and checking the Alembic migrations."""
+"""Running the Alembic migrations."""
 
 from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from alembic.runtime.migration import MigrationContext
-from alembic.script import ScriptDirectory
 from sqlalchemy import NullPool, create_engine, text
 
 from cotalume.database.base import db
-from cotalume.domain.errors import ApplicationError
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
-
-
-class SchemaOutdatedError(ApplicationError):
-    code = "schema_outdated"
-    status_code = 503
-    message_template = (
-        "the database has revision={revision} and this release needs head={head}; run the command `database upgrade`"
-    )
 
 
 def build_alembic_config() -> Config:
@@ -40,11 +29,3 @@ def create_database(*, drop_existing: bool = False) -> None:
 
 def upgrade_schema() -> None:
     command.upgrade(build_alembic_config(), "head")
-
-
-def check_schema_revision() -> None:
-    head = ScriptDirectory.from_config(build_alembic_config()).get_current_head()
-    with db.engine.connect() as connection:
-        revision = MigrationContext.configure(connection).get_current_revision()
-    if revision != head:
-        raise SchemaOutdatedError(revision=revision, head=head)
