@@ -76,6 +76,14 @@ def test_clients_are_paged(seller_client, portfolio, page, expected_item_count, 
     assert (len(body["items"]), body["nextPage"]) == (expected_item_count, expected_next_page)
 
 
+@pytest.mark.parametrize("sort", ["overdue", "name", "newest"])
+@pytest.mark.parametrize("search", ["", "o"])
+def test_pages_continue_the_order_of_the_whole_list(seller_client, portfolio, sort, search):
+    pages = [list_client_names(seller_client, sort=sort, search=search, pageSize=1, page=page) for page in (1, 2, 3)]
+
+    assert pages == [[name] for name in list_client_names(seller_client, sort=sort)]
+
+
 def test_last_page_that_is_full_has_no_next_page(seller_client, portfolio):
     assert seller_client.get("/portfolio?pageSize=3").json["nextPage"] is None
 
