@@ -65,7 +65,7 @@ def match_filter(client_filter: ClientFilter) -> ColumnElement[bool]:
             return Contract.contemplated_at.is_not(None)
 
 
-def select_clients(search: str, sort: ClientSort) -> Select[Any]:
+def select_clients(search: str, sort: ClientSort) -> Select[*tuple[Any, ...]]:
     """Select one row per client, with a column named after each filter: 1 if the client passes it, or NULL."""
     columns = [func.max(case((match_filter(option), 1))).label(option) for option in ClientFilter]
     if sort == ClientSort.NEWEST:
@@ -111,7 +111,7 @@ def list_sort_keys(clients: FromClause, sort: ClientSort) -> list[ColumnElement[
 
 
 @lru_cache(maxsize=32)
-def select_client_page(search: str, client_filter: ClientFilter, sort: ClientSort) -> Select[Any]:
+def select_client_page(search: str, client_filter: ClientFilter, sort: ClientSort) -> Select[*tuple[Any, ...]]:
     """Each row has the counts, client_id and name. An empty page gives one row without a client_id.
 
     The bound parameters are seller_id, today, offset, limit and page_end, which is offset + limit.
