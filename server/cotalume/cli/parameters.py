@@ -6,7 +6,7 @@ from pathlib import Path
 
 import click
 
-from cotalume.domain.contacts import parse_cpf, parse_email
+from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_cpf, parse_email
 from cotalume.domain.parsing import MAX_REASON_LENGTH, parse_amount_cents, parse_date, parse_text
 from cotalume.domain.slip_barcode import MAX_SLIP_AMOUNT_CENTS
 
@@ -35,4 +35,5 @@ CPF = ParsedType("cpf", parse_cpf)
 DATE = ParsedType("date", parse_date)
 EMAIL = ParsedType("email", parse_email)
 INPUT_FILE = click.Path(exists=True, dir_okay=False, path_type=Path)
+NAME = ParsedType("name", partial(parse_text, max_length=MAX_NAME_LENGTH))
 REASON = ParsedType("text", partial(parse_text, max_length=MAX_REASON_LENGTH))

@@ -6,11 +6,10 @@ import click
 
 from cotalume.cli.base import CommandGroup
 from cotalume.cli.output import print_table
-from cotalume.cli.parameters import CPF, EMAIL, ParsedType
+from cotalume.cli.parameters import CPF, EMAIL, NAME, ParsedType
 from cotalume.domain.business_codes import parse_code
-from cotalume.domain.contacts import MAX_NAME_LENGTH, parse_phone
+from cotalume.domain.contacts import parse_phone
 from cotalume.domain.formatting import format_cpf, format_phone
-from cotalume.domain.parsing import parse_text
 from cotalume.domain.sellers import MAX_SELLER_CODE_LENGTH
 from cotalume.services import sellers
 
@@ -20,7 +19,7 @@ commands = CommandGroup("sellers", help="Accredit sellers.")
 @commands.command("create")
 @click.argument("code", type=ParsedType("code", partial(parse_code, max_length=MAX_SELLER_CODE_LENGTH)))
 @click.option("--cpf", type=CPF, required=True, help="A member's CPF adds the seller profile to that account.")
-@click.option("--name", type=ParsedType("name", partial(parse_text, max_length=MAX_NAME_LENGTH)), required=True)
+@click.option("--name", type=NAME, required=True)
 @click.option("--email", type=EMAIL, required=True, help="Receives the one-time code of the first sign-in.")
 @click.option("--phone", type=ParsedType("phone", parse_phone), required=True, help="With the area code.")
 def create_seller(code: str, cpf: str, name: str, email: str, phone: str) -> None:

@@ -2,7 +2,7 @@
 
 from enum import StrEnum, auto
 
-from cotalume.domain.errors import ForbiddenError, NotFoundError
+from cotalume.domain.errors import ConflictError, ForbiddenError, NotFoundError
 
 
 class Role(StrEnum):
@@ -26,6 +26,11 @@ class RoleRequiredError(ForbiddenError):
 class UserNotFoundError(NotFoundError):
     code = "user_not_found"
     message_template = "no user has the given cpf"
+
+
+class CpfTakenError(ConflictError):
+    code = "cpf_taken"
+    message_template = "another user has the new cpf"
 
 
 def list_roles(is_member: bool, seller_code: str | None) -> list[Role]:

@@ -1,11 +1,9 @@
 from datetime import date, timedelta
 
 import pytest
-from sqlalchemy import update
 
-from cotalume.database.base import db
-from cotalume.database.users import User
 from cotalume.services.quota_management import cancel_quota
+from cotalume.services.user_corrections import correct_user
 from tests.factories.contracts import GroupFactory, create_contract, create_overdue_contract
 from tests.factories.slips import create_open_slip, pay_slip
 from tests.factories.users import MemberFactory, SellerFactory
@@ -88,10 +86,10 @@ def test_last_page_that_is_full_has_no_next_page(seller_client, portfolio):
     assert seller_client.get("/portfolio?pageSize=3").json["nextPage"] is None
 
 
-def test_list_shows_a_name_corrected_in_the_database(seller, seller_client):
+def test_list_shows_a_corrected_name(seller, seller_client):
     member = create_contract(MemberFactory(name="Joao da Silva"), seller).member
 
-    db.session.execute(update(User).filter_by(id=member.id).values(name="João da Silva"))
+    correct_user(member.cpf, new_name="João da Silva", new_cpf=None)
 
     assert list_client_names(seller_client) == ["João da Silva"]
 
