@@ -6,7 +6,6 @@ from dataclasses import replace
 
 from barcode import ITF
 from reportlab.lib.units import mm
-from reportlab.pdfgen.canvas import Canvas
 
 from cotalume.banking.banco_do_brasil import (
     BANK_CODE_WITH_DIGIT,
@@ -18,7 +17,7 @@ from cotalume.banking.banco_do_brasil import (
 from cotalume.domain.formatting import format_cnpj, format_cpf, format_currency, format_date
 from cotalume.pdf import theme
 from cotalume.pdf.slip_document import SlipDocument, format_installments
-from cotalume.pdf.text import TextStyle, draw_text
+from cotalume.pdf.text import TextCanvas, TextStyle
 
 FORM_HEIGHT = 108 * mm
 GRID_TOP = 97 * mm
@@ -35,7 +34,7 @@ EMPHASIS_STYLE = TextStyle(9, theme.BOLD_FONT, theme.BLACK, "right")
 
 
 def draw_box(
-    canvas: Canvas,
+    canvas: TextCanvas,
     label: str,
     lines: Sequence[str],
     *,
@@ -46,31 +45,31 @@ def draw_box(
     style: TextStyle = VALUE_STYLE,
 ) -> None:
     canvas.rect(x, top - height, width, height)
-    draw_text(canvas, label, x + 1.2 * mm, top - 2.5 * mm, width - 2.4 * mm, LABEL_STYLE)
+    canvas.draw_text(label, x + 1.2 * mm, top - 2.5 * mm, width - 2.4 * mm, LABEL_STYLE)
     for index, line in enumerate(lines):
-        draw_text(canvas, line, x + 1.2 * mm, top - (6.3 + 3.7 * index) * mm, width - 2.4 * mm, style)
+        canvas.draw_text(line, x + 1.2 * mm, top - (6.3 + 3.7 * index) * mm, width - 2.4 * mm, style)
 
 
-def draw_cut_line(canvas: Canvas) -> None:
+def draw_cut_line(canvas: TextCanvas) -> None:
     canvas.setDash(3, 3)
     canvas.line(theme.MARGIN, FORM_HEIGHT, theme.RIGHT_EDGE, FORM_HEIGHT)
     canvas.setDash()
     style = replace(LABEL_STYLE, alignment="right")
-    draw_text(canvas, "Corte na linha pontilhada", theme.MARGIN, FORM_HEIGHT + 1 * mm, theme.CONTENT_WIDTH, style)
+    canvas.draw_text("Corte na linha pontilhada", theme.MARGIN, FORM_HEIGHT + 1 * mm, theme.CONTENT_WIDTH, style)
 
 
-def draw_bank_header(canvas: Canvas, document: SlipDocument) -> None:
+def draw_bank_header(canvas: TextCanvas, document: SlipDocument) -> None:
     baseline = GRID_TOP + 2 * mm
     style = TextStyle(11.5, theme.BOLD_FONT, theme.BLACK)
-    draw_text(canvas, BANK_NAME, theme.MARGIN, baseline, 34 * mm, style)
-    draw_text(canvas, BANK_CODE_WITH_DIGIT, theme.MARGIN + 37 * mm, baseline, 19 * mm, replace(style, size=19))
+    canvas.draw_text(BANK_NAME, theme.MARGIN, baseline, 34 * mm, style)
+    canvas.draw_text(BANK_CODE_WITH_DIGIT, theme.MARGIN + 37 * mm, baseline, 19 * mm, replace(style, size=19))
     line_style = replace(style, alignment="right")
-    draw_text(canvas, document.formatted_typeable_line, theme.MARGIN + 60 * mm, baseline, 130 * mm, line_style)
+    canvas.draw_text(document.formatted_typeable_line, theme.MARGIN + 60 * mm, baseline, 130 * mm, line_style)
     for x in (theme.MARGIN + 35 * mm, theme.MARGIN + 58 * mm):
         canvas.line(x, GRID_TOP, x, GRID_TOP + 8 * mm)
 
 
-def draw_main_column(canvas: Canvas, document: SlipDocument) -> None:
+def draw_main_column(canvas: TextCanvas, document: SlipDocument) -> None:
     beneficiary = document.beneficiary
     issue_date = format_date(document.issue_date)
     rows = [
@@ -101,7 +100,7 @@ def draw_main_column(canvas: Canvas, document: SlipDocument) -> None:
 
     instructions = [
         f"{document.title} · {document.quota_label}",
-        format_installments(document.items),
+        format_installments(document.seqs),
         "Não receber após o vencimento nem valor diferente do indicado.",
         "Após o vencimento, gere um novo boleto no aplicativo Cotalume.",
     ]
@@ -109,7 +108,7 @@ def draw_main_column(canvas: Canvas, document: SlipDocument) -> None:
     draw_box(canvas, label, instructions, x=theme.MARGIN, top=top, width=MAIN_WIDTH, height=3 * ROW_HEIGHT)
 
 
-def draw_amount_column(canvas: Canvas, document: SlipDocument) -> None:
+def draw_amount_column(canvas: TextCanvas, document: SlipDocument) -> None:
     boxes = [
         ("Vencimento", format_date(document.due_date)),
         ("Agência / Código do beneficiário", document.beneficiary_code),
@@ -125,7 +124,7 @@ def draw_amount_column(canvas: Canvas, document: SlipDocument) -> None:
         draw_box(canvas, label, [value], x=x, top=top, width=theme.RIGHT_EDGE - x, style=EMPHASIS_STYLE)
 
 
-def draw_payer(canvas: Canvas, document: SlipDocument) -> None:
+def draw_payer(canvas: TextCanvas, document: SlipDocument) -> None:
     payer = document.payer
     lines = [f"{payer.name} · CPF {format_cpf(payer.cpf)}", payer.address.street_line, payer.address.locality_line]
     top = GRID_TOP - 7 * ROW_HEIGHT
@@ -133,10 +132,10 @@ def draw_payer(canvas: Canvas, document: SlipDocument) -> None:
 
     caption = "Autenticação Mecânica – Ficha de Compensação"
     style = replace(EMPHASIS_STYLE, size=7)
-    draw_text(canvas, caption, theme.MARGIN, top - PAYER_HEIGHT - 3.5 * mm, theme.CONTENT_WIDTH, style)
+    canvas.draw_text(caption, theme.MARGIN, top - PAYER_HEIGHT - 3.5 * mm, theme.CONTENT_WIDTH, style)
 
 
-def draw_barcode(canvas: Canvas, digits: str) -> None:
+def draw_barcode(canvas: TextCanvas, digits: str) -> None:
     """Draw vector bars, because python-barcode's own writers do not produce the size that banks require."""
     [modules] = ITF(digits, narrow=1, wide=3).build()
     module_width = BARCODE_WIDTH / len(modules)
@@ -146,7 +145,7 @@ def draw_barcode(canvas: Canvas, digits: str) -> None:
         canvas.rect(x, BARCODE_BOTTOM, len(bar.group()) * module_width, BARCODE_HEIGHT, stroke=0, fill=1)
 
 
-def draw_clearing_form(canvas: Canvas, document: SlipDocument) -> None:
+def draw_clearing_form(canvas: TextCanvas, document: SlipDocument) -> None:
     canvas.setStrokeColor(theme.BLACK)
     canvas.setLineWidth(0.4)
     draw_cut_line(canvas)

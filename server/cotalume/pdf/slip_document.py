@@ -5,7 +5,7 @@ from datetime import date
 
 from cotalume.domain.formatting import format_number_ranges
 from cotalume.domain.slip_barcode import build_typeable_line, format_typeable_line
-from cotalume.domain.slips import Beneficiary, LineItem, Payer, SlipType
+from cotalume.domain.slips import Beneficiary, LineItem, Payer, SlipBreakdown, SlipType
 
 TITLES = {
     SlipType.OPEN: "Boleto de parcelas",
@@ -24,13 +24,19 @@ class SlipDocument:
     due_date: date
     provider_ref: str
     barcode: str
-    items: list[LineItem]
+    overdue_items: list[LineItem]
+    upcoming_seqs: list[int]
+    breakdown: SlipBreakdown
     payer: Payer
     beneficiary: Beneficiary
 
     @property
     def title(self) -> str:
         return TITLES[self.type]
+
+    @property
+    def seqs(self) -> list[int]:
+        return [item.seq for item in self.overdue_items] + self.upcoming_seqs
 
     @property
     def formatted_typeable_line(self) -> str:
@@ -42,6 +48,6 @@ class SlipDocument:
         return f"{beneficiary.branch}-{beneficiary.branch_digit} / {beneficiary.account}-{beneficiary.account_digit}"
 
 
-def format_installments(items: list[LineItem]) -> str:
-    label = "Parcelas" if len(items) > 1 else "Parcela"
-    return f"{label} {format_number_ranges(item.seq for item in items)}"
+def format_installments(seqs: list[int]) -> str:
+    label = "Parcelas" if len(seqs) > 1 else "Parcela"
+    return f"{label} {format_number_ranges(seqs)}"

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from cotalume.banking.banco_do_brasil import get_document_number
 from cotalume.domain.formatting import format_cnpj, format_cpf, format_currency, format_date
-from cotalume.domain.slips import LineItem
+from cotalume.domain.slips import LineItem, calculate_breakdown
 from cotalume.pdf import theme
 from cotalume.pdf.clearing_form import draw_clearing_form
 from cotalume.pdf.slip_document import SlipDocument, format_installments
@@ -22,16 +22,14 @@ BREAKDOWN_COLUMNS = [
 ]
 
 
-def build_sum_row(description: str, items: list[LineItem]) -> Row:
-    return Row(
-        [
-            description,
-            format_currency(sum(item.amount_cents for item in items)),
-            format_currency(sum(item.fee_cents for item in items)),
-            format_currency(sum(item.interest_cents for item in items)),
-            format_currency(sum(item.total_cents for item in items)),
-        ]
-    )
+def build_amount_row(description: str, amount_cents: int, fee_cents: int = 0, interest_cents: int = 0) -> Row:
+    amounts = (amount_cents, fee_cents, interest_cents)
+    return Row([description, *map(format_currency, amounts), format_currency(sum(amounts))])
+
+
+def build_overdue_row(description: str, items: list[LineItem]) -> Row:
+    breakdown = calculate_breakdown(items)
+    return build_amount_row(description, breakdown.principal_cents, breakdown.fee_cents, breakdown.interest_cents)
 
 
 def describe_overdue_item(item: LineItem) -> str:
@@ -39,17 +37,20 @@ def describe_overdue_item(item: LineItem) -> str:
     return f"Parcela {item.seq}, vencida em {format_date(item.due_date)} ({item.days_overdue} {unit})"
 
 
-def build_breakdown_rows(items: list[LineItem]) -> list[Row]:
-    overdue_items = [item for item in items if item.days_overdue]
-    grouped_items = overdue_items[MAX_ITEMIZED_ROW_COUNT:]
-    upcoming_items = [item for item in items if not item.days_overdue]
+def build_breakdown_rows(document: SlipDocument) -> list[Row]:
+    breakdown = document.breakdown
+    itemized_items = document.overdue_items[:MAX_ITEMIZED_ROW_COUNT]
+    grouped_items = document.overdue_items[MAX_ITEMIZED_ROW_COUNT:]
 
-    rows = [build_sum_row(describe_overdue_item(item), [item]) for item in overdue_items[:MAX_ITEMIZED_ROW_COUNT]]
+    rows = [build_overdue_row(describe_overdue_item(item), [item]) for item in itemized_items]
     if grouped_items:
-        rows.append(build_sum_row(f"{format_installments(grouped_items)}, em atraso", grouped_items))
-    if upcoming_items:
-        rows.append(build_sum_row(f"{format_installments(upcoming_items)}, a vencer", upcoming_items))
-    return [*rows, replace(build_sum_row("Total", items), font=theme.BOLD_FONT)]
+        description = f"{format_installments([item.seq for item in grouped_items])}, em atraso"
+        rows.append(build_overdue_row(description, grouped_items))
+    if document.upcoming_seqs:
+        description = f"{format_installments(document.upcoming_seqs)}, a vencer"
+        rows.append(build_amount_row(description, breakdown.upcoming_amount_cents))
+    total_row = build_amount_row("Total", breakdown.principal_cents, breakdown.fee_cents, breakdown.interest_cents)
+    return [*rows, replace(total_row, font=theme.BOLD_FONT)]
 
 
 def write_payer_receipt(writer: PageWriter, document: SlipDocument) -> None:
@@ -74,7 +75,7 @@ def write_payer_receipt(writer: PageWriter, document: SlipDocument) -> None:
     )
     writer.write_fields(Field("Linha digitável", document.formatted_typeable_line, 1))
     writer.write_heading("Composição do valor")
-    writer.write_table(BREAKDOWN_COLUMNS, build_breakdown_rows(document.items))
+    writer.write_table(BREAKDOWN_COLUMNS, build_breakdown_rows(document))
     writer.write_paragraph("Antes de pagar, confira no seu banco o nome e o CNPJ do beneficiário.")
 
 

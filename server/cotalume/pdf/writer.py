@@ -2,17 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from io import BytesIO
-from threading import Lock
 
 from reportlab.lib.colors import Color
-from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
 from reportlab.lib.utils import simpleSplit
-from reportlab.pdfgen.canvas import Canvas
 
 from cotalume.pdf import theme
-from cotalume.pdf.text import Alignment, TextStyle, draw_text
+from cotalume.pdf.text import Alignment, TextCanvas, TextStyle
 
 HEADER_HEIGHT = 22 * mm
 FOOTER_HEIGHT = 16 * mm
@@ -24,9 +20,6 @@ BODY_STYLE = TextStyle(8.5)
 VALUE_STYLE = TextStyle(9.5, theme.BOLD_FONT)
 FIGURE_STYLE = TextStyle(15, theme.BOLD_FONT)
 HEADING_STYLE = TextStyle(11, theme.BOLD_FONT)
-
-# ReportLab subsets a registered font through one shared file cursor, which concurrent documents would corrupt.
-font_subsetting_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -54,7 +47,7 @@ class Row:
     font: str = theme.REGULAR_FONT
 
 
-def draw_logo(canvas: Canvas, center_x: float, center_y: float, radius: float) -> None:
+def draw_logo(canvas: TextCanvas, center_x: float, center_y: float, radius: float) -> None:
     canvas.saveState()
     canvas.setStrokeColor(theme.WHITE)
     canvas.setLineWidth(radius * 7 / 18)
@@ -70,8 +63,7 @@ class PageWriter:
         self.title = title
         self.subtitle = subtitle
         self.footer = footer
-        # invariant omits the timestamp, so the same content always gives the same bytes.
-        self.canvas = Canvas(BytesIO(), A4, invariant=True, initialFontName=theme.REGULAR_FONT, lang="pt-BR")
+        self.canvas = TextCanvas()
         self.canvas.setTitle(f"{title} · {subtitle}")
         self.canvas.setAuthor("Cotalume")
         self.start_page()
@@ -83,18 +75,18 @@ class PageWriter:
         draw_logo(self.canvas, theme.MARGIN + 4.3 * mm, bottom + 11 * mm, radius=3.6 * mm)
 
         brand_style = TextStyle(15, theme.BOLD_FONT, theme.WHITE)
-        draw_text(self.canvas, "Cotalume", theme.MARGIN + 11.5 * mm, bottom + 9.1 * mm, 60 * mm, brand_style)
+        self.canvas.draw_text("Cotalume", theme.MARGIN + 11.5 * mm, bottom + 9.1 * mm, 60 * mm, brand_style)
         self.draw_line(self.title, bottom + 11.8 * mm, TextStyle(12, theme.BOLD_FONT, theme.WHITE, "right"))
         subtitle_style = TextStyle(9, color=theme.HEADER_SECONDARY_TEXT, alignment="right")
         self.draw_line(self.subtitle, bottom + 7 * mm, subtitle_style)
 
         if self.footer is not None:
-            draw_text(self.canvas, self.footer, theme.MARGIN, 9 * mm, theme.CONTENT_WIDTH - 20 * mm, LABEL_STYLE)
+            self.canvas.draw_text(self.footer, theme.MARGIN, 9 * mm, theme.CONTENT_WIDTH - 20 * mm, LABEL_STYLE)
             self.draw_line(f"Página {self.canvas.getPageNumber()}", 9 * mm, replace(LABEL_STYLE, alignment="right"))
         self.y = bottom - 6 * mm
 
     def draw_line(self, text: str, y: float, style: TextStyle) -> None:
-        draw_text(self.canvas, text, theme.MARGIN, y, theme.CONTENT_WIDTH, style)
+        self.canvas.draw_text(text, theme.MARGIN, y, theme.CONTENT_WIDTH, style)
 
     def has_space(self, height: float) -> bool:
         return self.y - height >= FOOTER_HEIGHT
@@ -133,8 +125,8 @@ class PageWriter:
     def draw_fields(self, fields: Sequence[Field], x: float, label_y: float, value_style: TextStyle) -> None:
         for field in fields:
             width = field.width * theme.CONTENT_WIDTH
-            draw_text(self.canvas, field.label, x, label_y, width - 6 * mm, LABEL_STYLE)
-            draw_text(self.canvas, field.value, x, label_y - value_style.size * 1.25, width - 6 * mm, value_style)
+            self.canvas.draw_text(field.label, x, label_y, width - 6 * mm, LABEL_STYLE)
+            self.canvas.draw_text(field.value, x, label_y - value_style.size * 1.25, width - 6 * mm, value_style)
             x += width
 
     def write_table(self, columns: Sequence[Column], rows: Sequence[Row]) -> None:
@@ -153,13 +145,11 @@ class PageWriter:
         for column, cell in zip(columns, row.cells, strict=True):
             width = column.width * theme.CONTENT_WIDTH
             style = TextStyle(BODY_STYLE.size, row.font, row.color, column.alignment)
-            draw_text(self.canvas, cell, x, self.y + 1.8 * mm, width, style)
+            self.canvas.draw_text(cell, x, self.y + 1.8 * mm, width, style)
             x += width
         self.canvas.setStrokeColor(theme.DIVIDER)
         self.canvas.setLineWidth(0.5)
         self.canvas.line(theme.MARGIN, self.y, theme.RIGHT_EDGE, self.y)
 
     def get_pdf_bytes(self) -> bytes:
-        with font_subsetting_lock:
-            content: bytes = self.canvas.getpdfdata()
-        return content
+        return self.canvas.get_pdf_bytes()

@@ -23,7 +23,9 @@ def build_slip_pdf(slip: Slip) -> bytes:
         due_date=slip.due_date,
         provider_ref=slip.provider_ref,
         barcode=slip.barcode,
-        items=slip.items,
+        overdue_items=[item for item in slip.items if item.days_overdue],
+        upcoming_seqs=[item.seq for item in slip.items if not item.days_overdue],
+        breakdown=slip.breakdown,
         payer=slip.payer,
         beneficiary=slip.beneficiary,
     )

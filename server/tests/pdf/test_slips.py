@@ -27,6 +27,20 @@ def test_pdf_itemizes_an_overdue_installment(slip):
     assert expected_row in extract_text(build_slip_pdf(slip))
 
 
+def test_pdf_sums_the_upcoming_installments_in_one_row(slip):
+    expected_row = "Parcelas 7 a 180, a vencer R$ 289.999,98 R$ 0,00 R$ 0,00 R$ 289.999,98"
+
+    assert expected_row in extract_text(build_slip_pdf(slip))
+
+
+def test_pdf_totals_each_column(slip):
+    assert "Total R$ 293.333,32 R$ 66,66 R$ 43,33 R$ 293.443,31" in extract_text(build_slip_pdf(slip))
+
+
+def test_clearing_form_lists_the_overdue_and_the_upcoming_installments(slip):
+    assert "Parcelas 5 a 180" in extract_text(build_slip_pdf(slip))
+
+
 def test_pdf_groups_the_overdue_installments_that_do_not_fit(app):
     slip = create_balance_slip(create_contract(paid_count=0))
 
