@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 
 from cotalume.domain.installments import calculate_installment_amounts
 from cotalume.domain.money import convert_rate_to_percent, round_cents
@@ -35,7 +36,9 @@ def split_amount(amount_cents: int, admin_fee_rate: Decimal, reserve_fund_rate: 
     return Composition(amount_cents, common_fund_cents, surcharge_cents - reserve_fund_cents, reserve_fund_cents)
 
 
+@lru_cache(maxsize=1024)
 def build_plan(credit_value_cents: int, admin_fee_rate: Decimal, reserve_fund_rate: Decimal, term_months: int) -> Plan:
+    """Cached because all quotas of a group share one plan."""
     amounts = calculate_installment_amounts(credit_value_cents, admin_fee_rate, reserve_fund_rate, term_months)
     return Plan(
         credit_value_cents=credit_value_cents,

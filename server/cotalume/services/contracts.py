@@ -1,10 +1,11 @@
 """Ownership scopes, locking and creation of contracts."""
 
 from datetime import date
+from functools import cache
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Select, and_, exists, insert, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, insert, or_, select
 from sqlalchemy.orm import contains_eager
 
 from cotalume.database.base import db
@@ -13,6 +14,11 @@ from cotalume.database.quotas import Group, Quota
 from cotalume.domain.installments import calculate_due_dates, calculate_installment_amounts
 from cotalume.domain.quotas import QuotaNotFoundError, QuotaNotSoldError
 from cotalume.services.quotas import lock_quotas
+
+MEMBER_SCOPE = Contract.member_id == bindparam("user_id")
+SELLER_SCOPE = Contract.seller_id == bindparam("user_id")
+# A contract is visible to its member and to the seller who sold it.
+VISIBLE_SCOPE = or_(MEMBER_SCOPE, SELLER_SCOPE)
 
 
 class InstallmentValues(TypedDict):
@@ -37,28 +43,32 @@ def select_approved_contracts() -> Select[Contract]:
     )
 
 
-def match_visible_contracts(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
-    """A contract is visible to its member and to the seller who sold it."""
-    return or_(Contract.member_id == user_id, Contract.seller_id == user_id)
-
-
 def list_contracts(scope: ColumnElement[bool]) -> list[Contract]:
     return list(db.session.scalars(select_approved_contracts().where(scope)))
 
 
-def get_contract(quota_id: UUID, scope: ColumnElement[bool]) -> Contract:
-    contract = db.session.scalar(select_approved_contracts().where(Contract.quota_id == quota_id, scope))
+@cache
+def select_quota_contract(scope: ColumnElement[bool]) -> Select[Contract]:
+    return select_approved_contracts().where(Contract.quota_id == bindparam("quota_id"), scope)
+
+
+def get_contract(user_id: UUID, quota_id: UUID, scope: ColumnElement[bool]) -> Contract:
+    contract = db.session.scalar(select_quota_contract(scope), {"user_id": user_id, "quota_id": quota_id})
     if contract is None:
         raise QuotaNotFoundError(quota=quota_id)
     return contract
 
 
 def get_member_contract(member_id: UUID, quota_id: UUID) -> Contract:
-    return get_contract(quota_id, Contract.member_id == member_id)
+    return get_contract(member_id, quota_id, MEMBER_SCOPE)
+
+
+def get_seller_contract(seller_id: UUID, quota_id: UUID) -> Contract:
+    return get_contract(seller_id, quota_id, SELLER_SCOPE)
 
 
 def get_visible_contract(user_id: UUID, quota_id: UUID) -> Contract:
-    return get_contract(quota_id, match_visible_contracts(user_id))
+    return get_contract(user_id, quota_id, VISIBLE_SCOPE)
 
 
 def get_current_contract(quota: Quota) -> Contract:

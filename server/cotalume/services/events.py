@@ -1,9 +1,10 @@
 """Live updates. An event names what to fetch again and carries no data."""
 
 from collections.abc import Iterable
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
@@ -23,14 +24,17 @@ def get_room_name(session_id: UUID) -> str:
     return f"session:{session_id}"
 
 
+@cache
+def select_active_session_ids() -> Select[UUID]:
+    return select(AuthSession.id).where(AuthSession.user_id.in_(bindparam("user_ids")), match_active_sessions())
+
+
 def publish_invalidation(user_ids: Iterable[UUID], topics: Iterable[Topic]) -> None:
     """Notify the devices of user_ids after the commit.
 
     A user has one room per active session, so a revoked session receives nothing even if its socket stays open.
     """
-    session_ids = db.session.scalars(
-        select(AuthSession.id).where(AuthSession.user_id.in_(set(user_ids)), match_active_sessions())
-    )
+    session_ids = db.session.scalars(select_active_session_ids(), {"user_ids": list(set(user_ids))})
     rooms = [get_room_name(session_id) for session_id in session_ids]
     if rooms:
         payload = {"topics": list(topics)}

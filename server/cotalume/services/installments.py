@@ -15,7 +15,7 @@ from cotalume.domain.clock import get_today
 from cotalume.domain.installments import UnpaidInstallment, get_installment_status
 from cotalume.domain.quotas import QuotaNotFoundError
 from cotalume.domain.statement import StatementInstallment
-from cotalume.services.contracts import match_approved_contracts, match_visible_contracts
+from cotalume.services.contracts import VISIBLE_SCOPE, match_approved_contracts
 
 # id, seq, due_date, amount_cents, paid_at and is_anticipated.
 InstallmentRow = tuple[UUID, int, date, int, date | None, bool]
@@ -72,9 +72,7 @@ def select_contract_schedule() -> Select[list[InstallmentRow]]:
 @cache
 def select_visible_schedule() -> Select[list[InstallmentRow]]:
     return select_schedules().where(
-        Contract.quota_id == bindparam("quota_id"),
-        match_approved_contracts(),
-        match_visible_contracts(bindparam("user_id")),
+        Contract.quota_id == bindparam("quota_id"), match_approved_contracts(), VISIBLE_SCOPE
     )
 
 

@@ -18,7 +18,7 @@ from cotalume.domain.sessions import InvalidCredentialsError, InvalidSessionErro
 from cotalume.services.events import publish_invalidation
 from cotalume.services.password_hashes import verify_password
 from cotalume.services.tokens import SessionTokens, create_tokens, decode_claims
-from cotalume.services.users import find_user_by_identifier, lock_user
+from cotalume.services.users import find_credentials, lock_user
 
 
 def add_session(session: AuthSession) -> SessionTokens:
@@ -50,13 +50,15 @@ def lock_session_user(session: AuthSession) -> User:
 
 
 def sign_in(identifier: str, password: str, device_name: str) -> SessionTokens:
-    user = find_user_by_identifier(identifier)
-    password_hash = user.password_hash if user else None
+    credentials = find_credentials(identifier)
     release_connection()
-    is_password_valid = verify_password(password, password_hash)
-    if user is None or not is_password_valid or lock_user(user.id).password_hash != password_hash:
+    is_password_valid = verify_password(password, credentials.password_hash if credentials else None)
+    if credentials is None or not is_password_valid:
         raise InvalidCredentialsError
 
+    user = lock_user(credentials.user_id)
+    if user.password_hash != credentials.password_hash:
+        raise InvalidCredentialsError
     tokens = add_session(AuthSession(user=user, device_name=device_name))
     db.session.commit()
     return tokens

@@ -1,15 +1,16 @@
 """A member previews, issues and reopens slips."""
 
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, bindparam, select
 from sqlalchemy.orm import contains_eager
 
 from cotalume.database.base import db
 from cotalume.database.contracts import Contract
 from cotalume.database.pool import release_connection
-from cotalume.database.quotas import Quota
+from cotalume.database.quotas import Group, Quota
 from cotalume.database.slips import Slip, match_slip_status
 from cotalume.domain.clock import get_today
 from cotalume.domain.pagination import Page, PageRequest
@@ -73,13 +74,21 @@ def issue_slip(
     return slip
 
 
-def select_member_slips(member_id: UUID) -> Select[Slip]:
-    return (
-        select(Slip)
-        .join(Slip.contract)
-        .where(Contract.member_id == member_id)
-        .options(contains_eager(Slip.contract).joinedload(Contract.quota).joinedload(Quota.group))
+def select_member_slips(member_id: UUID | BindParameter[UUID]) -> Select[Slip]:
+    quota_label_loader = (
+        contains_eager(Slip.contract)
+        .load_only(Contract.quota_id)
+        .joinedload(Contract.quota)
+        .load_only(Quota.number)
+        .joinedload(Quota.group)
+        .load_only(Group.code)
     )
+    return select(Slip).join(Slip.contract).where(Contract.member_id == member_id).options(quota_label_loader)
+
+
+@cache
+def select_member_slip() -> Select[Slip]:
+    return select_member_slips(bindparam("member_id")).where(Slip.id == bindparam("slip_id"))
 
 
 def list_slips(member_id: UUID, status: SlipStatus | None, page_request: PageRequest) -> Page[Slip]:
@@ -93,7 +102,7 @@ def list_slips(member_id: UUID, status: SlipStatus | None, page_request: PageReq
 
 
 def get_slip(member_id: UUID, slip_id: UUID) -> Slip:
-    slip = db.session.scalar(select_member_slips(member_id).where(Slip.id == slip_id))
+    slip = db.session.scalar(select_member_slip(), {"member_id": member_id, "slip_id": slip_id})
     if slip is None:
         raise SlipNotFoundError(slip_id=slip_id)
     return slip

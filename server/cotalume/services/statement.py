@@ -114,7 +114,6 @@ def select_next_assembly() -> Select[UpcomingAssembly]:
     )
 
 
-@cache
 def select_quota_statements() -> StatementQuery:
     quota_columns = (func.hex(Quota.id), func.hex(Group.id), Group.code, Quota.number, Quota.status)
     # A JSON number would pass the rates through a float.
@@ -139,7 +138,12 @@ def select_member_quota_statements() -> StatementQuery:
     return select_quota_statements().where(match_approved_contracts(), Contract.member_id == bindparam("member_id"))
 
 
-def fetch_quota_statements(query: StatementQuery, today: date, **parameters: UUID) -> list[QuotaStatement]:
+@cache
+def select_contract_statements() -> StatementQuery:
+    return select_quota_statements().where(Contract.id.in_(bindparam("contract_ids")))
+
+
+def fetch_quota_statements(query: StatementQuery, today: date, **parameters: object) -> list[QuotaStatement]:
     rows = db.session.connection().execute(query, {"today": today, **parameters})
     return sort_quotas(
         QuotaStatement(
@@ -156,8 +160,8 @@ def fetch_quota_statements(query: StatementQuery, today: date, **parameters: UUI
 
 
 def fetch_contract_statements(contracts: list[Contract], today: date) -> list[QuotaStatement]:
-    query = select_quota_statements().where(Contract.id.in_([contract.id for contract in contracts]))
-    return fetch_quota_statements(query, today)
+    contract_ids = [contract.id for contract in contracts]
+    return fetch_quota_statements(select_contract_statements(), today, contract_ids=contract_ids)
 
 
 def build_statement(quotas: list[QuotaStatement], today: date) -> Statement:
