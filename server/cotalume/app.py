@@ -38,6 +38,7 @@ def create_verified_app() -> Flask:
 def create_api_app() -> Flask:
     app = create_verified_app()
     with app.app_context():
-        share_tls_context(db.engine)
-        enable_request_timeouts()
+        for engine in db.engines.values():
+            share_tls_context(engine)
+            enable_request_timeouts(engine)
     return app

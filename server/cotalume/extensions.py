@@ -14,9 +14,9 @@ from sqlalchemy import event
 
 from cotalume.config import Settings
 from cotalume.database import import_models
-from cotalume.database.base import db
+from cotalume.database.base import READ_ONLY_BIND_KEY, db
 from cotalume.database.outages import close_session
-from cotalume.database.pool import POOL_OPTIONS, enable_idle_pings
+from cotalume.database.pool import ENGINE_OPTIONS, READ_ONLY_ENGINE_OPTIONS, enable_idle_pings, forbid_writes
 from cotalume.database.redaction import redact_driver_error
 
 # A request that notifies Redis waits this long while Redis hangs.
@@ -37,18 +37,18 @@ class EventQueue(RedisManager):
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
-        "hide_parameters": True,
-        "isolation_level": "READ COMMITTED",
-        **POOL_OPTIONS,
+    app.config["SQLALCHEMY_BINDS"] = {
+        None: {"url": settings.database_url, **ENGINE_OPTIONS},
+        READ_ONLY_BIND_KEY: {"url": settings.database_url, **READ_ONLY_ENGINE_OPTIONS},
     }
     import_models()
     db.init_app(app)
     app.teardown_appcontext(close_session)
     with app.app_context():
-        event.listen(db.engine, "handle_error", redact_driver_error)
-        enable_idle_pings(db.engine)
+        event.listen(db.engines[READ_ONLY_BIND_KEY], "connect", forbid_writes, named=True)
+        for engine in db.engines.values():
+            event.listen(engine, "handle_error", redact_driver_error)
+            enable_idle_pings(engine)
 
 
 def init_jwt(app: Flask, settings: Settings) -> None:

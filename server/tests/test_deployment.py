@@ -19,7 +19,7 @@ MEMBER_CPF = "456.789.123-64"
 
 @pytest.fixture
 def empty_database_url(settings):
-    return create_empty_database_app(settings, "deployment").config["SQLALCHEMY_DATABASE_URI"]
+    return create_empty_database_app(settings, "deployment").config["SQLALCHEMY_BINDS"][None]["url"]
 
 
 @pytest.fixture

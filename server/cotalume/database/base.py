@@ -5,11 +5,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, Enum, MetaData
+from flask_sqlalchemy.session import Session
+from sqlalchemy import BigInteger, Engine, Enum, MetaData
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 from uuid_utils.compat import uuid7
 
 from cotalume.database.columns import BinaryUuid, UtcDateTime
+
+READ_ONLY_BIND_KEY = "read_only"
 
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -42,4 +45,14 @@ class Entity(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid7, sort_order=-1)
 
 
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+class RoutingSession(Session):
+    def get_bind(self, *args: object, **kwargs: object) -> Engine:
+        return db.engines[self.info.get("bind_key")]
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"class_": RoutingSession, "expire_on_commit": False})
+
+
+def use_read_only_engine() -> None:
+    """Run the current session's statements without a transaction, on connections that refuse writes."""
+    db.session.info["bind_key"] = READ_ONLY_BIND_KEY

@@ -3,7 +3,7 @@
 from contextlib import suppress
 
 from pymysql.constants import CR, ER
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 from sqlalchemy.exc import DBAPIError, OperationalError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -33,10 +33,10 @@ def add_timeouts(cparams: dict[str, object], **kwargs: object) -> None:
     )
 
 
-def enable_request_timeouts() -> None:
+def enable_request_timeouts(engine: Engine) -> None:
     """Only for the API's processes: commands and tasks run long statements and can wait for each other."""
-    event.listen(db.engine, "do_connect", add_timeouts, named=True)
-    db.engine.dispose()
+    event.listen(engine, "do_connect", add_timeouts, named=True)
+    engine.dispose()
 
 
 def close_session(error: BaseException | None) -> None:

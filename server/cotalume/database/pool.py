@@ -1,4 +1,4 @@
-"""The connection pool, set up so that taking and returning a connection costs a request almost nothing."""
+"""The connection pools, set up so that taking and returning a connection costs a request almost nothing."""
 
 import ssl
 import time
@@ -11,8 +11,10 @@ from sqlalchemy.pool import ConnectionPoolEntry
 
 from cotalume.database.base import db
 
-POOL_OPTIONS = {
-    "pool_size": 30,
+ENGINE_OPTIONS = {
+    "hide_parameters": True,
+    "isolation_level": "READ COMMITTED",
+    "pool_size": 15,
     "max_overflow": 0,
     "pool_timeout": 10,
     # The most recently used connection is the least likely to need a ping.
@@ -20,14 +22,25 @@ POOL_OPTIONS = {
     # Closing a session or a connection already rolls back; the pool would send a second ROLLBACK.
     "pool_reset_on_return": None,
 }
+# Under READ COMMITTED, a transaction gives reads no consistency, and ending it costs a round trip.
+READ_ONLY_ENGINE_OPTIONS = {
+    **ENGINE_OPTIONS,
+    "isolation_level": "AUTOCOMMIT",
+    "skip_autocommit_rollback": True,
+}
 # Shorter than a restart of MySQL, so a connection from before the restart is always pinged.
 MAX_IDLE_SECONDS_WITHOUT_PING = 0.5
 CHECKIN_TIME_KEY = "checkin_time"
 
 
 def release_connection() -> None:
-    """End a read-only transaction before slow work, so that a queue of such requests cannot exhaust the pool."""
-    db.session.commit()
+    """Call before slow work, so that a queue of such requests cannot exhaust the pool. Loaded entities are detached."""
+    db.session.close()
+
+
+def forbid_writes(dbapi_connection: Connection, **kwargs: object) -> None:
+    with dbapi_connection.cursor() as cursor:
+        cursor.execute("SET SESSION TRANSACTION READ ONLY")
 
 
 def record_checkin_time(connection_record: ConnectionPoolEntry, **kwargs: object) -> None:

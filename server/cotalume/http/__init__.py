@@ -1,9 +1,10 @@
 """The HTTP API. A route parses its request, calls one service function and serializes the result."""
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from cotalume.config import Settings
+from cotalume.database.base import use_read_only_engine
 from cotalume.http import (
     administrator,
     assemblies,
@@ -52,6 +53,11 @@ BLUEPRINTS = [
 ]
 
 
+def choose_engine() -> None:
+    if request.method == "GET":
+        use_read_only_engine()
+
+
 def forbid_caching(response: Response) -> Response:
     """The phone's HTTP cache is not encrypted."""
     response.headers["Cache-Control"] = "no-store"
@@ -67,6 +73,7 @@ def trust_proxies(app: Flask, proxy_count: int) -> None:
 def init_http(app: Flask, settings: Settings) -> None:
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.json = OrjsonProvider(app)
+    app.before_request(choose_engine)
     app.before_request(authorize_request)
     app.after_request(forbid_caching)
     app.after_request(add_request_id_header)

@@ -8,7 +8,7 @@ from cotalume.database.users import User
 
 @pytest.fixture
 def engine(app):
-    engine = create_engine(db.engine.url, **pool.POOL_OPTIONS)
+    engine = create_engine(db.engine.url, **pool.ENGINE_OPTIONS)
     pool.enable_idle_pings(engine)
     yield engine
     engine.dispose()

@@ -1,6 +1,6 @@
 from sqlalchemy import create_engine
 
-from cotalume.database.base import db
+from cotalume.database.base import READ_ONLY_BIND_KEY, db
 from tests.support.smtp import find_free_port
 
 
@@ -12,7 +12,7 @@ def test_readiness_reports_both_dependencies(anonymous_client):
 
 def test_readiness_without_the_database_returns_503(anonymous_client, monkeypatch):
     with monkeypatch.context() as patch:
-        patch.setitem(db.engines, None, create_engine(f"mysql+pymysql://127.0.0.1:{find_free_port()}"))
+        patch.setitem(db.engines, READ_ONLY_BIND_KEY, create_engine(f"mysql+pymysql://127.0.0.1:{find_free_port()}"))
 
         assert anonymous_client.get("/health/ready").status_code == 503
 

@@ -14,7 +14,7 @@ def connection_counts(app, monkeypatch):
     counts = []
 
     def record_count(*arguments):
-        counts.append(db.engine.pool.checkedout())
+        counts.append(sum(engine.pool.checkedout() for engine in db.engines.values()))
         return b""
 
     monkeypatch.setattr(statement, "render_pdf", record_count)

@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
 from flask import Flask, current_app
-from sqlalchemy import event, make_url, select
+from sqlalchemy import Engine, event, make_url, select
 
 from cotalume.database.base import db
 from cotalume.extensions import init_database
@@ -34,11 +34,11 @@ def count_statements(function):
         statements.append(statement)
 
     db.session.commit()
-    event.listen(db.engine, "before_cursor_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_statement)
     try:
         function()
     finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 
