@@ -19,7 +19,7 @@ from cotalume.services.events import publish_invalidation
 from cotalume.services.pdf_rendering import render_pdf
 from cotalume.services.portfolio_slips import get_registered_email
 from cotalume.services.slip_documents import build_slip_attachment, build_slip_card
-from cotalume.services.slip_issuance import get_or_add_slips
+from cotalume.services.slip_issuance import get_or_add_slips, get_payer_cpf
 
 
 def get_first_due_date(sale: Sale) -> date:
@@ -68,5 +68,5 @@ def queue_proposal_email(sale: Sale) -> None:
         attachments=[build_proposal_attachment(sale), *(build_slip_attachment(slip) for slip in slips)],
         covers_other_installments=any(len(slip.items) > 1 for slip in slips),
     )
-    sale.email = queue_email(recipient, content, recipient_cpf=sale.client.cpf)
+    sale.email = queue_email(recipient, content, recipient_cpf=get_payer_cpf(sale.contracts[0]))
     publish_invalidation([sale.seller_id], [Topic.SALES])

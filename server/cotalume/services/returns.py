@@ -26,6 +26,7 @@ from cotalume.services.emails import queue_email
 from cotalume.services.events import publish_slip_change
 from cotalume.services.payments import add_slip_payment, lock_slips
 from cotalume.services.slip_documents import build_slip_card
+from cotalume.services.slip_issuance import get_payer_cpf
 
 # A batch must release its quotas well within the time that a request waits for a lock.
 ENTRY_BATCH_SIZE = 50
@@ -70,7 +71,7 @@ def cancel_refused_slip(slip: Slip, explanation: str) -> None:
     if recipient := find_payer_email(slip.contract):
         has_account = slip.contract.member is not None
         content = build_rejection_content(slip.payer.name, explanation, build_slip_card(slip), has_account=has_account)
-        queue_email(recipient, content, recipient_cpf=slip.payer.cpf)
+        queue_email(recipient, content, recipient_cpf=get_payer_cpf(slip.contract))
 
 
 def apply_refusal(entry: ReturnEntry, slip: Slip) -> None:

@@ -31,6 +31,11 @@ def get_payer(contract: Contract) -> Payer:
     return Payer(member.name, member.cpf, member.address.value)
 
 
+def get_payer_cpf(contract: Contract) -> str:
+    """Return the current CPF. After a correction, the sale and the issued slips still hold the previous one."""
+    return contract.member_cpf or db.session.get_one(Sale, contract.sale_id).client.cpf
+
+
 def list_contract_slips(contract: Contract, status: SlipStatus) -> list[Slip]:
     query = select(Slip).where(Slip.contract_id == contract.id, match_slip_status(status)).order_by(Slip.provider_ref)
     return list(db.session.scalars(query.execution_options(populate_existing=True)))

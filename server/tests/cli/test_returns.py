@@ -151,6 +151,14 @@ def test_rejection_email_is_linked_to_the_payer_for_data_deletion(run_import, sl
     assert [email.recipient_cpf for email in list_rows(OutgoingEmail)] == [member.cpf]
 
 
+def test_rejection_email_is_linked_to_a_corrected_cpf(run_import, slip, member):
+    run_command("users", "correct", member.cpf, "--new-cpf", "01234567890")
+
+    run_import(build_rejection(slip))
+
+    assert [email.recipient_cpf for email in list_rows(OutgoingEmail)] == ["01234567890"]
+
+
 def test_rejection_publishes_a_live_update(run_import, slip, member_client, published_events):
     run_import(build_rejection(slip))
 

@@ -9,6 +9,7 @@ from cotalume.database.slips import Slip
 from cotalume.domain.emails import RETRY_DELAYS
 from cotalume.services.emails import send_due_emails
 from cotalume.services.sale_decisions import approve_sale, reject_sale
+from cotalume.services.user_corrections import correct_user
 from tests.factories.reservations import create_available_quotas
 from tests.factories.sales import create_sale
 from tests.factories.slips import create_balance_slip, pay_slip
@@ -175,6 +176,15 @@ def test_resend_after_the_approval_goes_to_the_registered_address(member, seller
     resend_email(sale)
 
     assert [message["To"] for message in smtp_sink.receive_messages()] == [member.email]
+
+
+def test_resent_email_is_linked_to_a_corrected_cpf(sale):
+    approve_sale(sale.id)
+    correct_user(sale.client.cpf, new_name=None, new_cpf="01234567890")
+
+    resend_email(sale)
+
+    assert sale.email.recipient_cpf == "01234567890"
 
 
 def test_resend_does_not_present_a_balance_slip_as_the_first_installment(sale, smtp_sink):
