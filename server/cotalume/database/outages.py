@@ -42,7 +42,7 @@ def enable_request_timeouts(engine: Engine) -> None:
 def close_session(error: BaseException | None) -> None:
     """A connection lost during Flask-SQLAlchemy's own teardown would replace the finished response with a 500."""
     with suppress(OperationalError):
-        db.session.close()
+        db.session.remove()
 
 
 def find_retryable_error(error: SQLAlchemyError) -> RetryableError | None:

@@ -55,6 +55,7 @@ class QuotaRow(NamedTuple):
     number: int
     status: QuotaStatus
     contemplated_at: date | None
+    payment_under_review_cents: int
 
 
 class ContractTotals(NamedTuple):
@@ -80,7 +81,7 @@ class BalanceRow(NamedTuple):
 
 
 StatementQuery = Select[
-    QuotaRow, PlanTerms, ContractTotals, list[UnpaidInstallment], UnpaidInstallment, int, UpcomingAssembly
+    QuotaRow, PlanTerms, ContractTotals, list[UnpaidInstallment], UnpaidInstallment, UpcomingAssembly
 ]
 
 
@@ -120,12 +121,13 @@ def select_quota_statements() -> StatementQuery:
     rates = (cast(Group.admin_fee_rate, String), cast(Group.reserve_fund_rate, String))
     return (
         select(
-            pack_row(QuotaRow, *quota_columns, Contract.contemplated_at),
+            pack_row(
+                QuotaRow, *quota_columns, Contract.contemplated_at, select_payment_under_review().scalar_subquery()
+            ),
             pack_row(PlanTerms, Group.credit_value_cents, *rates, Group.term_months),
             select_contract_totals().scalar_subquery(),
             select_overdue_installments().scalar_subquery(),
             select_next_installment().scalar_subquery(),
-            select_payment_under_review().scalar_subquery(),
             select_next_assembly().scalar_subquery(),
         )
         .join_from(Contract, Quota)
@@ -152,10 +154,9 @@ def fetch_quota_statements(query: StatementQuery, today: date, **parameters: obj
             plan=build_plan(*plan_terms),
             overdue_items=[build_line_item(item, today) for item in sorted(overdue, key=attrgetter("seq"))],
             next_installment=build_line_item(next_installment, today) if next_installment else None,
-            payment_under_review_cents=under_review_cents,
             next_assembly=next_assembly,
         )
-        for quota, plan_terms, totals, overdue, next_installment, under_review_cents, next_assembly in rows
+        for quota, plan_terms, totals, overdue, next_installment, next_assembly in rows
     )
 
 

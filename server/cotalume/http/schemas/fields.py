@@ -13,15 +13,13 @@ Choice = TypeVar("Choice", bound=StrEnum)
 
 
 class NativeFieldMixin:
-    """Dumps an attribute unchanged, because the JSON provider encodes its type.
+    """Dumps the attribute of the field's name unchanged, because the JSON provider encodes its type.
 
     marshmallow's own lookup and conversion take most of the time of a response with hundreds of values.
     """
 
-    attribute: str | None
-
     def serialize(self, attr: str, obj: object, accessor: object = None, **kwargs: object) -> object:
-        return getattr(obj, self.attribute or attr)
+        return getattr(obj, attr)
 
 
 class NativeInteger(NativeFieldMixin, fields.Integer):
