@@ -67,6 +67,8 @@ test("a sale in the outbox", async ({ app, page, seller, t }) => {
   await app.failRequests("/documents");
   await app.setOffline(false);
   await app.captureScreen("sale-awaiting-retry", app.getText(t("sales.progress.awaitingRetry")));
+  await app.failRequests("/documents", 507, { code: "document_storage_full" });
+  await app.captureScreen("sale-storage-full", app.getText(t("errors.document_storage_full")));
   await page.unrouteAll();
   await app.stallRequests("/sales");
   await app.captureScreen("sale-sending", app.getText(t("sales.sending", { percent: 100 })));

@@ -21,7 +21,7 @@ export function SystemSheetOverlay({ isLocked }: { isLocked: boolean }): ReactNo
         <Logo />
         {isLocked && (
           <>
-            <Text color="onHeader" style={styles.message}>
+            <Text color="onHeader" align="center">
               {t(failure === null ? "lock.title" : `lock.failures.${failure}`)}
             </Text>
             <Button
@@ -41,6 +41,5 @@ export function SystemSheetOverlay({ isLocked }: { isLocked: boolean }): ReactNo
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.xl, padding: spacing.xl },
-  message: { textAlign: "center" },
   button: { alignSelf: "stretch" },
 });
