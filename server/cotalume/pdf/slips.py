@@ -11,7 +11,7 @@ from cotalume.pdf.slip_document import SlipDocument, format_installments
 from cotalume.pdf.writer import Column, Field, PageWriter, Row
 
 # More rows would run into the clearing form, so further overdue installments share one row.
-MAX_ITEMIZED_ROW_COUNT = 9
+MAX_ITEMIZED_ROW_COUNT = 8
 
 BREAKDOWN_COLUMNS = [
     Column("Descrição", 0.44),

@@ -4,7 +4,7 @@ from cotalume.services.slip_documents import build_slip_pdf
 from tests.factories.contracts import create_contract, create_overdue_contract
 from tests.factories.slips import create_balance_slip
 from tests.factories.users import MemberFactory
-from tests.support.pdf import extract_text, scan_barcode
+from tests.support.pdf import extract_text, find_word_bottom, scan_barcode
 
 
 @pytest.fixture
@@ -44,4 +44,10 @@ def test_clearing_form_lists_the_overdue_and_the_upcoming_installments(slip):
 def test_pdf_groups_the_overdue_installments_that_do_not_fit(app):
     slip = create_balance_slip(create_contract(paid_count=0))
 
-    assert "Parcelas 10 a 18, em atraso R$ 17.700,03" in extract_text(build_slip_pdf(slip))
+    assert "Parcelas 9 a 18, em atraso R$ 19.666,70" in extract_text(build_slip_pdf(slip))
+
+
+def test_longest_receipt_ends_above_the_cut_line(app):
+    pdf = build_slip_pdf(create_balance_slip(create_contract(paid_count=0)))
+
+    assert find_word_bottom(pdf, "Antes") < find_word_bottom(pdf, "Corte")

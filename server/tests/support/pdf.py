@@ -1,5 +1,6 @@
 """Reads PDFs with poppler and zbar."""
 
+import re
 import subprocess
 
 
@@ -10,6 +11,12 @@ def run_filter(command, content):
 def extract_text(pdf):
     """Return the text with its white space collapsed."""
     return " ".join(run_filter(["pdftotext", "-layout", "-", "-"], pdf).decode().split())
+
+
+def find_word_bottom(pdf, word):
+    """Return the distance in points from the top of the page."""
+    boxes = run_filter(["pdftotext", "-bbox", "-", "-"], pdf).decode()
+    return float(re.search(rf'yMax="([0-9.]+)">{word}<', boxes).group(1))
 
 
 def scan_barcode(pdf, dpi):
