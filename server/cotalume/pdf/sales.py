@@ -67,9 +67,8 @@ def write_client(writer: PageWriter, client: SaleClient) -> None:
         Field("Estado civil", MARITAL_STATUS_LABELS[client.marital_status], 0.25),
     )
     writer.write_fields(Field("E-mail", client.email, 0.5), Field("Telefone", format_phone(client.phone), 0.5))
-    writer.write_fields(
-        Field("Endereço", client.address.street_line, 0.5), Field("Localidade", client.address.locality_line, 0.5)
-    )
+    writer.write_fields(Field("Endereço", client.address.street_line, 1))
+    writer.write_fields(Field("Localidade", client.address.locality_line, 1))
 
 
 def build_schedule_rows(plan: Plan, due_dates: list[date]) -> list[Row]:

@@ -14,11 +14,11 @@ from cotalume.pdf.writer import Column, Field, PageWriter, Row
 MAX_ITEMIZED_ROW_COUNT = 8
 
 BREAKDOWN_COLUMNS = [
-    Column("Descrição", 0.44),
-    Column("Valor", 0.15, "right"),
-    Column("Multa (2%)", 0.12, "right"),
-    Column("Juros (1% a.m.)", 0.14, "right"),
-    Column("Total", 0.15, "right"),
+    Column("Descrição", 0.38),
+    Column("Valor", 0.16, "right"),
+    Column("Multa (2%)", 0.14, "right"),
+    Column("Juros (1% a.m.)", 0.16, "right"),
+    Column("Total", 0.16, "right"),
 ]
 
 
