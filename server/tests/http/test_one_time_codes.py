@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from cotalume.database.one_time_codes import OneTimeCode
+from cotalume.domain.clock import get_current_time
 from cotalume.services import one_time_codes
 from tests.factories.users import MemberFactory
 from tests.support.database import list_rows, run_concurrently
@@ -225,3 +226,10 @@ def test_cleanup_keeps_a_valid_code(member, code):
     one_time_codes.delete_expired_codes()
 
     assert verify_code(member.cpf, code).status_code == 200
+
+
+def test_guessed_code_does_not_open_an_erased_account(app, sequential_codes):
+    user = MemberFactory(email=None, erased_at=get_current_time())
+    request_code(user.cpf)
+
+    assert verify_code(user.cpf, "012345").status_code == 401

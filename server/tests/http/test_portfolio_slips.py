@@ -55,6 +55,12 @@ def test_quota_sold_by_another_seller_returns_404(seller_client, contract, membe
     assert (response.status_code, response.json["code"]) == (404, "quota_not_found")
 
 
+def test_quota_that_the_seller_holds_but_did_not_sell_returns_404(seller_client, seller):
+    response = send_slip(seller_client, create_overdue_contract(member=seller, seller=SellerFactory()))
+
+    assert (response.status_code, response.json["code"]) == (404, "quota_not_found")
+
+
 def test_cancelled_quota_returns_409(seller_client, contract):
     contract.quota.status = QuotaStatus.CANCELLED
 
