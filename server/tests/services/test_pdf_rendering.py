@@ -1,6 +1,23 @@
+import subprocess
+import sys
+
 import pytest
 
-from cotalume.services.pdf_rendering import RenderingProcess
+from cotalume.services.pdf_rendering import SERVER_DIRECTORY, RenderingProcess
+
+# Monkey patching, which gunicorn's gevent worker applies, cannot be undone, so it needs a process of its own.
+CONCURRENT_RENDERING_SCRIPT = """
+from gevent import monkey
+
+monkey.patch_all()
+
+from gevent.pool import Pool
+
+from cotalume.services.pdf_rendering import render_pdf
+
+texts = [str(index) for index in range(200)]
+print(b",".join(Pool(10).map(lambda text: render_pdf(str.encode, text), texts)).decode())
+"""
 
 
 @pytest.fixture
@@ -35,3 +52,11 @@ def test_failed_document_does_not_affect_the_next(renderer):
         renderer.render_document(str.encode, None)
 
     assert renderer.render_document(str.encode, "text") == b"text"
+
+
+def test_concurrent_rendering_under_gevent_gives_each_caller_its_own_document():
+    command = [sys.executable, "-c", CONCURRENT_RENDERING_SCRIPT]
+
+    output = subprocess.check_output(command, cwd=SERVER_DIRECTORY, timeout=30, text=True)
+
+    assert [int(text) for text in output.split(",")] == list(range(200))
